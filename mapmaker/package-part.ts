@@ -1,0 +1,17 @@
+import type { Database } from "better-sqlite3";
+import type { OsmConsumer } from "./osm/osm-elements";
+
+export interface BuildContext {
+  /** The package being written, inside one transaction. */
+  output: Database;
+  /** A folder for spill files, removed after the build. */
+  scratchDir: string;
+  /** Counts a broken element that was left out, by a reason such as "incomplete turn restriction". */
+  skip(reason: string): void;
+  progress(stage: string, doneShare: number): void;
+}
+
+/** One section of the package: it reads the OSM elements that it needs, then writes its own tables. */
+export interface PackagePart extends OsmConsumer {
+  write(): void | Promise<void>;
+}

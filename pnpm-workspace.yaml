@@ -1,0 +1,4 @@
+verifyDepsBeforeRun: install
+onlyBuiltDependencies:
+  - better-sqlite3
+  - esbuild

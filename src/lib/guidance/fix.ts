@@ -1,0 +1,12 @@
+import type { LatLon } from "../geo/coordinates";
+
+/** One GPS reading. What the receiver does not know is left out. */
+export interface Fix extends LatLon {
+  timeMs: number;
+  accuracyM?: number;
+  speedMps?: number;
+  headingDeg?: number;
+  isExternal?: boolean;
+}
+
+export type GpsStatus = "fixed" | "searching" | "none" | "external";
