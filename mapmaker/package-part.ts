@@ -6,6 +6,10 @@ export interface BuildContext {
   output: Database;
   /** A folder for spill files, removed after the build. */
   scratchDir: string;
+  /** A CSV file of measured speeds. */
+  speedsFile?: string;
+  /** Writes a file that goes beside the package, named with this suffix, once the build has succeeded. */
+  writeSidecar(suffix: string, text: string): void;
   /** Counts a broken element that was left out, by a reason such as "incomplete turn restriction". */
   skip(reason: string): void;
   progress(stage: string, doneShare: number): void;

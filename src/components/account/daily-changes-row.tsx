@@ -1,0 +1,3 @@
+export function DailyChangesRow(): null {
+  return null;
+}

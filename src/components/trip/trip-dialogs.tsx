@@ -1,0 +1,3 @@
+export function TripDialogs(): null {
+  return null;
+}
