@@ -23,20 +23,20 @@ export type ManeuverType =
   | "arrive";
 
 export type LaneDirection =
-  | "reverse"
-  | "sharpLeft"
-  | "left"
-  | "slightLeft"
-  | "through"
-  | "slightRight"
-  | "right"
-  | "sharpRight";
+  "reverse" | "sharpLeft" | "left" | "slightLeft" | "through" | "slightRight" | "right" | "sharpRight";
 
 export interface Lane {
   directions: LaneDirection[];
   recommended: boolean;
   /** The arrow to light on a recommended lane. */
   taken?: LaneDirection;
+}
+
+export interface Sign {
+  exitRef?: string;
+  roadRefs: string[];
+  /** The places named, the one that fits the route best first. */
+  towards: string[];
 }
 
 export interface Maneuver {
@@ -50,11 +50,13 @@ export interface Maneuver {
   /** For `keep`, "straight" is the middle way. For `arrive`, where the destination lies. */
   side?: "left" | "right" | "straight";
   sharpness?: "slight" | "normal" | "sharp";
-  /** Which exit of a roundabout, counting from 1. */
+  /** For `depart`: the direction of travel, clockwise from north. */
+  bearingDeg?: number;
+  /** Which exit of a roundabout, counting from 1; absent when the route ends inside it. */
   exitNumber?: number;
   /** For the screen: the name of the road taken, or else its number. */
   streetName?: string;
-  sign?: { exitRef?: string; roadRefs: string[]; towards: string[] };
+  sign?: Sign;
   /** Left to right; present only with lane data and at least one recommended lane. */
   lanes?: Lane[];
   /** The limit of the road that leads here, or its free-flow speed where it has none. */

@@ -1,0 +1,82 @@
+import { type DistanceUnit, formatNumber } from "../formats";
+import type { Maneuver } from "../route";
+import { compassPoint, type Labels, type Phrasebook, type Side, sideOf } from "./phrasebook";
+
+const COMPASS = ["north", "northeast", "east", "southeast", "south", "southwest", "west", "northwest"];
+const ORDINALS = ["first", "second", "third", "fourth", "fifth", "sixth", "seventh", "eighth", "ninth"];
+const LANE_COUNTS = ["two", "three", "four", "five", "six"];
+const UNITS: Record<DistanceUnit, [one: string, many: string]> = {
+  m: ["meter", "meters"],
+  km: ["kilometer", "kilometers"],
+  ft: ["foot", "feet"],
+  mi: ["mile", "miles"],
+};
+
+function onSide(side?: Side): string {
+  return side ? ` on the ${side}` : "";
+}
+
+function where(preposition: "on" | "onto", { street, towards }: Labels): string {
+  return (street ? ` ${preposition} ${street}` : "") + (towards ? ` toward ${towards}` : "");
+}
+
+function turn({ sharpness }: Maneuver, side: Side, labels: Labels): string {
+  const verb = { slight: "bear", normal: "turn", sharp: "make a sharp" };
+  return `${verb[sharpness ?? "normal"]} ${side}${where("onto", labels)}`;
+}
+
+function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
+  const side = sideOf(maneuver);
+  switch (maneuver.type) {
+    case "depart":
+      return `head ${COMPASS[compassPoint(maneuver.bearingDeg)]}${where("on", labels)}`;
+    case "turnLeft":
+      return turn(maneuver, "left", labels);
+    case "turnRight":
+      return turn(maneuver, "right", labels);
+    case "keep":
+      return side ? `keep ${side}${where("onto", labels)}` : `go straight${where("onto", labels)}`;
+    case "exit":
+      return `take ${labels.exitRef ? `exit ${labels.exitRef}` : "the exit"}${onSide(side)}${where("onto", labels)}`;
+    case "merge":
+      return `merge${where("onto", { ...labels, street: labels.street ?? "the main road" })}`;
+    case "uturn":
+      return `make a U-turn${onSide(side)}${where("onto", labels)}`;
+    case "roundabout": {
+      if (!maneuver.exitNumber) return "enter the roundabout";
+      const ordinal = ORDINALS[maneuver.exitNumber - 1];
+      const exit = ordinal ? `the ${ordinal} exit` : `exit ${maneuver.exitNumber}`;
+      return `at the roundabout, take ${exit}${where("onto", labels)}`;
+    }
+    case "ferry":
+      return "take the ferry";
+    case "arrive":
+      if (side) return `your destination ${isAhead ? "will be" : "is"}${onSide(side)}`;
+      return isAhead ? "you will reach your destination" : "your destination is just ahead";
+  }
+}
+
+export const ENGLISH: Phrasebook = {
+  action,
+  withLanes: ({ position, count }, instruction) =>
+    `use the ${position} ${count === 1 ? "lane" : `${LANE_COUNTS[count - 2] ?? count} lanes`} to ${instruction}`,
+  inDistance: (distance, rest) => `in ${distance}, ${rest}`,
+  andThen: (first, second) => `${first}, then ${second}`,
+  leaveRoundabout: (labels) => `leave the roundabout${where("onto", labels)}`,
+  distance: ({ amount, unit }) => `${formatNumber(amount, "en")} ${UNITS[unit][amount === 1 ? 0 : 1]}`,
+  fixed: {
+    rerouting: "rerouting",
+    noRoute: "no new route was found",
+    gpsLost: "GPS signal lost",
+    gpsBack: "GPS signal is back",
+  },
+  hazard: (kind, distance) =>
+    `${kind === "tollBooth" ? "toll booth" : "speed bump"} ${distance ? `in ${distance}` : "ahead"}`,
+  camera: (distance, limit, units) =>
+    `speed camera in ${distance}${limit ? `, limit ${limit} ${UNITS[units][1]} per hour` : ""}`,
+  longStretch: (distance, street) => `continue${where("on", { street })} for ${distance}`,
+  arrived: (side, walk) =>
+    walk
+      ? `you have reached the end of the route. Your destination is ${walk} away on foot${side ? `,${onSide(side)}` : ""}`
+      : `you have arrived at your destination${side ? `,${onSide(side)}` : ""}`,
+};

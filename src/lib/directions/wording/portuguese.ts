@@ -1,0 +1,93 @@
+import { type DistanceUnit, formatNumber } from "../formats";
+import type { Maneuver } from "../route";
+import { cardinalWords, ordinalWords } from "../speech/number-words";
+import { isMasculineName } from "../speech/street-types";
+import { compassPoint, type Labels, type Phrasebook, type Side, sideOf } from "./phrasebook";
+
+const SIDES = { left: "esquerda", right: "direita" };
+const COMPASS = ["norte", "nordeste", "leste", "sudeste", "sul", "sudoeste", "oeste", "noroeste"];
+const UNITS: Record<DistanceUnit, string> = { m: "metro", km: "quilômetro", ft: "pé", mi: "milha" };
+const CONTRACTIONS = { em: ["na", "no"], por: ["pela", "pelo"], para: ["para a", "para o"] };
+const INFINITIVES: Record<string, string> = {
+  vire: "virar",
+  faça: "fazer",
+  pegue: "pegar",
+  siga: "seguir",
+  entre: "entrar",
+  "mantenha-se": "se manter",
+};
+
+function toSide(side?: Side): string {
+  return side ? ` à ${SIDES[side]}` : "";
+}
+
+/** " na Rua Augusta", " pelo Viaduto do Chá, sentido Centro". */
+function where(preposition: keyof typeof CONTRACTIONS, { street, towards }: Labels): string {
+  const road = street ? ` ${CONTRACTIONS[preposition][isMasculineName(street) ? 1 : 0]} ${street}` : "";
+  return towards ? `${road}, sentido ${towards}` : road;
+}
+
+function turn({ sharpness }: Maneuver, side: Side, labels: Labels): string {
+  const verb = { slight: "vire levemente", normal: "vire", sharp: "faça a curva fechada" };
+  return verb[sharpness ?? "normal"] + toSide(side) + where("em", labels);
+}
+
+function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
+  const side = sideOf(maneuver);
+  switch (maneuver.type) {
+    case "depart":
+      return `siga para o ${COMPASS[compassPoint(maneuver.bearingDeg)]}${where("por", labels)}`;
+    case "turnLeft":
+      return turn(maneuver, "left", labels);
+    case "turnRight":
+      return turn(maneuver, "right", labels);
+    case "keep":
+      return side
+        ? `mantenha-se${toSide(side)}${where("em", labels)}`
+        : `siga em frente${where("por", labels)}`;
+    case "exit":
+      return `pegue a saída${labels.exitRef ? ` ${labels.exitRef}` : ""}${toSide(side)}${where("para", labels)}`;
+    case "merge":
+      return `entre${where("em", { ...labels, street: labels.street ?? "via principal" })}`;
+    case "uturn":
+      return `faça o retorno${toSide(side)}${where("para", labels)}`;
+    case "roundabout":
+      if (!maneuver.exitNumber) return "entre na rotatória";
+      return `na rotatória, pegue a ${ordinalWords(maneuver.exitNumber, true)} saída${where("para", labels)}`;
+    case "ferry":
+      return "pegue a balsa";
+    case "arrive":
+      if (side) return `seu destino ${isAhead ? "estará" : "fica"}${toSide(side)}`;
+      return isAhead ? "você chegará ao destino" : "seu destino fica logo à frente";
+  }
+}
+
+export const PORTUGUESE: Phrasebook = {
+  action,
+  withLanes({ position, count }, instruction) {
+    const lanes = count === 1 ? "a faixa" : `as ${cardinalWords(count, true)} faixas`;
+    const place = position === "middle" ? "do meio" : `da ${SIDES[position]}`;
+    return `use ${lanes} ${place} para ${instruction.replace(/^\S+/, (verb) => INFINITIVES[verb])}`;
+  },
+  inDistance: (distance, rest) => `em ${distance}, ${rest}`,
+  andThen: (first, second, { type, exitNumber }) =>
+    `${first} e depois${type === "roundabout" && exitNumber ? "," : ""} ${second}`,
+  leaveRoundabout: (labels) => `saia da rotatória${where("por", labels)}`,
+  // The plural starts at two: "1,5 quilômetro".
+  distance: ({ amount, unit }) => `${formatNumber(amount, "pt-BR")} ${UNITS[unit]}${amount < 2 ? "" : "s"}`,
+  fixed: {
+    rerouting: "recalculando a rota",
+    noRoute: "não foi possível encontrar uma nova rota",
+    gpsLost: "sinal de GPS perdido",
+    gpsBack: "sinal de GPS recuperado",
+  },
+  hazard: (kind, distance) =>
+    `${kind === "tollBooth" ? "pedágio" : "lombada"} ${distance ? `em ${distance}` : "à frente"}`,
+  camera: (distance, limit, units) =>
+    `radar em ${distance}${limit ? `, limite de ${limit} ${UNITS[units]}s por hora` : ""}`,
+  longStretch: (distance, street) => `continue${where("em", { street })} por ${distance}`,
+  arrived: (side, walk) =>
+    walk
+      ? `você chegou ao fim da rota. Seu destino fica a ${walk} a pé${side ? `,${toSide(side)}` : ""}`
+      : `você chegou ao seu destino${side ? `,${toSide(side)}` : ""}`,
+};
