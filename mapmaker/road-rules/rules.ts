@@ -24,6 +24,8 @@ export interface WayRules {
 export interface NodeRules {
   /** "blocked" stops every car; "localOnly" is a gate for trips that start or end behind it. */
   passage: "open" | "localOnly" | "blocked";
+  /** A gate with no access tag: `passageOn` decides by its road. */
+  isPassageAssumed?: boolean;
   feature?: RoadFeature["kind"];
   /** Set when the feature faces only one direction of its way. */
   faces?: "forward" | "backward";

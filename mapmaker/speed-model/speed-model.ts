@@ -1,0 +1,65 @@
+import type { Road, RoadClass } from "@/lib/map-package/road";
+import type { WayRules } from "../road-rules/rules";
+import type { Surroundings } from "./road-density";
+
+export { WEEK_CONGESTION } from "./week-congestion";
+
+export interface ModelledSpeed {
+  /** On an empty road, between junctions: turns, signals and lombadas are charged apart. */
+  freeFlowKmh: number;
+  /** Driving time is free-flow time × (1 + rushSlowdown × WEEK_CONGESTION[bin]). */
+  rushSlowdown: number;
+}
+
+interface ClassSpeeds {
+  countryKmh: number;
+  townKmh: number;
+  /** In a metropolis. */
+  rushSlowdown: number;
+}
+
+const CLASS_SPEEDS: Record<RoadClass, ClassSpeeds> = {
+  motorway: { countryKmh: 100, townKmh: 80, rushSlowdown: 0.8 },
+  trunk: { countryKmh: 82, townKmh: 56, rushSlowdown: 0.8 },
+  primary: { countryKmh: 72, townKmh: 45, rushSlowdown: 0.75 },
+  secondary: { countryKmh: 62, townKmh: 40, rushSlowdown: 0.7 },
+  tertiary: { countryKmh: 50, townKmh: 34, rushSlowdown: 0.6 },
+  unclassified: { countryKmh: 38, townKmh: 26, rushSlowdown: 0.45 },
+  residential: { countryKmh: 28, townKmh: 23, rushSlowdown: 0.45 },
+  livingStreet: { countryKmh: 12, townKmh: 12, rushSlowdown: 0.3 },
+  service: { countryKmh: 16, townKmh: 13, rushSlowdown: 0.3 },
+  track: { countryKmh: 14, townKmh: 10, rushSlowdown: 0 },
+  ferry: { countryKmh: 10, townKmh: 10, rushSlowdown: 0 },
+};
+
+/** The share of the limit that traffic averages. */
+const LIMIT_SHARE = { country: 0.9, town: 0.8 };
+/** How far a limit above the class's usual speed raises it. */
+const HIGH_LIMIT_WEIGHT = 0.4;
+const LINK = { share: 0.75, topKmh: 55 };
+const ROUNDABOUT_KMH = 28;
+/** Dirt slows even a street that is already below its surface's cap. */
+const ROUGH_SURFACE_SHARE = 0.8;
+/** A small town has this share of a metropolis's rush. */
+const SMALL_TOWN_RUSH_SHARE = 0.35;
+const SLOWDOWN_STEPS = 20;
+
+const blend = (from: number, to: number, share: number) => from + (to - from) * share;
+
+export function modelSpeed(rules: WayRules, road: Road, { builtUp, citySize }: Surroundings): ModelledSpeed {
+  const speeds = CLASS_SPEEDS[road.roadClass];
+  let kmh = blend(speeds.countryKmh, speeds.townKmh, builtUp);
+  if (road.isLink) kmh = Math.min(kmh * LINK.share, LINK.topKmh);
+  if (road.speedLimitKmh) {
+    const byLimitKmh = road.speedLimitKmh * blend(LIMIT_SHARE.country, LIMIT_SHARE.town, builtUp);
+    kmh = Math.min(byLimitKmh, blend(kmh, byLimitKmh, HIGH_LIMIT_WEIGHT));
+  }
+  if (road.isRoundabout) kmh = Math.min(kmh, ROUNDABOUT_KMH);
+  if (rules.surfaceCapKmh) kmh = Math.min(kmh * ROUGH_SURFACE_SHARE, rules.surfaceCapKmh);
+
+  const slowdown = speeds.rushSlowdown * builtUp * blend(SMALL_TOWN_RUSH_SHARE, 1, citySize);
+  return {
+    freeFlowKmh: Math.round(kmh),
+    rushSlowdown: Math.round(slowdown * SLOWDOWN_STEPS) / SLOWDOWN_STEPS,
+  };
+}
