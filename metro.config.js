@@ -1,0 +1,17 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const config = getDefaultConfig(__dirname);
+
+const outputFolders = ["dist", ".turnbyturn", "test-results"].map((name) => path.join(__dirname, name, "/"));
+config.resolver.blockList = [
+  config.resolver.blockList,
+  outputFolders.map((folder) => new RegExp(`^${folder.replace(/[^\w]/g, "\\$&")}`)),
+].flat();
+
+module.exports = withNativeWind(config, {
+  input: "./src/theme/global.css",
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,24 @@
+import { startMapPackage } from "@/store/map-package/start-up";
+import { startOnlineFeatures } from "@/store/online/start-up";
+import { startPlaces } from "@/store/places/start-up";
+import { loadSettings } from "@/store/settings-store";
+import { startTrips } from "@/store/trip/start-up";
+import { loadFonts } from "@/theme/load-fonts";
+
+/** One area that fails to start must not keep the driver from the others. */
+async function startEach(...starts: (() => Promise<void>)[]): Promise<void> {
+  await Promise.all(starts.map((start) => start().catch(console.error)));
+}
+
+async function startStores(): Promise<void> {
+  await startEach(loadSettings, startMapPackage);
+  await startEach(startPlaces, startOnlineFeatures, startTrips);
+}
+
+let starting: Promise<void> | undefined;
+
+/** Runs once, behind the splash screen, so that no screen flashes a default. */
+export function startApp(): Promise<void> {
+  starting ??= startEach(loadFonts, startStores);
+  return starting;
+}
