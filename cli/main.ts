@@ -1,0 +1,35 @@
+import { Command } from "commander";
+import { version } from "../package.json";
+import { addBuildCommand } from "./commands/build";
+import { addDriveCommand } from "./commands/drive";
+import { addOperatorCommands } from "./commands/operator";
+import { addRouteCommand } from "./commands/route";
+import { addSearchCommand } from "./commands/search";
+import { addServeCommand } from "./commands/serve";
+import { errorLine } from "./support/error-line";
+
+function fail(error: unknown): void {
+  process.stderr.write(errorLine(error));
+  if (process.env.TURNBYTURN_DEBUG) console.error(error);
+  process.exitCode = 1;
+}
+
+process.on("uncaughtException", (error: NodeJS.ErrnoException) => {
+  // A reader such as `head` has seen enough.
+  if (error.code !== "EPIPE") fail(error);
+  process.exit();
+});
+
+const program = new Command("turnbyturn")
+  .description("Builds offline maps, routes and guides on them, and serves them to the app.")
+  .version(version)
+  .configureOutput({ outputError: (text, write) => write(errorLine(text.replace(/^error: /, ""))) });
+
+addBuildCommand(program);
+addRouteCommand(program);
+addDriveCommand(program);
+addSearchCommand(program);
+addServeCommand(program);
+addOperatorCommands(program);
+
+program.parseAsync().catch(fail);

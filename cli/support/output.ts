@@ -1,0 +1,14 @@
+import { once } from "node:events";
+
+/** Await it in a long loop: it waits for a slow reader, and lets a closed pipe end the command. */
+export async function printLine(text: string): Promise<void> {
+  if (!process.stdout.write(`${text}\n`)) await once(process.stdout, "drain").catch(() => undefined);
+}
+
+export function printJson(value: unknown): Promise<void> {
+  return printLine(JSON.stringify(value));
+}
+
+export function roundTo(value: number, decimals: number): number {
+  return Math.round(value * 10 ** decimals) / 10 ** decimals;
+}
