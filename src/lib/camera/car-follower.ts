@@ -1,0 +1,93 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Route } from "../directions/route";
+import { pointAlong } from "../geo/measured-line";
+import type { TripProgress } from "../guidance/trip-progress";
+import type { CameraRig, RigState } from "./camera-rig";
+import { type CarPlacement, placeCar } from "./car-placement";
+import { boundsAround, fitBounds } from "./fit-camera";
+import { type CameraView, followCar, type ManeuverAhead } from "./follow-camera";
+import { type CameraPose, clamp } from "./pose";
+
+export interface CarFollower extends StoreApi<{ fadedToM: number }> {
+  /** Call at each fix, and whenever the view or the rig's mode changes. */
+  update(route: Route, progress: TripProgress, view: CameraView, nowMs: number): void;
+}
+
+/** A glide slightly outlasts the wait for the next fix, so the map never pauses between two. */
+export function glideTimeMs(sinceLastFixMs: number): number {
+  return clamp(sinceLastFixMs * 1.05, 100, 1200);
+}
+
+function maneuverAhead(
+  route: Route,
+  { maneuverIndex }: TripProgress,
+  car: CarPlacement,
+): ManeuverAhead | undefined {
+  if (car.alongM === undefined) return undefined;
+  const { atDistanceM, endDistanceM } = route.maneuvers[maneuverIndex];
+  // Inside a roundabout, what matters is the way out.
+  const pointM = car.alongM > atDistanceM ? endDistanceM : atDistanceM;
+  const distanceM = Math.max(0, atDistanceM - car.alongM);
+  return { point: pointAlong(route.line, Math.max(pointM, car.alongM)), distanceM };
+}
+
+function isSameFraming(a: CameraPose, b: CameraPose): boolean {
+  return a.pitchDeg === b.pitchDeg && a.focus.x === b.focus.x && a.focus.y === b.focus.y;
+}
+
+/** Moves the camera, the car and the end of the fade along with a trip. */
+export function createCarFollower(rig: CameraRig): CarFollower {
+  const store = createStore(() => ({ fadedToM: 0 }));
+  let last: { route: Route; progress: TripProgress; view: CameraView; mode: RigState["mode"] } | undefined;
+  let car: CarPlacement | undefined;
+  let fixAtMs = 0;
+
+  function moveCar(route: Route, progress: TripProgress): CarPlacement {
+    const isNewRoute = route !== last?.route;
+    const before = isNewRoute && car ? { ...car, alongM: undefined } : car;
+    const placed = placeCar(progress, route.line, before);
+    // A pinned car is, on average, halfway through its glide, and its disc covers the difference.
+    const fromM = rig.getState().pinnedAt ? (before?.alongM ?? placed.alongM) : placed.alongM;
+    if (fromM !== undefined && placed.alongM !== undefined)
+      store.setState({ fadedToM: (fromM + placed.alongM) / 2 });
+    else if (isNewRoute) store.setState({ fadedToM: progress.alongM });
+    rig.setState({ marker: placed });
+    return placed;
+  }
+
+  function update(route: Route, progress: TripProgress, view: CameraView, nowMs: number): void {
+    const before = car;
+    const glideMs = glideTimeMs(nowMs - fixAtMs);
+    if (!car || progress !== last?.progress || route !== last.route) {
+      car = moveCar(route, progress);
+      fixAtMs = nowMs;
+    }
+    const { mode } = rig.getState();
+    const previous = last;
+    last = { route, progress, view, mode };
+
+    if (mode === "overview") {
+      if (previous?.mode === mode && previous.route === route && previous.view === view) return;
+      rig.swingTo(
+        fitBounds(
+          boundsAround([route.line], [car.position, route.destination], progress.alongM),
+          view.viewport,
+        ),
+      );
+    } else if (mode === "follow") {
+      const maneuver = maneuverAhead(route, progress, car);
+      const current = rig.pose();
+      const pose = followCar(
+        car,
+        maneuver,
+        view,
+        current && { zoom: current.zoom, elapsedS: glideMs / 1000 },
+      );
+      const isNewView = previous?.mode !== mode || previous.view.isNorthUp !== view.isNorthUp;
+      if (isNewView || !current || !isSameFraming(current, pose)) rig.swingTo(followCar(car, maneuver, view));
+      else if (car !== before) rig.glideTo(pose, glideMs);
+    }
+  }
+
+  return { ...store, update };
+}

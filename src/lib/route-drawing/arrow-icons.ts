@@ -1,0 +1,86 @@
+import type { Lane, LaneDirection, Maneuver } from "../directions/route";
+import { type ArrowIcon, bend, corner, drawIcon, type Step, straight } from "./icon-pen";
+
+const RING_RADIUS = 21;
+const TURN_ANGLES_DEG = { slight: 45, normal: 90, sharp: 135 };
+
+function turn(angleDeg: number): Step[] {
+  const size = Math.abs(angleDeg);
+  if (size > 110) return [straight(56), bend(angleDeg, 10), straight(22)];
+  if (size > 60) return [straight(36), bend(angleDeg, 18), straight(18)];
+  return [straight(28), bend(angleDeg, 24), straight(16)];
+}
+
+const AHEAD = [straight(56)];
+const uTurn = (sign: number): Step[] => [straight(48), bend(180 * sign, 19), straight(18)];
+const fork = (sign: number): Step[] => [straight(20), bend(38 * sign, 32), straight(16)];
+
+/** Traffic goes round anticlockwise, so a right turn is the short way. */
+function roundabout(turnAngleDeg: number): ArrowIcon {
+  // Rounded to the eight directions of a road sign; the first and last keep clear of the way in.
+  const exitDeg = Math.max(-135, Math.min(135, Math.round(turnAngleDeg / 45) * 45));
+  const wayIn = [straight(18), corner(90)];
+  return drawIcon({
+    taken: [...wayIn, bend(exitDeg - 180, RING_RADIUS), corner(90), straight(11)],
+    others: [[...wayIn, bend(-360, RING_RADIUS)]],
+    mark: { x: 0, y: -18 - RING_RADIUS },
+    stroke: 10,
+  });
+}
+
+/** Undefined for a ferry and the arrival, which have pictures and not arrows. */
+export function maneuverIcon(maneuver: Maneuver): ArrowIcon | undefined {
+  const { type, side, sharpness = "normal", turnAngleDeg } = maneuver;
+  const sign = side === "left" || (side !== "right" && turnAngleDeg < 0) ? -1 : 1;
+  switch (type) {
+    case "depart":
+      return drawIcon({ taken: AHEAD });
+    case "turnLeft":
+      return drawIcon({ taken: turn(-TURN_ANGLES_DEG[sharpness]) });
+    case "turnRight":
+      return drawIcon({ taken: turn(TURN_ANGLES_DEG[sharpness]) });
+    case "keep":
+      if (side === "straight") return drawIcon({ taken: AHEAD, others: [fork(-1), fork(1)] });
+      return drawIcon({ taken: fork(sign), others: [[...fork(-sign), straight(10)]] });
+    case "exit":
+      return drawIcon({ taken: [straight(18), bend(48 * sign, 28), straight(20)], others: [[straight(76)]] });
+    case "merge":
+      return drawIcon({
+        taken: [straight(6), bend(45 * sign, 20), straight(20), bend(-45 * sign, 20), straight(10)],
+        others: [
+          [corner(90 * sign), { ...straight(25.9), isHidden: true }, corner(-90 * sign), straight(56)],
+        ],
+      });
+    case "uturn":
+      return drawIcon({ taken: uTurn(side === "right" ? 1 : -1) });
+    case "roundabout":
+      return roundabout(Math.abs(turnAngleDeg) > 160 ? -180 : turnAngleDeg);
+    case "ferry":
+    case "arrive":
+      return undefined;
+  }
+}
+
+const LANE_STEPS: Record<LaneDirection, Step[]> = {
+  reverse: [straight(44), bend(-180, 16), straight(10)],
+  sharpLeft: [straight(44), bend(-135, 9), straight(16)],
+  left: [straight(22), bend(-90, 16), straight(8)],
+  slightLeft: [straight(20), bend(-45, 24), straight(16)],
+  through: [straight(60)],
+  slightRight: [straight(20), bend(45, 24), straight(16)],
+  right: [straight(22), bend(90, 16), straight(8)],
+  sharpRight: [straight(44), bend(135, 9), straight(16)],
+};
+
+/** The arrows painted on a lane. Only a recommended lane has one that is lit. */
+export function laneIcon({ directions, recommended, taken }: Lane): ArrowIcon {
+  const painted: LaneDirection[] = directions.length > 0 ? directions : ["through"];
+  const lit = recommended ? (taken ?? painted[0]) : undefined;
+  return drawIcon({
+    taken: lit && LANE_STEPS[lit],
+    others: painted.filter((direction) => direction !== lit).map((direction) => LANE_STEPS[direction]),
+    othersHaveHeads: true,
+    standsOnBase: true,
+    stroke: 12,
+  });
+}

@@ -1,0 +1,29 @@
+import type { FeatureCollection } from "geojson";
+import { metresPerPoint } from "../camera/pose";
+import type { Maneuver } from "../directions/route";
+import { bearingDeg, movePoint } from "../geo/coordinates";
+import { lineLengthM, type MeasuredLine, pointAlong, pointsBetween } from "../geo/measured-line";
+import { areaShape, collect, lineShape, NO_SHAPES } from "./geojson";
+import { routeWidthPoints } from "./route-width";
+
+export const ARROW_MIN_ZOOM = 13.5;
+
+/** The arrow on the road through a maneuver. Its size follows the route's width, so it depends on the zoom. */
+export function roadArrowShapes(line: MeasuredLine, maneuver: Maneuver, zoom: number): FeatureCollection {
+  if (maneuver.type === "depart" || maneuver.type === "arrive") return NO_SHAPES;
+  const widthM = routeWidthPoints(zoom) * metresPerPoint(zoom, pointAlong(line, maneuver.atDistanceM).lat);
+  const headM = 1.7 * widthM;
+  const neckAtM = Math.min(maneuver.endDistanceM + 2.4 * widthM, lineLengthM(line) - headM);
+  if (neckAtM <= maneuver.endDistanceM) return NO_SHAPES;
+
+  const shaft = pointsBetween(line, Math.max(0, maneuver.atDistanceM - 4 * widthM), neckAtM);
+  const neck = shaft[shaft.length - 1];
+  // Square to the shaft's end, even when the road turns again under the head.
+  const towardsDeg = bearingDeg(pointAlong(line, neckAtM - widthM / 2), neck);
+  const head = [
+    movePoint(neck, towardsDeg - 90, 1.05 * widthM),
+    movePoint(neck, towardsDeg, headM),
+    movePoint(neck, towardsDeg + 90, 1.05 * widthM),
+  ];
+  return collect([lineShape(shaft, { part: "shaft" }), areaShape(head, { part: "head" })]);
+}

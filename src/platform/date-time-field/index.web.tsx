@@ -1,0 +1,31 @@
+import { type ReactElement, useState } from "react";
+import { FONT, RADIUS, SIZE, SPACE, usePalette, useScheme } from "@/theme";
+import type { DateTimeFieldProps } from "./field-props";
+
+/** The input wants local time, written as ISO without a zone. */
+function localIsoMinute(timeMs: number): string {
+  return new Date(timeMs - new Date(timeMs).getTimezoneOffset() * 60_000).toISOString().slice(0, 16);
+}
+
+export function DateTimeField({ label, timeMs, onChange }: DateTimeFieldProps): ReactElement {
+  const { text, background, outline } = usePalette();
+  const [firstValue] = useState(() => localIsoMinute(timeMs));
+  return (
+    <input
+      type="datetime-local"
+      aria-label={label}
+      defaultValue={firstValue}
+      onChange={({ target }) => onChange(new Date(target.value).getTime())}
+      style={{
+        minHeight: SIZE.button,
+        padding: `0 ${SPACE.md}px`,
+        font: `18px ${FONT.medium}`,
+        color: text,
+        background,
+        border: `1px solid ${outline}`,
+        borderRadius: RADIUS.field,
+        colorScheme: useScheme(),
+      }}
+    />
+  );
+}
