@@ -1,7 +1,22 @@
-import { type LatLon, turnAngleDeg } from "../geo/coordinates";
+import type { LatLon } from "../geo/coordinates";
 import type { RoadPath } from "../routing/road-path";
+import { narrowedByNext } from "./lanes/lane-advice";
+import { arrival, departure, describeStep, turningBack } from "./maneuvers";
+import {
+  dropRoundaboutApproaches,
+  joinSlipLanes,
+  joinSplitTurns,
+  straightenJogs,
+} from "./passes/compound-junctions";
+import { findDecisions } from "./passes/decisions";
+import { addMerges } from "./passes/merges";
+import { joinRetornos } from "./passes/retornos";
+import type { Pass } from "./passes/rewrite";
+import { endM } from "./path-geometry";
 import { maneuverPrompt, maneuverText } from "./prompts";
 import type { Maneuver, Route, Wording } from "./route";
+import { summarise } from "./route-summary";
+import { LENGTHS_M } from "./thresholds";
 
 export interface RouteOptions {
   destination: LatLon;
@@ -11,43 +26,47 @@ export interface RouteOptions {
   headingDeg?: number;
 }
 
+/** From what the map draws to what the driver perceives. Larger patterns go first. */
+const PASSES: Pass[] = [
+  joinRetornos,
+  joinSlipLanes,
+  straightenJogs,
+  joinSplitTurns,
+  dropRoundaboutApproaches,
+  addMerges,
+];
+
+/** The first and last segments that are really driven. A moving car is on its first one, however little is left of it. */
+function drivenRange({ segments, distanceM }: RoadPath, isMoving: boolean): [first: number, last: number] {
+  let first = 0;
+  let last = segments.length - 1;
+  while (last > 0 && distanceM - segments[last].startM < LENGTHS_M.stub) last--;
+  while (!isMoving && first < last && endM(segments[first]) < LENGTHS_M.stub) first++;
+  return [first, last];
+}
+
+function findManeuvers(path: RoadPath, { destination, headingDeg }: RouteOptions): Maneuver[] {
+  const [first, last] = drivenRange(path, headingDeg !== undefined);
+  const steps = PASSES.reduce((found, pass) => pass(found, path), findDecisions(path, first, last));
+  const uturn = turningBack(path, headingDeg);
+  return [
+    departure(path, first, steps[0]?.from ?? last),
+    ...(uturn ? [uturn] : []),
+    ...steps.map((_, index) => describeStep(path, steps, index)),
+    arrival(path, last, destination),
+  ];
+}
+
 /** Turns the roads of a path into what the driver is shown and told. */
-export function buildRoute(path: RoadPath, { destination, wording, isAlternative }: RouteOptions): Route {
-  const { segments } = path;
-  const maneuvers: Maneuver[] = [];
-  const add = (
-    from: number,
-    atDistanceM: number,
-    fields: Partial<Maneuver> & Pick<Maneuver, "type">,
-  ): void => {
-    const approachKmh = segments[from].road.speedLimitKmh ?? segments[from].freeFlowKmh;
-    const blank = { endDistanceM: atDistanceM, turnAngleDeg: 0, text: "", spoken: "" };
-    const maneuver: Maneuver = { ...blank, atDistanceM, approachKmh, ...fields };
+export function buildRoute(path: RoadPath, options: RouteOptions): Route {
+  const { destination, wording, isAlternative } = options;
+  const maneuvers = findManeuvers(path, options);
+  // Backwards, so that a run of close maneuvers narrows the lanes of its first.
+  for (let i = maneuvers.length - 1; i >= 0; i--) {
+    const maneuver = maneuvers[i];
+    if (maneuver.lanes) maneuver.lanes = narrowedByNext(maneuver, maneuvers[i + 1]);
     maneuver.text = maneuverText(maneuver, wording);
     maneuver.spoken = maneuverPrompt({ maneuver }, wording);
-    maneuvers.push(maneuver);
-  };
-  add(0, 0, { type: "depart", streetName: segments[0].road.name, bearingDeg: segments[0].startBearingDeg });
-  for (let i = 1; i < segments.length; i++) {
-    const { road, startM, startBearingDeg } = segments[i];
-    const angleDeg = turnAngleDeg(segments[i - 1].endBearingDeg, startBearingDeg);
-    if (Math.abs(angleDeg) < 40 || segments[i - 1].branches.length === 0) continue;
-    add(i - 1, startM, {
-      type: angleDeg > 0 ? "turnRight" : "turnLeft",
-      side: angleDeg > 0 ? "right" : "left",
-      sharpness: "normal",
-      turnAngleDeg: angleDeg,
-      streetName: road.name ?? road.ref,
-    });
   }
-  add(segments.length - 1, path.distanceM, { type: "arrive" });
-  return {
-    ...path,
-    destination,
-    isAlternative,
-    maneuvers,
-    hasTolls: segments.some(({ road }) => road.isToll),
-    hasFerry: segments.some(({ road }) => road.roadClass === "ferry"),
-    unpavedM: segments.reduce((sum, { road, lengthM }) => sum + (road.isUnpaved ? lengthM : 0), 0),
-  };
+  return { ...path, ...summarise(path), destination, isAlternative, maneuvers };
 }

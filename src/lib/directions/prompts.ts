@@ -1,7 +1,9 @@
 import { roundDistance, speedInUnits } from "./formats";
+import { laneAdviceFor } from "./lanes/lane-advice";
 import type { Notice } from "./notice";
 import type { Language, Maneuver, Wording } from "./route";
 import { spokenName } from "./speech/spoken-name";
+import { LENGTHS_M } from "./thresholds";
 import { ENGLISH } from "./wording/english";
 import { type Labels, type Phrasebook, sideOf } from "./wording/phrasebook";
 import { PORTUGUESE } from "./wording/portuguese";
@@ -32,10 +34,14 @@ function spokenDistance(distanceM: number, { language, units }: Wording): string
   return PHRASEBOOKS[language].distance(roundDistance(Math.max(10, distanceM), units));
 }
 
-function spokenLabels({ streetName, sign }: Maneuver, { language, streetNamesOn }: Wording): Labels {
+/** A sign's place is said where signs are what a driver steers by, or where there is no name to say. */
+function spokenLabels({ type, streetName, sign }: Maneuver, { language, streetNamesOn }: Wording): Labels {
   const say = (name?: string): string | undefined => name && spokenName(name, language);
   const exitRef = say(sign?.exitRef);
-  return streetNamesOn ? { exitRef, street: say(streetName), towards: say(sign?.towards[0]) } : { exitRef };
+  if (!streetNamesOn) return { exitRef };
+  const street = say(streetName);
+  const towards = type === "exit" || type === "keep" || !street ? say(sign?.towards[0]) : undefined;
+  return { exitRef, street, towards: towards && street?.includes(towards) ? undefined : towards };
 }
 
 /** What the voice says about a maneuver. */
@@ -46,20 +52,30 @@ export function maneuverPrompt(
   const phrases = PHRASEBOOKS[wording.language];
   const isAhead = distanceM !== undefined && maneuver.type !== "depart";
   let phrase = phrases.action(maneuver, isBrief ? {} : spokenLabels(maneuver, wording), isAhead);
+  const advice =
+    isAhead && !isBrief && distanceM >= LENGTHS_M.laneAdvice ? laneAdviceFor(maneuver) : undefined;
+  if (advice) phrase = phrases.withLanes(advice, phrase);
   if (isAhead) phrase = phrases.inDistance(spokenDistance(distanceM, wording), phrase);
-  if (then) phrase = phrases.andThen(phrase, phrases.action(then, {}, true), then);
+  if (then) phrase = phrases.andThen(phrase, phrases.action(then, {}, true));
   return sentence(phrase);
 }
 
 /** For the moment of leaving a roundabout too large to count exits in. */
 export function roundaboutExitPrompt(maneuver: Maneuver, wording: Wording): string {
-  return sentence(PHRASEBOOKS[wording.language].leaveRoundabout(spokenLabels(maneuver, wording)));
+  return maneuverPrompt({ maneuver: { ...maneuver, startsInside: true } }, wording);
 }
 
 /** The instruction for the screen. It keeps names as mapped, whether or not they are spoken. */
 export function maneuverText(maneuver: Maneuver, { language }: Pick<Wording, "language">): string {
   const { streetName: street, sign } = maneuver;
-  const labels = { street, exitRef: sign?.exitRef, towards: sign?.towards.slice(0, 2).join(" / ") };
+  const labels = {
+    street,
+    exitRef: sign?.exitRef,
+    towards: sign?.towards
+      .filter((place) => place !== street)
+      .slice(0, 2)
+      .join(" / "),
+  };
   return capitalised(PHRASEBOOKS[language].action(maneuver, labels, false));
 }
 

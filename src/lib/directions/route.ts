@@ -54,8 +54,12 @@ export interface Maneuver {
   bearingDeg?: number;
   /** Which exit of a roundabout, counting from 1; absent when the route ends inside it. */
   exitNumber?: number;
+  /** The route starts in this roundabout, so the maneuver is at its exit. */
+  startsInside?: boolean;
   /** For the screen: the name of the road taken, or else its number. */
   streetName?: string;
+  /** The road taken has the name of the road that leads here. */
+  staysOnRoad?: boolean;
   sign?: Sign;
   /** Left to right; present only with lane data and at least one recommended lane. */
   lanes?: Lane[];

@@ -1,6 +1,14 @@
 import { type DistanceUnit, formatNumber } from "../formats";
 import type { Maneuver } from "../route";
-import { compassPoint, type Labels, type Phrasebook, type Side, sideOf } from "./phrasebook";
+import {
+  compassPoint,
+  type Labels,
+  type Phrasebook,
+  ferryName,
+  retornoSide,
+  type Side,
+  sideOf,
+} from "./phrasebook";
 
 const COMPASS = ["north", "northeast", "east", "southeast", "south", "southwest", "west", "northwest"];
 const ORDINALS = ["first", "second", "third", "fourth", "fifth", "sixth", "seventh", "eighth", "ninth"];
@@ -16,13 +24,18 @@ function onSide(side?: Side): string {
   return side ? ` on the ${side}` : "";
 }
 
-function where(preposition: "on" | "onto", { street, towards }: Labels): string {
+function where(preposition: "on" | "onto" | "to stay on", { street, towards }: Labels): string {
   return (street ? ` ${preposition} ${street}` : "") + (towards ? ` toward ${towards}` : "");
 }
 
-function turn({ sharpness }: Maneuver, side: Side, labels: Labels): string {
+/** Where a turn or fork leads. */
+function onward({ staysOnRoad }: Maneuver, labels: Labels): string {
+  return where(staysOnRoad ? "to stay on" : "onto", labels);
+}
+
+function turn(maneuver: Maneuver, side: Side, labels: Labels): string {
   const verb = { slight: "bear", normal: "turn", sharp: "make a sharp" };
-  return `${verb[sharpness ?? "normal"]} ${side}${where("onto", labels)}`;
+  return `${verb[maneuver.sharpness ?? "normal"]} ${side}${onward(maneuver, labels)}`;
 }
 
 function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
@@ -35,21 +48,22 @@ function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
     case "turnRight":
       return turn(maneuver, "right", labels);
     case "keep":
-      return side ? `keep ${side}${where("onto", labels)}` : `go straight${where("onto", labels)}`;
+      return (side ? `keep ${side}` : "go straight") + onward(maneuver, labels);
     case "exit":
       return `take ${labels.exitRef ? `exit ${labels.exitRef}` : "the exit"}${onSide(side)}${where("onto", labels)}`;
     case "merge":
       return `merge${where("onto", { ...labels, street: labels.street ?? "the main road" })}`;
     case "uturn":
-      return `make a U-turn${onSide(side)}${where("onto", labels)}`;
+      return `make a U-turn${onSide(retornoSide(maneuver))}${where(maneuver.staysOnRoad ? "on" : "onto", labels)}`;
     case "roundabout": {
+      if (maneuver.startsInside) return `leave the roundabout${where("onto", labels)}`;
       if (!maneuver.exitNumber) return "enter the roundabout";
       const ordinal = ORDINALS[maneuver.exitNumber - 1];
       const exit = ordinal ? `the ${ordinal} exit` : `exit ${maneuver.exitNumber}`;
       return `at the roundabout, take ${exit}${where("onto", labels)}`;
     }
     case "ferry":
-      return "take the ferry";
+      return `take the${ferryName(labels)} ferry`;
     case "arrive":
       if (side) return `your destination ${isAhead ? "will be" : "is"}${onSide(side)}`;
       return isAhead ? "you will reach your destination" : "your destination is just ahead";
@@ -58,11 +72,13 @@ function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
 
 export const ENGLISH: Phrasebook = {
   action,
-  withLanes: ({ position, count }, instruction) =>
-    `use the ${position} ${count === 1 ? "lane" : `${LANE_COUNTS[count - 2] ?? count} lanes`} to ${instruction}`,
+  withLanes({ position, count, skipped }, instruction) {
+    if (skipped > 0) return `use the ${ORDINALS[skipped]} lane from the ${position} to ${instruction}`;
+    const lanes = count === 1 ? "lane" : `${LANE_COUNTS[count - 2] ?? count} lanes`;
+    return `use the ${position} ${lanes} to ${instruction}`;
+  },
   inDistance: (distance, rest) => `in ${distance}, ${rest}`,
   andThen: (first, second) => `${first}, then ${second}`,
-  leaveRoundabout: (labels) => `leave the roundabout${where("onto", labels)}`,
   distance: ({ amount, unit }) => `${formatNumber(amount, "en")} ${UNITS[unit][amount === 1 ? 0 : 1]}`,
   fixed: {
     rerouting: "rerouting",

@@ -14,6 +14,8 @@ export interface Labels {
 export interface LaneAdvice {
   position: Side | "middle";
   count: number;
+  /** Lanes between the run and that side: 1 for "the second lane from the left". */
+  skipped: number;
 }
 
 /** One language's sentences. They come without a leading capital or a full stop, so that they can be chained. */
@@ -22,8 +24,7 @@ export interface Phrasebook {
   action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string;
   withLanes(advice: LaneAdvice, action: string): string;
   inDistance(distance: string, rest: string): string;
-  andThen(first: string, second: string, secondManeuver: Maneuver): string;
-  leaveRoundabout(labels: Labels): string;
+  andThen(first: string, second: string): string;
   distance(distance: RoundedDistance): string;
   fixed: Record<"rerouting" | "noRoute" | "gpsLost" | "gpsBack", string>;
   hazard(kind: "tollBooth" | "speedBump", distance?: string): string;
@@ -39,4 +40,14 @@ export function sideOf({ side }: Pick<Maneuver, "side">): Side | undefined {
 /** An index into the eight points of the compass, from north. */
 export function compassPoint(bearingDeg = 0): number {
   return Math.round(bearingDeg / 45) % 8;
+}
+
+/** A U-turn on the spot has no side worth saying; a retorno's entry does. */
+export function retornoSide(maneuver: Maneuver): Side | undefined {
+  return maneuver.endDistanceM > maneuver.atDistanceM ? sideOf(maneuver) : undefined;
+}
+
+/** A crossing's name, after a space, less the word for a ferry that the sentence already has. */
+export function ferryName({ street = "" }: Labels): string {
+  return ` ${street.replace(/^(balsa|ferry[- ]?boat|ferry|travessia)( |$)/i, "")}`.trimEnd();
 }

@@ -2,7 +2,15 @@ import { type DistanceUnit, formatNumber } from "../formats";
 import type { Maneuver } from "../route";
 import { cardinalWords, ordinalWords } from "../speech/number-words";
 import { isMasculineName } from "../speech/street-types";
-import { compassPoint, type Labels, type Phrasebook, type Side, sideOf } from "./phrasebook";
+import {
+  compassPoint,
+  type Labels,
+  type Phrasebook,
+  ferryName,
+  retornoSide,
+  type Side,
+  sideOf,
+} from "./phrasebook";
 
 const SIDES = { left: "esquerda", right: "direita" };
 const COMPASS = ["norte", "nordeste", "leste", "sudeste", "sul", "sudoeste", "oeste", "noroeste"];
@@ -27,9 +35,14 @@ function where(preposition: keyof typeof CONTRACTIONS, { street, towards }: Labe
   return towards ? `${road}, sentido ${towards}` : road;
 }
 
-function turn({ sharpness }: Maneuver, side: Side, labels: Labels): string {
+/** Where a turn leads. */
+function onward({ staysOnRoad }: Maneuver, labels: Labels): string {
+  return (staysOnRoad && labels.street ? " para continuar" : "") + where("em", labels);
+}
+
+function turn(maneuver: Maneuver, side: Side, labels: Labels): string {
   const verb = { slight: "vire levemente", normal: "vire", sharp: "faça a curva fechada" };
-  return verb[sharpness ?? "normal"] + toSide(side) + where("em", labels);
+  return verb[maneuver.sharpness ?? "normal"] + toSide(side) + onward(maneuver, labels);
 }
 
 function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
@@ -42,20 +55,20 @@ function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
     case "turnRight":
       return turn(maneuver, "right", labels);
     case "keep":
-      return side
-        ? `mantenha-se${toSide(side)}${where("em", labels)}`
-        : `siga em frente${where("por", labels)}`;
+      if (!side) return `siga em frente${where("por", labels)}`;
+      return `mantenha-se${toSide(side)}${where(maneuver.staysOnRoad ? "em" : "para", labels)}`;
     case "exit":
       return `pegue a saída${labels.exitRef ? ` ${labels.exitRef}` : ""}${toSide(side)}${where("para", labels)}`;
     case "merge":
       return `entre${where("em", { ...labels, street: labels.street ?? "via principal" })}`;
     case "uturn":
-      return `faça o retorno${toSide(side)}${where("para", labels)}`;
+      return `faça o retorno${toSide(retornoSide(maneuver))}${where("em", labels)}`;
     case "roundabout":
+      if (maneuver.startsInside) return `saia da rotatória${where("por", labels)}`;
       if (!maneuver.exitNumber) return "entre na rotatória";
       return `na rotatória, pegue a ${ordinalWords(maneuver.exitNumber, true)} saída${where("para", labels)}`;
     case "ferry":
-      return "pegue a balsa";
+      return `pegue a balsa${ferryName(labels)}`;
     case "arrive":
       if (side) return `seu destino ${isAhead ? "estará" : "fica"}${toSide(side)}`;
       return isAhead ? "você chegará ao destino" : "seu destino fica logo à frente";
@@ -64,15 +77,14 @@ function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
 
 export const PORTUGUESE: Phrasebook = {
   action,
-  withLanes({ position, count }, instruction) {
-    const lanes = count === 1 ? "a faixa" : `as ${cardinalWords(count, true)} faixas`;
+  withLanes({ position, count, skipped }, instruction) {
+    const one = skipped > 0 ? `a ${ordinalWords(skipped + 1, true)} faixa` : "a faixa";
+    const lanes = count === 1 ? one : `as ${cardinalWords(count, true)} faixas`;
     const place = position === "middle" ? "do meio" : `da ${SIDES[position]}`;
     return `use ${lanes} ${place} para ${instruction.replace(/^\S+/, (verb) => INFINITIVES[verb])}`;
   },
   inDistance: (distance, rest) => `em ${distance}, ${rest}`,
-  andThen: (first, second, { type, exitNumber }) =>
-    `${first} e depois${type === "roundabout" && exitNumber ? "," : ""} ${second}`,
-  leaveRoundabout: (labels) => `saia da rotatória${where("por", labels)}`,
+  andThen: (first, second) => `${first} e depois${second.startsWith("na ") ? "," : ""} ${second}`,
   // The plural starts at two: "1,5 quilômetro".
   distance: ({ amount, unit }) => `${formatNumber(amount, "pt-BR")} ${UNITS[unit]}${amount < 2 ? "" : "s"}`,
   fixed: {

@@ -1,0 +1,45 @@
+import type { RoadPath } from "../../routing/road-path";
+import type { Step } from "../step";
+import { junctionStep } from "./junctions";
+import { pointRoundaboutStep, roundaboutStep, touchesRoundabout } from "./roundabouts";
+
+/** Features and junctions are measured separately, and may disagree by rounding. */
+const SAME_SPOT_M = 1;
+
+/** One step for each place, from segment `first` to segment `last`, where the driver must choose or act. */
+export function findDecisions(path: RoadPath, first: number, last: number): Step[] {
+  const { segments } = path;
+  const miniRoundaboutsM = path.features
+    .filter(({ kind }) => kind === "miniRoundabout")
+    .map(({ atDistanceM }) => atDistanceM);
+  let nextMini = 0;
+
+  const stepAfter = (from: number): Step | undefined => {
+    const approach = segments[from];
+    const onward = segments[from + 1];
+    const to = from + 1;
+    if (onward.road.roadClass === "ferry") {
+      return approach.road.roadClass === "ferry" ? undefined : { type: "ferry", from, to, turnAngleDeg: 0 };
+    }
+    if (approach.road.isRoundabout) return from === first ? roundaboutStep(path, from, true) : undefined;
+    if (onward.road.isRoundabout) return roundaboutStep(path, to, false);
+
+    while (nextMini < miniRoundaboutsM.length && miniRoundaboutsM[nextMini] < onward.startM - SAME_SPOT_M)
+      nextMini++;
+    const isMini =
+      nextMini < miniRoundaboutsM.length && miniRoundaboutsM[nextMini] < onward.startM + SAME_SPOT_M;
+    const isTurningBack = (approach.id ^ 1) === onward.id;
+    if ((isMini && approach.branches.length > 0) || touchesRoundabout(approach)) {
+      return pointRoundaboutStep(path, from, isTurningBack);
+    }
+    if (isTurningBack) return { type: "uturn", from, to, turnAngleDeg: -180, side: "left" };
+    return junctionStep(path, from);
+  };
+
+  const steps: Step[] = [];
+  for (let from = first; from < last; from++) {
+    const step = stepAfter(from);
+    if (step) steps.push(step);
+  }
+  return steps;
+}

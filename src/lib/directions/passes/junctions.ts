@@ -1,0 +1,120 @@
+import type { Branch, PathSegment, RoadPath } from "../../routing/road-path";
+import { branchAngleDeg, netAngleDeg } from "../path-geometry";
+import { isSameRoad } from "../road-names";
+import { isHighway, type Standing, standingOf } from "../road-standing";
+import { sideOfAngle, type Step, turnStep } from "../step";
+import { ANGLES_DEG, OBVIOUS_MARGINS_DEG } from "../thresholds";
+
+interface OtherRoad {
+  angleDeg: number;
+  standing: Standing;
+  branch: Branch;
+}
+
+interface Junction {
+  approach: PathSegment;
+  onward: PathSegment;
+  angleDeg: number;
+  others: OtherRoad[];
+}
+
+/** Straight on, with every other way out well to the side. Most junctions are, so this allocates nothing. */
+function isPlainCrossing(approach: PathSegment, angleDeg: number): boolean {
+  const size = Math.abs(angleDeg);
+  if (size > ANGLES_DEG.straight) return false;
+  const { branches } = approach;
+  for (let i = 0; i < branches.length; i++) {
+    if (!branches[i].canEnter) continue;
+    if (Math.abs(branchAngleDeg(approach, branches[i])) < size + OBVIOUS_MARGINS_DEG.main) return false;
+  }
+  return true;
+}
+
+/** A road that a driver who heard nothing might take instead. */
+function isRival({ angleDeg, standing, branch }: OtherRoad, junction: Junction): boolean {
+  return branch.canEnter && Math.abs(angleDeg) < Math.abs(junction.angleDeg) + OBVIOUS_MARGINS_DEG[standing];
+}
+
+/** The road itself curves, and whatever meets it there is plainly a side road. */
+function isBendPastSideRoads({ approach, onward, angleDeg, others }: Junction): boolean {
+  const staysOnRoad = isSameRoad(approach.road, onward.road);
+  const isGentle = Math.abs(angleDeg) <= ANGLES_DEG.bend;
+  return others.every(
+    (other) =>
+      other.standing === "minor" ||
+      (staysOnRoad && other.standing === "lesser" && (isGentle || isBehind(other, angleDeg))),
+  );
+}
+
+/** On the outside of the bend and off to the side, so it does not look like a way on. */
+function isBehind(other: OtherRoad, angleDeg: number): boolean {
+  return Math.abs(other.angleDeg) > ANGLES_DEG.sharp && other.angleDeg * angleDeg < 0;
+}
+
+/** Joining other traffic at a shallow angle, with nowhere else to go. */
+function isForcedVeer({ angleDeg, others }: Junction): boolean {
+  return (
+    Math.abs(angleDeg) <= ANGLES_DEG.bend &&
+    others.every(
+      (other) =>
+        other.standing === "minor" || (!other.branch.canEnter && Math.abs(other.angleDeg) > ANGLES_DEG.veer),
+    )
+  );
+}
+
+function leavesHighway({ approach, onward, angleDeg, others }: Junction): boolean {
+  if (!isHighway(approach) || Math.abs(angleDeg) > ANGLES_DEG.bend) return false;
+  if (!onward.road.isLink && !onward.road.isOneWay) return false;
+  return (
+    others.some(({ standing, branch }) => branch.canEnter && standing === "main" && !branch.road.isLink) &&
+    !isHighway(onward)
+  );
+}
+
+/** Which prong of a fork the route is. */
+function forkSide(angleDeg: number, prongs: OtherRoad[]): Step["side"] {
+  const hasLeft = prongs.some((prong) => prong.angleDeg < angleDeg);
+  const hasRight = prongs.some((prong) => prong.angleDeg >= angleDeg);
+  return hasLeft && hasRight ? "straight" : hasLeft ? "right" : "left";
+}
+
+function stepAt(junction: Junction, from: number): Step | undefined {
+  const { angleDeg, others } = junction;
+  const size = Math.abs(angleDeg);
+  const rivals = others.filter((other) => isRival(other, junction));
+  const isObvious = size <= ANGLES_DEG.veer || isBendPastSideRoads(junction) || isForcedVeer(junction);
+  if (rivals.length === 0 && isObvious) return undefined;
+
+  const step = { from, to: from + 1, turnAngleDeg: angleDeg };
+  const prongs = others.filter(
+    (other) =>
+      rivals.includes(other) ||
+      (other.branch.canEnter &&
+        other.standing !== "minor" &&
+        Math.abs(other.angleDeg - angleDeg) < ANGLES_DEG.straight),
+  );
+  if (leavesHighway(junction)) {
+    const mains = others.filter(({ standing, branch }) => branch.canEnter && standing === "main");
+    return { ...step, type: "exit", side: sideOfAngle(angleDeg - mains[0].angleDeg) };
+  }
+  const isFork = rivals.some((rival) => Math.abs(rival.angleDeg - angleDeg) < ANGLES_DEG.fork);
+  if (size <= ANGLES_DEG.straight && !isFork) return { ...step, type: "keep", side: "straight" };
+  if (size <= ANGLES_DEG.veer && rivals.length > 0)
+    return { ...step, type: "keep", side: forkSide(angleDeg, prongs) };
+  return turnStep(from, from + 1, angleDeg);
+}
+
+/** What to say, if anything, at the ordinary junction at the end of a segment. */
+export function junctionStep(path: RoadPath, from: number): Step | undefined {
+  const approach = path.segments[from];
+  if (approach.branches.length === 0) return undefined;
+  const angleDeg = netAngleDeg(path, from, from + 1);
+  if (isPlainCrossing(approach, angleDeg)) return undefined;
+  const onward = path.segments[from + 1];
+  const others = approach.branches.map((branch) => ({
+    branch,
+    angleDeg: branchAngleDeg(approach, branch),
+    standing: standingOf(branch.road, approach.road, onward.road),
+  }));
+  return stepAt({ approach, onward, angleDeg, others }, from);
+}
