@@ -1,27 +1,26 @@
 import "@/theme/global.css";
 import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
+import { ObstacleScreen } from "@/components/frame/obstacle-screen";
 import { SaveFailureBanner } from "@/components/frame/save-failure-banner";
 import { TripDialogs } from "@/components/trip/trip-dialogs";
 import { RootProviders } from "@/providers/root-providers";
-import { startApp } from "@/providers/start-up";
+import { startApp, useStartUpStore } from "@/providers/start-up";
 
 export { CrashScreen as ErrorBoundary } from "@/components/frame/crash-screen";
 
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement {
-  const [hasStarted, setHasStarted] = useState(false);
+  const { hasStarted, obstacle } = useStartUpStore();
   useEffect(() => {
-    void startApp().then(() => {
-      setHasStarted(true);
-      SplashScreen.hide();
-    });
+    void startApp().then(SplashScreen.hideAsync);
   }, []);
 
   return (
     <RootProviders>
+      {obstacle && <ObstacleScreen obstacle={obstacle} />}
       {hasStarted && (
         <>
           <Stack screenOptions={{ headerShown: false }} />

@@ -1,3 +1,5 @@
+import { create } from "zustand";
+import { keepAppOffline, takeOverStorage, type Obstacle } from "@/platform/app-host/app-host";
 import { startMapPackage } from "@/store/map-package/start-up";
 import { startOnlineFeatures } from "@/store/online/start-up";
 import { startPlaces } from "@/store/places/start-up";
@@ -10,7 +12,12 @@ async function startEach(...starts: (() => Promise<void>)[]): Promise<void> {
   await Promise.all(starts.map((start) => start().catch(console.error)));
 }
 
+export const useStartUpStore = create<{ hasStarted: boolean; obstacle?: Obstacle }>(() => ({
+  hasStarted: false,
+}));
+
 async function startStores(): Promise<void> {
+  await takeOverStorage((obstacle) => useStartUpStore.setState({ obstacle }));
   await startEach(loadSettings, startMapPackage);
   await startEach(startPlaces, startOnlineFeatures, startTrips);
 }
@@ -19,6 +26,9 @@ let starting: Promise<void> | undefined;
 
 /** Runs once, behind the splash screen, so that no screen flashes a default. */
 export function startApp(): Promise<void> {
-  starting ??= startEach(loadFonts, startStores);
+  starting ??= startEach(loadFonts, startStores).then(() => {
+    useStartUpStore.setState({ hasStarted: true, obstacle: undefined });
+    keepAppOffline();
+  });
   return starting;
 }

@@ -12,8 +12,11 @@ export interface StoredFormat<Value> {
 export interface StoredValue<Value> {
   /** Undefined when nothing usable is stored. Never rejects. */
   load(): Promise<Value | undefined>;
-  /** Saves run in order. A failure resolves to false, and is shown until a later save succeeds. */
-  save(value: Value): Promise<boolean>;
+  /**
+   * Saves run in order. A failure resolves to false, and a banner offers to try again until a later
+   * save succeeds. With `isQuiet` there is no banner: the caller shows the failure.
+   */
+  save(value: Value, options?: { isQuiet?: boolean }): Promise<boolean>;
 }
 
 /** For each key whose last save failed, the way to try again. */
@@ -66,7 +69,7 @@ export function storedValue<Value>(format: StoredFormat<Value>): StoredValue<Val
       });
     });
 
-  const save = (value: Value): Promise<boolean> =>
+  const save: StoredValue<Value>["save"] = (value, { isQuiet } = {}) =>
     inTurn(async () => {
       try {
         if (!isSafeToOverwrite) await read();
@@ -75,7 +78,7 @@ export function storedValue<Value>(format: StoredFormat<Value>): StoredValue<Val
         if (earlierFailure !== undefined) useFailedSavesStore.setState(others, true);
         return true;
       } catch {
-        useFailedSavesStore.setState({ [key]: () => save(value) });
+        if (!isQuiet) useFailedSavesStore.setState({ [key]: () => save(value) });
         return false;
       }
     });

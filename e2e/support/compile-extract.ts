@@ -1,0 +1,3 @@
+import { compiledExtract } from "../../mapmaker/testing/extracts";
+
+void compiledExtract(process.argv[2]).then(({ file }) => console.log(file));

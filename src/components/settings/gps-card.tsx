@@ -1,0 +1,3 @@
+export function GpsCard(): null {
+  return null;
+}
