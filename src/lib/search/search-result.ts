@@ -1,4 +1,5 @@
 import type { LatLon } from "../geo/coordinates";
+import type { Category } from "./categories";
 
 export interface SearchQuery {
   text: string;
@@ -10,6 +11,9 @@ export interface SearchResult extends LatLon {
   kind: "address" | "street" | "town" | "place" | "coordinates";
   name: string;
   address: string;
+  category?: Category;
   /** The house number is interpolated, or is not on the map. */
   isApproximate?: boolean;
+  /** Part of the text does not fit this result, so only a person should choose it. */
+  isPartialMatch?: boolean;
 }

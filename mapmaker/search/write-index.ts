@@ -1,0 +1,131 @@
+import type { Database } from "better-sqlite3";
+import type { LatLon } from "@/lib/geo/coordinates";
+import { packHouses } from "@/lib/search/house-list";
+import {
+  cellTerm,
+  COARSE_CELL_DEG,
+  ENTRY_KINDS,
+  FINE_CELL_DEG,
+  labelTerms,
+  toUnits,
+  UNITS_PER_DEGREE,
+} from "@/lib/search/index-format";
+import { nameKey } from "@/lib/search/words";
+import type { BuildContext } from "../package-part";
+import type { AreaMap } from "./area-map";
+import type { FeatureSpill } from "./feature-spill";
+import { mergeFeatures } from "./merge-features";
+
+const SCHEMA = `
+  CREATE TABLE search_areas (
+    id INTEGER PRIMARY KEY, name TEXT, key TEXT, town INT, state TEXT, population INT, lat INT, lon INT);
+  CREATE INDEX search_areas_by_key ON search_areas (key);
+  CREATE TABLE search_towns (key TEXT, area INT, entry INT, population INT, PRIMARY KEY (key, area)) WITHOUT ROWID;
+  CREATE TABLE search_labels (id INTEGER PRIMARY KEY, kind INT, names TEXT, street TEXT);
+  CREATE TABLE search_entries (id INTEGER PRIMARY KEY, label INT, area INT, lat INT, lon INT);
+  CREATE TABLE search_houses (entry INTEGER PRIMARY KEY, houses TEXT);
+  CREATE TABLE search_postcodes (cep INT, entry INT, PRIMARY KEY (cep, entry)) WITHOUT ROWID;
+  CREATE VIRTUAL TABLE search_terms USING fts5 (
+    terms, content = '', detail = none, columnsize = 0, tokenize = "ascii tokenchars '_'");
+  INSERT INTO search_terms (search_terms, rank) VALUES ('automerge', 0), ('hashsize', 33554432);`;
+
+type SortedEntry = [
+  label: number,
+  area: number,
+  lat: number,
+  lon: number,
+  terms: string,
+  houses: string | null,
+  ceps: string | null,
+  isTown: number,
+];
+
+/** Neighbours get near ids, so a search reads few pages and the lists of ids are small. */
+function placeOrder({ lat, lon }: LatLon): number {
+  const row = Math.floor((lat + 90) / FINE_CELL_DEG);
+  const column = Math.floor((lon + 180) / FINE_CELL_DEG);
+  let order = 0;
+  for (let bit = 13; bit >= 0; bit--) order = order * 4 + ((row >> bit) & 1) * 2 + ((column >> bit) & 1);
+  return order;
+}
+
+function writeAreas(output: Database, { areas }: AreaMap): void {
+  const insert = output.prepare("INSERT INTO search_areas VALUES (?, ?, ?, ?, ?, ?, ?, ?)");
+  for (const { id, name, townId, state, population, lat, lon } of areas) {
+    insert.run(id, name, nameKey(name), townId, state, population, toUnits(lat), toUnits(lon));
+  }
+}
+
+/** Writes the labels, and spills the entries for sorting by place. Returns their count. */
+function writeLabels({ output, progress }: BuildContext, spill: FeatureSpill, areas: AreaMap): number {
+  spill.database.exec(
+    "CREATE TABLE entries (place INTEGER, label INTEGER, area INTEGER, lat INTEGER, lon INTEGER, terms, houses, ceps, is_town INTEGER)",
+  );
+  const spillEntry = spill.database.prepare("INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)");
+  const insertLabel = output.prepare("INSERT INTO search_labels VALUES (NULL, ?, ?, ?)");
+  let featureCount = 0;
+  let entryCount = 0;
+  for (const group of spill.groups()) {
+    const labels = new Map<string, { id: number; terms: string }>();
+    for (const entry of mergeFeatures(group, areas)) {
+      const { kind, names, street, houses, ceps } = entry;
+      const labelKey = `${kind}\n${names}\n${street}`;
+      let label = labels.get(labelKey);
+      if (!label) {
+        const id = Number(insertLabel.run(ENTRY_KINDS.indexOf(kind), names, street).lastInsertRowid);
+        labels.set(labelKey, (label = { id, terms: labelTerms(names, kind) }));
+      }
+      const houseList = houses.length > 0 ? packHouses(houses, entry) : null;
+      const cepList = ceps.length > 0 ? ceps.join() : null;
+      const point = [toUnits(entry.lat), toUnits(entry.lon)];
+      spillEntry.run(
+        placeOrder(entry),
+        label.id,
+        entry.areaId,
+        ...point,
+        label.terms,
+        houseList,
+        cepList,
+        Number(kind === "town"),
+      );
+      entryCount++;
+    }
+    progress("Joining streets and addresses", (featureCount += group.length) / spill.count);
+  }
+  return entryCount;
+}
+
+function writeEntries({ output, progress }: BuildContext, spill: FeatureSpill, entryCount: number): void {
+  const insertEntry = output.prepare("INSERT INTO search_entries VALUES (?, ?, ?, ?, ?)");
+  const insertTerms = output.prepare("INSERT INTO search_terms (rowid, terms) VALUES (?, ?)");
+  const insertHouses = output.prepare("INSERT INTO search_houses VALUES (?, ?)");
+  const insertPostcode = output.prepare("INSERT INTO search_postcodes VALUES (?, ?)");
+  const townEntries: [entry: number, area: number][] = [];
+  const sorted = spill.database.prepare<[], SortedEntry>(
+    "SELECT label, area, lat, lon, terms, houses, ceps, is_town FROM entries ORDER BY place, label",
+  );
+  let id = 0;
+  for (const [label, area, lat, lon, terms, houses, ceps, isTown] of sorted.raw().iterate()) {
+    const point = { lat: lat / UNITS_PER_DEGREE, lon: lon / UNITS_PER_DEGREE };
+    insertEntry.run(++id, label, area, lat, lon);
+    insertTerms.run(
+      BigInt(id),
+      `${terms} ${cellTerm(point, FINE_CELL_DEG)} ${cellTerm(point, COARSE_CELL_DEG)}`,
+    );
+    if (houses) insertHouses.run(id, houses);
+    for (const cep of ceps?.split(",") ?? []) insertPostcode.run(Number(cep), id);
+    if (isTown) townEntries.push([id, area]);
+    if (id % 10_000 === 0) progress("Writing the search index", id / entryCount);
+  }
+  const insertTown = output.prepare(
+    "INSERT INTO search_towns SELECT key, id, ?, population FROM search_areas WHERE id = ?",
+  );
+  for (const town of townEntries) insertTown.run(...town);
+  output.exec("INSERT INTO search_terms (search_terms) VALUES ('optimize')");
+}
+
+export function writeIndex(context: BuildContext, spill: FeatureSpill, areas: AreaMap): void {
+  context.output.exec(SCHEMA);
+  writeAreas(context.output, areas);
+  writeEntries(context, spill, writeLabels(context, spill, areas));
+}

@@ -1,0 +1,165 @@
+import { distanceM, type LatLon, METRES_PER_DEGREE, metresPerDegreeLon } from "../geo/coordinates";
+import type { PackageDatabase } from "../map-package/package-database";
+import { type House, unpackHouses } from "./house-list";
+import {
+  cellTerm,
+  COARSE_CELL_DEG,
+  ENTRY_KINDS,
+  type EntryKind,
+  FINE_CELL_DEG,
+  NAME_SEPARATOR,
+  UNITS_PER_DEGREE,
+} from "./index-format";
+
+/** A town, or a neighbourhood of one. */
+export interface Area extends LatLon {
+  id: number;
+  name: string;
+  key: string;
+  /** Its own id, for a town; 0 when no town is known. */
+  townId: number;
+  townName: string;
+  /** Two letters, or "". */
+  state: string;
+  /** Of the town. */
+  population: number;
+}
+
+/** A street within one town, a place, a town or a neighbourhood. */
+export interface Entry extends LatLon {
+  id: number;
+  kind: EntryKind;
+  names: string[];
+  /** A place's own street and number, or "". */
+  street: string;
+  areaId: number;
+}
+
+type EntryRow = Omit<Entry, "kind" | "names"> & { kind: number; names: string };
+
+/** Up to this many matches are simply sorted by distance. */
+const FEW_MATCHES = 300;
+/** Bounds the work when many entries match and none is within the widest ring. */
+const MOST_SORTED = 20_000;
+const RINGS = [
+  { cellDeg: FINE_CELL_DEG, reach: 1 },
+  { cellDeg: FINE_CELL_DEG, reach: 4 },
+  { cellDeg: COARSE_CELL_DEG, reach: 1 },
+  { cellDeg: COARSE_CELL_DEG, reach: 5 },
+];
+
+const MATCHES = "SELECT rowid FROM search_terms WHERE search_terms MATCH ?";
+
+/** Takes a latitude, a longitude, the scale of longitude, the parameters of `ids` and a count. */
+const nearestOf = (ids: string): string => `
+  SELECT e.id, l.kind, l.names, l.street, e.area AS areaId,
+    e.lat / ${UNITS_PER_DEGREE}.0 AS lat, e.lon / ${UNITS_PER_DEGREE}.0 AS lon
+  FROM (
+    SELECT * FROM (SELECT *, lat - ? AS north, (lon - ?) * ? AS east FROM search_entries WHERE id IN (${ids}))
+    ORDER BY north * north + east * east LIMIT ?
+  ) e JOIN search_labels l ON l.id = e.label`;
+
+const NEAREST_MATCHES = nearestOf(`${MATCHES} LIMIT ${MOST_SORTED}`);
+const NEAREST_LISTED = nearestOf("SELECT value FROM json_each(?)");
+const NEAREST_POSTCODES = nearestOf("SELECT entry FROM search_postcodes WHERE cep BETWEEN ? AND ?");
+const NEAREST_TOWNS = nearestOf(
+  "SELECT entry FROM search_towns WHERE key BETWEEN ? AND ? ORDER BY population DESC LIMIT 5",
+);
+const FIRST_MATCHES = `SELECT json_group_array(rowid) AS ids, count(*) AS count FROM (${MATCHES} LIMIT ${FEW_MATCHES})`;
+const AREAS = `
+  SELECT a.id, a.name, a.key, a.town AS townId, coalesce(t.name, '') AS townName, coalesce(t.state, '') AS state,
+    coalesce(t.population, 0) AS population, a.lat / ${UNITS_PER_DEGREE}.0 AS lat, a.lon / ${UNITS_PER_DEGREE}.0 AS lon
+  FROM search_areas a LEFT JOIN search_areas t ON t.id = a.town`;
+const AREAS_BY_ID = `${AREAS} WHERE a.id IN (SELECT value FROM json_each(?))`;
+const AREAS_BY_KEY = `${AREAS} WHERE a.key = ?
+  ORDER BY a.town IN (SELECT value FROM json_each(?)) DESC, a.id = a.town DESC, abs(a.lat - ?) + abs(a.lon - ?) LIMIT 12`;
+const TOWNS_BY_PREFIX = `${AREAS} WHERE a.id IN (
+  SELECT area FROM search_towns WHERE key BETWEEN ? AND ? ORDER BY population DESC LIMIT 3)`;
+
+function cellsAround(point: LatLon, cellDeg: number, reach: number): string {
+  const terms: string[] = [];
+  for (let north = -reach; north <= reach; north++) {
+    for (let east = -reach; east <= reach; east++) terms.push(cellTerm(point, cellDeg, north, east));
+  }
+  return terms.join(" OR ");
+}
+
+/** All the SQL of the search. `terms` is an FTS5 expression made of word keys and our own terms, never of raw text. */
+export class IndexReader {
+  private readonly areas = new Map<number, Area>();
+
+  constructor(private readonly database: PackageDatabase) {}
+
+  /** The nearest matches, searched in widening rings until `enough` are surely the nearest. */
+  nearest(terms: string, point: LatLon, count: number, enough: number): Entry[] {
+    const [first] = this.database.all<{ ids: string; count: number }>(FIRST_MATCHES, [terms]);
+    if (first.count === 0) return [];
+    if (first.count < FEW_MATCHES) return this.entries(NEAREST_LISTED, [first.ids], point, count);
+    for (const { cellDeg, reach } of RINGS) {
+      const found = this.within(terms, point, count, cellDeg, reach);
+      const coveredM = reach * cellDeg * metresPerDegreeLon(point.lat);
+      if (found.filter((entry) => distanceM(entry, point) <= coveredM).length >= enough) return found;
+    }
+    return this.entries(NEAREST_MATCHES, [terms], point, count);
+  }
+
+  /** The nearest entries within a few kilometres; of any name when `terms` is empty. */
+  within(terms: string, point: LatLon, count: number, cellDeg = FINE_CELL_DEG, reach = 1): Entry[] {
+    const cells = cellsAround(point, cellDeg, reach);
+    return this.entries(NEAREST_MATCHES, [terms ? `(${terms}) AND (${cells})` : cells], point, count);
+  }
+
+  withPostcodes(first: number, last: number, point: LatLon, count: number): Entry[] {
+    return this.entries(NEAREST_POSTCODES, [first, last], point, count);
+  }
+
+  /** The largest towns whose key starts so. */
+  townEntries(keyStart: string, point: LatLon): Entry[] {
+    return this.entries(NEAREST_TOWNS, [keyStart, `${keyStart}~`], point, 5);
+  }
+
+  townsStartingWith(keyStart: string): Area[] {
+    return this.database.all<Area>(TOWNS_BY_PREFIX, [keyStart, `${keyStart}~`]);
+  }
+
+  /** Of the many called "Centro", those in the given towns come first, then the nearest. */
+  areasNamed(key: string, townIds: readonly number[], { lat, lon }: LatLon): Area[] {
+    const params = [key, JSON.stringify(townIds), lat * UNITS_PER_DEGREE, lon * UNITS_PER_DEGREE];
+    return this.database.all<Area>(AREAS_BY_KEY, params);
+  }
+
+  area(id: number): Area | undefined {
+    this.loadAreas([id]);
+    return this.areas.get(id);
+  }
+
+  houses(street: Entry): House[] {
+    const sql = "SELECT houses FROM search_houses WHERE entry = ?";
+    const [row] = this.database.all<{ houses: string }>(sql, [street.id]);
+    return row ? unpackHouses(row.houses, street) : [];
+  }
+
+  private loadAreas(ids: readonly number[]): void {
+    const missing = ids.filter((id) => id !== 0 && !this.areas.has(id));
+    if (missing.length === 0) return;
+    for (const area of this.database.all<Area>(AREAS_BY_ID, [JSON.stringify(missing)])) {
+      this.areas.set(area.id, area);
+    }
+  }
+
+  private entries(sql: string, params: readonly (string | number)[], point: LatLon, count: number): Entry[] {
+    const eastScale = metresPerDegreeLon(point.lat) / METRES_PER_DEGREE;
+    const place = [point.lat * UNITS_PER_DEGREE, point.lon * UNITS_PER_DEGREE, eastScale];
+    const rows = this.database.all<EntryRow>(sql, [...place, ...params, count]);
+    this.loadAreas(rows.map((row) => row.areaId));
+    return rows.map(({ id, kind, names, street, areaId, lat, lon }) => ({
+      id,
+      kind: ENTRY_KINDS[kind],
+      names: names.split(NAME_SEPARATOR),
+      street,
+      areaId,
+      lat,
+      lon,
+    }));
+  }
+}

@@ -1,0 +1,153 @@
+import { distanceM, type LatLon } from "../geo/coordinates";
+import type { Search } from "./candidates";
+import type { Area, Entry } from "./index-reader";
+import { matchName, type NameMatch, rememberedName, wordCost } from "./name-match";
+import { isTown } from "./named-areas";
+import type { Span } from "./parse-query";
+import { isNumeric, streetTypeOf } from "./words";
+
+/** One reading of the query as one entry. */
+export interface Match {
+  entry: Entry;
+  /** The lowest comes first. One unit weighs about as much as being seven times further away. */
+  cost: number;
+  house?: { number: number; letter: string };
+  /** The query names the entry's town, neighbourhood or CEP. */
+  isLocated: boolean;
+  isPartial: boolean;
+}
+
+const COST = {
+  /** A word next to the name that is no part of it. */
+  strayNameWord: 3,
+  strayWord: 1.5,
+  otherName: 0.2,
+  byKindOnly: 0.1,
+  otherState: 2,
+  otherPostcode: 2,
+  perDoubledDistance: 0.35,
+  placeOverStreet: 0.2,
+};
+/** Neighbourhood borders are loose in people's minds, and a long street crosses several. */
+const DISTRICT_REACH_M = 2000;
+
+function distanceCost(from: LatLon, to: LatLon): number {
+  return COST.perDoubledDistance * Math.log2(1 + distanceM(from, to) / 1000);
+}
+
+/** Tracks which words of the query an entry accounts for. */
+class Explanation {
+  readonly isExplained: boolean[];
+
+  constructor(wordCount: number) {
+    this.isExplained = new Array<boolean>(wordCount).fill(false);
+  }
+
+  /** Fails when one of the words is taken already. */
+  take({ start, end }: Span): boolean {
+    for (let i = start; i < end; i++) if (this.isExplained[i]) return false;
+    this.isExplained.fill(true, start, end);
+    return true;
+  }
+}
+
+/** Takes the town and neighbourhood that hold the entry, and returns the smaller of them. */
+function takeAreas({ namedAreas }: Search, entry: Entry, own: Area | undefined, words: Explanation) {
+  const holding = namedAreas.filter(({ area }) => {
+    if (isTown(area)) return area.id === own?.townId;
+    return area.id === own?.id || distanceM(area, entry) < DISTRICT_REACH_M;
+  });
+  const taken = holding
+    .sort((a, b) => b.end - b.start - (a.end - a.start))
+    .filter((span) => words.take(span));
+  return (taken.find(({ area }) => !isTown(area)) ?? taken[0])?.area as Area | undefined;
+}
+
+function takeOwnStreet({ query }: Search, entry: Entry, words: Explanation): void {
+  const street = rememberedName(entry.street).words;
+  query.words.forEach((typed, i) => {
+    const fits = streetTypeOf(typed) >= 0 || street.some((word) => wordCost(typed, word) !== undefined);
+    if (fits) words.isExplained[i] = true;
+  });
+}
+
+function takeHouse({ query }: Search, from: number, words: Explanation): Match["house"] {
+  const at = query.words.findIndex(
+    ({ plain, isIdle }, i) => i >= from && !words.isExplained[i] && !isIdle && /^\d{1,5}$/.test(plain),
+  );
+  if (at < 0) return undefined;
+  words.isExplained[at] = true;
+  const next = query.words[at + 1];
+  const hasLetter = next?.plain.length === 1 && !next.startsClause && !isNumeric(next.plain);
+  return { number: Number(query.words[at].key), letter: hasLetter ? next.plain.toUpperCase() : "" };
+}
+
+function rankCost(search: Search, entry: Entry, own: Area | undefined, namedArea: Area | undefined): number {
+  const fromNear = distanceCost(entry, search.near) * (search.isNearKnown ? 1 : 0.2);
+  const size = Math.log10(Math.max(1000, own?.population ?? 0)) - 3;
+  if (entry.kind === "town") return fromNear / 2 - 0.2 - 0.45 * size;
+  const kindCost = entry.kind === "street" || entry.kind === "district" ? 0 : COST.placeOverStreet;
+  if (!namedArea) return kindCost + fromNear - (search.isNearKnown ? 0 : 0.1 * size);
+  const fromArea = isTown(namedArea) || namedArea.id === own?.id ? 0 : 0.3 + distanceCost(entry, namedArea);
+  return kindCost + fromArea + fromNear / 10;
+}
+
+function judge(search: Search, entry: Entry, name: NameMatch): Match {
+  const { query, namedAreas, atPostcode } = search;
+  const own = search.reader.area(entry.areaId);
+  const words = new Explanation(query.words.length);
+  words.take(name);
+  for (const span of query.categories) if (span.category === entry.kind) words.take(span);
+  const namedArea = takeAreas(search, entry, own, words);
+  const { state } = query;
+  const isOtherState = !!state && words.take(state) && !!own?.state && own.state !== state.code;
+  if (entry.street) takeOwnStreet(search, entry, words);
+  const house = entry.kind === "street" ? takeHouse(search, name.end, words) : undefined;
+  const hasPostcode = atPostcode.some(({ id }) => id === entry.id);
+
+  let cost = name.cost + rankCost(search, entry, own, namedArea) + (isOtherState ? COST.otherState : 0);
+  if (atPostcode.length > 0 && !hasPostcode) {
+    cost += Math.min(COST.otherPostcode, 0.5 + distanceCost(entry, atPostcode[0]));
+  }
+  const isLeftOver = (i: number): boolean => !words.isExplained[i] && !query.words[i].isIdle;
+  let hasStrayNameWord = false;
+  let touchesName = true;
+  query.words.forEach((word, i) => {
+    if (i >= name.end && (word.startsClause || !isLeftOver(i))) touchesName = false;
+    if (!isLeftOver(i)) return;
+    const isNameWord = touchesName && i >= name.end && !isNumeric(word.plain);
+    hasStrayNameWord ||= isNameWord;
+    cost += isNameWord ? COST.strayNameWord : COST.strayWord;
+  });
+
+  const isLocated = namedArea !== undefined || hasPostcode;
+  const namesOtherTown = namedAreas.some(({ area, start }) => isTown(area) && isLeftOver(start));
+  // With no town or CEP to confirm it, what is left over may be a town that this map lacks.
+  const isUnconfirmed =
+    !isLocated && !!own?.townId && query.words.some((_, i) => i >= name.end && isLeftOver(i));
+  const isElsewhere = isOtherState || isUnconfirmed || (namesOtherTown && !hasPostcode && !namedArea);
+  return { entry, cost, house, isLocated, isPartial: hasStrayNameWord || isElsewhere };
+}
+
+/** The best reading of the query as this entry: by one of its names, by its kind, or by its CEP. */
+export function matchEntry(search: Search, entry: Entry): Match | undefined {
+  const { query, starts, atPostcode } = search;
+  const readings: NameMatch[] = [];
+  entry.names.forEach((name, i) => {
+    for (const start of starts) {
+      const match = matchName(query, start, rememberedName(name));
+      if (match) readings.push({ ...match, cost: match.cost + (i > 0 ? COST.otherName : 0) });
+    }
+  });
+  const kind = query.categories.find(({ start, category }) => start === 0 && category === entry.kind);
+  // For "posto" the nearest one is wanted, whatever it is called.
+  if (kind) readings.push({ start: 0, end: kind.end, cost: COST.byKindOnly });
+  if (atPostcode.some(({ id }) => id === entry.id)) readings.push({ start: 0, end: 0, cost: 0.5 });
+
+  let best: Match | undefined;
+  for (const reading of readings) {
+    const match = judge(search, entry, reading);
+    if (!best || match.cost < best.cost) best = match;
+  }
+  return best;
+}

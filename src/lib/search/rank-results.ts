@@ -1,0 +1,75 @@
+import { distanceM } from "../geo/coordinates";
+import type { Search } from "./candidates";
+import { describeEntry, describeHouse } from "./describe";
+import { type HouseSpot, locateHouse } from "./house-numbers";
+import type { Match } from "./match-cost";
+import type { SearchResult } from "./search-result";
+import { ontoStreet, type RoadsNear } from "./street-shapes";
+
+type PlacedMatch = Match & { spot?: HouseSpot };
+
+const NO_NUMBERS_COST = 1.1;
+const NAMESAKE_COST = NO_NUMBERS_COST + 0.1;
+/** Results this much worse than the best are noise. */
+const MAX_COST_GAP = 4;
+const SAME_PLACE_M = 250;
+/** Looking a spot up in the road graph is the dearest step, so only the first few get it. */
+const SNAPPED_RESULTS = 3;
+
+const byCost = (a: Match, b: Match): number => a.cost - b.cost;
+
+/** Of many streets with one name the nearest town's comes first, even if another town has the number mapped. */
+function demoteNamesakes({ reader, isNearKnown }: Search, sorted: Match[]): void {
+  const firstTowns = new Map<string, number | undefined>();
+  for (const match of sorted) {
+    if (!isNearKnown || !match.house || match.isLocated) continue;
+    const [name] = match.entry.names;
+    const townId = reader.area(match.entry.areaId)?.townId;
+    if (!firstTowns.has(name)) firstTowns.set(name, townId);
+    else if (firstTowns.get(name) !== townId) match.cost += NAMESAKE_COST;
+  }
+}
+
+function placeHouse({ reader }: Search, match: Match): PlacedMatch {
+  if (!match.house) return match;
+  const spot = locateHouse(reader.houses(match.entry), match.house.number, match.house.letter);
+  const cost = !spot ? NO_NUMBERS_COST : spot.isExact ? 0 : 0.7 + Math.min(0.35, spot.numbersAway / 2000);
+  return { ...match, spot, cost: match.cost + cost };
+}
+
+function describeMatch(
+  { reader }: Search,
+  { entry, house, spot }: PlacedMatch,
+  roadsNear?: RoadsNear,
+): SearchResult {
+  if (!house) return describeEntry(reader, entry);
+  const [name] = entry.names;
+  if (!spot) return describeHouse(reader, name, house, entry, false);
+  const { lat, lon } = (!spot.isExact && roadsNear && ontoStreet(roadsNear, spot, name)) || spot;
+  return describeHouse(reader, name, house, { lat, lon, areaId: spot.areaId }, spot.isExact);
+}
+
+export function rankResults(
+  search: Search,
+  matches: Match[],
+  limit: number,
+  roadsNear: RoadsNear,
+): SearchResult[] {
+  const best = matches.sort(byCost).slice(0, limit + 10);
+  demoteNamesakes(search, best);
+  const placed = best
+    .filter(({ cost }) => cost <= best[0].cost + MAX_COST_GAP)
+    .map((match) => placeHouse(search, match))
+    .sort(byCost);
+  const results: SearchResult[] = [];
+  for (const match of placed) {
+    if (results.length >= limit) break;
+    const result = describeMatch(search, match, results.length < SNAPPED_RESULTS ? roadsNear : undefined);
+    const isRepeat = results.some(
+      (other) =>
+        other.name === result.name && other.kind === result.kind && distanceM(other, result) < SAME_PLACE_M,
+    );
+    if (!isRepeat) results.push(match.isPartial ? { ...result, isPartialMatch: true } : result);
+  }
+  return results;
+}
