@@ -3,10 +3,18 @@ import type { ZodType } from "zod";
 import { create, type StoreApi } from "zustand";
 import { shallow } from "zustand/shallow";
 
+export interface TextStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, text: string): Promise<void>;
+  removeItem(key: string): Promise<unknown>;
+}
+
 export interface StoredFormat<Value> {
   key: string;
   version: number;
   schema: ZodType<Value>;
+  /** For values that may outgrow AsyncStorage, which holds 6 MB in all on Android. */
+  storage?: TextStorage;
 }
 
 export interface StoredValue<Value> {
@@ -31,10 +39,12 @@ function parseStored<Value>(text: string, { version, schema }: StoredFormat<Valu
   }
 }
 
-/** One value in AsyncStorage, as `{version, data}`. What we cannot read is set aside, never overwritten. */
+/** One stored value, as `{version, data}`. What we cannot read is set aside, never overwritten. */
 export function storedValue<Value>(format: StoredFormat<Value>): StoredValue<Value> {
   const key = `turnbyturn.${format.key}`;
+  const storage = format.storage ?? AsyncStorage;
   let isSafeToOverwrite = false;
+  let hasFailedLoad = false;
   let queue: Promise<unknown> = Promise.resolve();
 
   function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
@@ -44,13 +54,12 @@ export function storedValue<Value>(format: StoredFormat<Value>): StoredValue<Val
   }
 
   async function setAside(text: string): Promise<void> {
-    await AsyncStorage.setItem(`${key}.set-aside.${Date.now()}`, text);
-    await AsyncStorage.removeItem(key);
+    await storage.setItem(`${key}.set-aside.${Date.now()}`, text);
+    await storage.removeItem(key);
   }
 
-  let hasFailedLoad = false;
   async function read(): Promise<Value | undefined> {
-    const text = await AsyncStorage.getItem(key);
+    const text = await storage.getItem(key);
     // After a failed load the app ran without this value, so even a sound one must be kept.
     const value = text === null || hasFailedLoad ? undefined : parseStored(text, format);
     if (text !== null && value === undefined) await setAside(text);
@@ -73,7 +82,7 @@ export function storedValue<Value>(format: StoredFormat<Value>): StoredValue<Val
     inTurn(async () => {
       try {
         if (!isSafeToOverwrite) await read();
-        await AsyncStorage.setItem(key, JSON.stringify({ version: format.version, data: value }));
+        await storage.setItem(key, JSON.stringify({ version: format.version, data: value }));
         const { [key]: earlierFailure, ...others } = useFailedSavesStore.getState();
         if (earlierFailure !== undefined) useFailedSavesStore.setState(others, true);
         return true;

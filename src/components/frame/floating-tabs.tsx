@@ -66,7 +66,7 @@ export function FloatingTabs({ state, navigation }: BottomTabBarProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  dock: { position: "absolute", left: 16, right: 16, alignItems: "center", pointerEvents: "box-none" },
-  bar: { width: "100%", maxWidth: 440, height: SIZE.tabBar, padding: INSET, borderRadius: SIZE.tabBar / 2 },
+  dock: { position: "absolute", left: 24, right: 24, alignItems: "center", pointerEvents: "box-none" },
+  bar: { width: "100%", maxWidth: 440, height: SIZE.tabBar, padding: INSET, borderRadius: SIZE.tabBar / 2, boxShadow: "0 4px 20px rgba(12,10,9,0.3)" },
   pill: { position: "absolute", top: 0, bottom: 0, borderRadius: RADIUS.pill, overflow: "hidden" },
 });

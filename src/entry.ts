@@ -1,0 +1,2 @@
+// A background launch loads no route file, so whatever defines a task is imported here.
+import "expo-router/entry";
