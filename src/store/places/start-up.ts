@@ -1,1 +1,1 @@
-export async function startPlaces(): Promise<void> {}
+export { loadPlaces as startPlaces } from "./places-store";
