@@ -1,5 +1,5 @@
 import { mkdirSync, mkdtempSync, renameSync, rmSync, statSync, writeFileSync } from "node:fs";
-import { basename, dirname, join } from "node:path";
+import { dirname, join } from "node:path";
 import Database from "better-sqlite3";
 import { PACKAGE_FORMAT_VERSION, type PackageInfo } from "@/lib/map-package/package-info";
 import { fetchSources } from "./fetch-sources";
@@ -7,7 +7,8 @@ import { readOsm } from "./osm/read-osm";
 import { createMetadataTable, digestFiles, versionName, writePackageInfo } from "./package-metadata";
 import type { BuildContext } from "./package-part";
 import { PACKAGE_PARTS, type PartName } from "./parts";
-import { AreaSurvey } from "./survey/area-survey";
+import { nameFromSource } from "./survey/area-name";
+import { AreaSurvey, type Area } from "./survey/area-survey";
 
 export interface CompileOptions {
   /** Paths or URLs of .osm.pbf or .osm files. */
@@ -65,7 +66,9 @@ export async function compileMap(options: CompileOptions): Promise<CompileResult
   }
 }
 
-async function fillPackage(options: CompileOptions, context: BuildContext): Promise<PackageInfo> {
+async function fillPackage(options: CompileOptions, tools: Omit<BuildContext, "area">): Promise<PackageInfo> {
+  let area: Area | undefined = undefined;
+  const context: BuildContext = { ...tools, area: () => area! };
   const { output, speedsFile } = context;
   createMetadataTable(output);
   const sources = await fetchSources(options.sources, context);
@@ -75,8 +78,9 @@ async function fillPackage(options: CompileOptions, context: BuildContext): Prom
   const survey = new AreaSurvey();
   await readOsm(sources, [survey, ...parts], context);
 
-  const area = survey.area();
+  area = survey.area(nameFromSource(options.sources[0]));
   if (!area) throw new Error(`there are no roads that a car may use in ${options.sources.join(", ")}`);
+  area.name = options.areaName?.trim() || area.name;
   // Each part is dropped once written, so that the next can use its memory.
   while (parts.length > 0) await parts.shift()!.write();
 
@@ -84,7 +88,7 @@ async function fillPackage(options: CompileOptions, context: BuildContext): Prom
   const info: PackageInfo = {
     formatVersion: PACKAGE_FORMAT_VERSION,
     version: versionName(new Date(), await digestFiles(inputs)),
-    areaName: options.areaName?.trim() || area.name || nameFromSource(options.sources[0]),
+    areaName: area.name,
     bounds: area.bounds,
     center: area.center,
   };
@@ -104,10 +108,4 @@ function checkPaths({ sources, outFile, speedsFile }: CompileOptions): void {
   if (inputs.some((input) => input?.ino === existing.ino && input.dev === existing.dev)) {
     throw new Error(`${outFile} is also an input: name another file to write`);
   }
-}
-
-/** "santa-maria-latest.osm.pbf" gives "Santa Maria". */
-function nameFromSource(source: string): string {
-  const stem = basename(source.replace(/\?.*/, "")).replace(/(-latest|-\d{6})?(\.(osm|pbf|xml))+$/i, "");
-  return stem.replace(/[-_]+/g, " ").replace(/(^| )\p{Ll}/gu, (start) => start.toUpperCase()) || "Mapa";
 }

@@ -5,7 +5,7 @@ import { compileMap } from "../compile-map";
 import type { OsmMember, Tags } from "../osm/osm-elements";
 import { PbfFileWriter } from "../osm/pbf-writer";
 import { openPackageFile } from "../package-file";
-import type { PartName } from "../parts";
+import { PACKAGE_PARTS, type PartName } from "../parts";
 import { temporaryFolder } from "./temporary-folder";
 
 export interface AsciiMap {
@@ -21,9 +21,11 @@ export interface AsciiMap {
   /** The top left corner. In Curitiba unless given. */
   origin?: LatLon;
   speedsCsv?: string;
+  /** Every part but the tiles, which take a second, unless given. */
   only?: PartName[];
 }
 
+const PARTS_WITHOUT_TILES = (Object.keys(PACKAGE_PARTS) as PartName[]).filter((name) => name !== "tiles");
 const MISSING_WAY_ID = 999_999;
 // Past 2^32, as real ids are.
 const nodeId = (letter: string) => 5e9 + letter.codePointAt(0)!;
@@ -69,7 +71,12 @@ export async function compileAsciiMap(drawing: AsciiMap) {
   const speedsFile = drawing.speedsCsv === undefined ? undefined : join(folder, "speeds.csv");
   if (speedsFile) writeFileSync(speedsFile, drawing.speedsCsv!);
   const file = join(folder, "drawing.mbtiles");
-  const result = await compileMap({ sources: [source], outFile: file, speedsFile, only: drawing.only });
+  const result = await compileMap({
+    sources: [source],
+    outFile: file,
+    speedsFile,
+    only: drawing.only ?? PARTS_WITHOUT_TILES,
+  });
 
   function at(letter: string): LatLon {
     const position = positions.get(letter);

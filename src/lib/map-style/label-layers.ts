@@ -8,7 +8,6 @@ export const FIRST_LABEL_LAYER_ID = "house-numbers";
 
 /** The zoom from which a place of each rank shows. */
 const POI_ZOOM_BY_RANK = [11, 13, 15, 16, 17];
-const MAIN_ROADS = ["motorway", "trunk", "primary", "secondary"];
 
 type Label = Pick<SymbolLayerSpecification, "minzoom" | "maxzoom" | "filter" | "layout">;
 
@@ -100,7 +99,7 @@ export function labelLayers(colors: MapColors): LayerSpecification[] {
     }),
     label("street-names", "road_names", colors.text, {
       minzoom: 14.5,
-      filter: ["!", isKind(...MAIN_ROADS)],
+      filter: ["!", ["has", "main"]],
       layout: {
         ...alongLine,
         "text-font": [MAP_FONTS.regular],
@@ -110,7 +109,7 @@ export function labelLayers(colors: MapColors): LayerSpecification[] {
     pois(2),
     label("avenue-names", "road_names", colors.text, {
       minzoom: 13,
-      filter: isKind(...MAIN_ROADS),
+      filter: ["has", "main"],
       layout: { ...alongLine, "text-size": byZoom({ 13: 11, 16: 13.5, 18: 16 }) },
     }),
     pois(1),

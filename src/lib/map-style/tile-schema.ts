@@ -2,18 +2,29 @@
 
 export const MAX_TILE_ZOOM = 14;
 
-export type TileLayer =
-  | "backdrop"
-  | "land"
-  | "water"
-  | "waterways"
-  | "borders"
-  | "buildings"
-  | "roads"
-  | "road_names"
-  | "places"
-  | "pois"
-  | "addresses";
+/** The layers of a tile, and the properties that their features may have. */
+export const TILE_FIELDS = {
+  backdrop: { kind: "String" },
+  land: { kind: "String" },
+  water: {},
+  waterways: { kind: "String", name: "String" },
+  borders: { kind: "String" },
+  buildings: { height: "Number", base: "Number" },
+  roads: {
+    kind: "String",
+    link: "Number",
+    level: "Number",
+    unpaved: "Number",
+    oneway: "Number",
+    network: "String",
+    number: "String",
+  },
+  road_names: { main: "Number", name: "String" },
+  places: { kind: "String", rank: "Number", name: "String" },
+  pois: { kind: "String", rank: "Number", name: "String" },
+  addresses: { name: "String" },
+} as const;
+export type TileLayer = keyof typeof TILE_FIELDS;
 
 /** In drawing order, lowest first. */
 export const ROAD_KINDS = [
