@@ -12,7 +12,6 @@ function tileJson(database: PackageDatabase, packageUrl: string): object {
     tiles: [`${packageUrl}/tiles/{z}/{x}/{y}`],
     minzoom: Number(metadata.minzoom),
     maxzoom: Number(metadata.maxzoom),
-    bounds: metadata.bounds?.split(",").map(Number),
     attribution: metadata.attribution,
   };
 }

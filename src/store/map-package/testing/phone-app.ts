@@ -28,7 +28,10 @@ vi.doMock("@/platform/voice/drive-support", () => ({
   excludeFromBackup: (uri: string) => phone.excludedFromBackup.push(uri),
 }));
 vi.doMock("react-native", () => ({
-  AppState: { currentState: "active", addEventListener: (_: string, listener: () => void) => (onAppStateChange = listener) },
+  AppState: {
+    currentState: "active",
+    addEventListener: (_: string, listener: () => void) => (onAppStateChange = listener),
+  },
 }));
 
 export function packageBytes(version: string, info = {}): Buffer {
@@ -36,6 +39,7 @@ export function packageBytes(version: string, info = {}): Buffer {
   database
     .prepare("UPDATE metadata SET value = json_patch(value, ?) WHERE name = 'turnbyturn'")
     .run(JSON.stringify({ version, ...info }));
+  database.exec("CREATE TABLE IF NOT EXISTS assets (path, data)"); //TEMP
   return database.serialize();
 }
 
@@ -47,7 +51,12 @@ export async function launch() {
   vi.resetModules();
   const { useMapPackageStore, ...store } = await import("../map-package-store");
   await (await import("../start-up")).startMapPackage();
-  return { ...store, ...(await import("../download-actions")), ...(await import("../open-map")), state: useMapPackageStore.getState };
+  return {
+    ...store,
+    ...(await import("../download-actions")),
+    ...(await import("../open-map")),
+    state: useMapPackageStore.getState,
+  };
 }
 
 /** With "v1" installed, and "v2" on the server. */
@@ -60,7 +69,11 @@ export async function launchWithUpdate() {
 }
 
 export function resetPhone() {
-  Object.assign(phone, { documents: mkdtempSync(join(root, "phone")), freeBytes: Infinity, beforeChange() {} });
+  Object.assign(phone, {
+    documents: mkdtempSync(join(root, "phone")),
+    freeBytes: Infinity,
+    beforeChange() {},
+  });
   phone.values.clear();
   publish("v1");
 }
