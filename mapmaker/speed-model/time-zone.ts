@@ -1,8 +1,8 @@
 import { find as zonesAt } from "geo-tz/now";
 
-/** About 1 km. Looking a zone up near its border is slow, so the points of a cell share one answer. */
-const CELLS_PER_DEGREE = 100;
-const offsetMinByCell = new Map<number, number>();
+/** About 2 km. */
+const CELLS_PER_DEGREE = 50;
+const offsetMinByCorner = new Map<number, number>();
 const offsetMinByZone = new Map<string, number>();
 
 function offsetMinOn(timeZone: string, date: Date): number {
@@ -23,14 +23,24 @@ function standardOffsetMin(zone: string): number {
   return offsetMinByZone.get(zone)!;
 }
 
-export function utcOffsetMinAt(lat: number, lon: number): number {
-  const [row, column] = [Math.round(lat * CELLS_PER_DEGREE), Math.round(lon * CELLS_PER_DEGREE)];
-  const cell = row * 400 * CELLS_PER_DEGREE + column;
-  if (!offsetMinByCell.has(cell)) {
-    offsetMinByCell.set(
-      cell,
-      standardOffsetMin(zonesAt(row / CELLS_PER_DEGREE, column / CELLS_PER_DEGREE)[0]),
-    );
+const lookUpOffsetMin = (lat: number, lon: number) => standardOffsetMin(zonesAt(lat, lon)[0]);
+
+function cornerOffsetMin(row: number, column: number): number {
+  const corner = row * 400 * CELLS_PER_DEGREE + column;
+  if (!offsetMinByCorner.has(corner)) {
+    offsetMinByCorner.set(corner, lookUpOffsetMin(row / CELLS_PER_DEGREE, column / CELLS_PER_DEGREE));
   }
-  return offsetMinByCell.get(cell)!;
+  return offsetMinByCorner.get(corner)!;
+}
+
+/** Looking a zone up is slow, so it is done for the point itself only in a cell that a border crosses. */
+export function utcOffsetMinAt(lat: number, lon: number): number {
+  const [south, north] = [Math.floor(lat * CELLS_PER_DEGREE), Math.ceil(lat * CELLS_PER_DEGREE)];
+  const [west, east] = [Math.floor(lon * CELLS_PER_DEGREE), Math.ceil(lon * CELLS_PER_DEGREE)];
+  const offsetMin = cornerOffsetMin(south, west);
+  const isUniform =
+    cornerOffsetMin(south, east) === offsetMin &&
+    cornerOffsetMin(north, west) === offsetMin &&
+    cornerOffsetMin(north, east) === offsetMin;
+  return isUniform ? offsetMin : lookUpOffsetMin(lat, lon);
 }

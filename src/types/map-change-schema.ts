@@ -14,7 +14,7 @@ const line = z.object({
   type: z.literal("LineString"),
   coordinates: z.array(position).min(2).max(MOST_LINE_POINTS),
 });
-const lineOrPoint = z.discriminatedUnion("type", [line, point]);
+export const lineOrPointSchema = z.discriminatedUnion("type", [line, point]);
 
 const name = z.string().trim().min(1).max(200);
 const limitKmh = z.number().int().min(5).max(160);
@@ -23,7 +23,7 @@ const change = z.object({ id: z.string().min(1).max(200), publishedDate: z.iso.d
 export const mapChangeSchema = z.discriminatedUnion("type", [
   change.extend({
     type: z.literal("roadClosed"),
-    geometry: lineOrPoint,
+    geometry: lineOrPointSchema,
     attrs: z.object({ oneWay: z.boolean().optional(), reopened: z.boolean().optional() }).default({}),
   }),
   change.extend({
@@ -31,8 +31,12 @@ export const mapChangeSchema = z.discriminatedUnion("type", [
     geometry: line,
     attrs: z.object({ restriction: z.enum(["no", "only", "allow"]).optional() }).default({}),
   }),
-  change.extend({ type: z.literal("name"), geometry: lineOrPoint, attrs: z.object({ name }) }),
-  change.extend({ type: z.literal("speedLimit"), geometry: lineOrPoint, attrs: z.object({ limitKmh }) }),
+  change.extend({ type: z.literal("name"), geometry: lineOrPointSchema, attrs: z.object({ name }) }),
+  change.extend({
+    type: z.literal("speedLimit"),
+    geometry: lineOrPointSchema,
+    attrs: z.object({ limitKmh }),
+  }),
   change.extend({
     type: z.literal("newRoad"),
     geometry: line,
