@@ -1,4 +1,5 @@
 import type { LatLon } from "../geo/coordinates";
+import { GPS } from "./thresholds";
 
 /** One GPS reading. What the receiver does not know is left out. */
 export interface Fix extends LatLon {
@@ -10,3 +11,7 @@ export interface Fix extends LatLon {
 }
 
 export type GpsStatus = "fixed" | "searching" | "none" | "external";
+
+export function isAccurate({ accuracyM = 0 }: Fix): boolean {
+  return accuracyM <= GPS.worstAccuracyM;
+}

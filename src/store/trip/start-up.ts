@@ -1,1 +1,5 @@
-export async function startTrips(): Promise<void> {}
+import { startPositionFeed } from "./position-feed";
+
+export async function startTrips(): Promise<void> {
+  await startPositionFeed();
+}

@@ -1,0 +1,115 @@
+/** Every number that guidance decides by. docs/guidance.md gives the rules in words. */
+
+export const GPS = {
+  worstAccuracyM: 50,
+  usualAccuracyM: 10,
+  silenceS: 10,
+  /** An older fix still moves the trip on, but nothing is said for it. */
+  staleS: 3,
+  /** A bad reading or two is not worth a sentence. */
+  announceLossAfterS: 4,
+  /** A fix is overdue after this long. Prompts then go by the last speed, for `coastS` at most. */
+  overdueS: 1.5,
+  coastS: 5,
+  /** The signal often goes just before a tunnel's mouth, and takes a while to come back. */
+  tunnelMarginM: 100,
+  slowestInTunnelMps: 5,
+} as const;
+
+export const MOTION = {
+  /** Below this, a heading is noise. */
+  movingMps: 2,
+  standingMps: 0.5,
+  fastestMps: 55,
+  /** Where a fix has no speed or heading, they are measured over this long. */
+  baselineS: 2,
+  /** A fix this much further on than the speed allows is a spike, unless the next ones agree with it. */
+  spikeM: 35,
+  spikeS: 3,
+} as const;
+
+export const MATCHING = {
+  windowBehindM: 40,
+  windowAheadM: 50,
+  longestWindowM: 10_000,
+  /** What facing the opposite way costs, against metres of offset. */
+  oppositeHeadingM: 60,
+  /** What a metre away from the expected progress costs. */
+  jumpCost: 0.2,
+  /** From this offset on, the other roads around the car are looked at. */
+  doubtM: 12,
+  nearbyRadiusM: 40,
+  /** The car is on another road when that one fits better than the route by this much. */
+  otherRoadMarginM: 22,
+  onRoadM: 15,
+  onRoadDeg: 35,
+} as const;
+
+export const DEVIATION = {
+  offM: 40,
+  offS: 5,
+  headingDeg: 45,
+  parallelMovingS: 15,
+  farOffM: 80,
+  /** No drift at a red light goes this far. */
+  beyondDriftM: 160,
+  backwardsDeg: 135,
+  /** Until the car is on a public road, it may wander this much further from the route than it began. */
+  carParkM: 200,
+} as const;
+
+export const REROUTE = {
+  /** A first turn sooner than this cannot be taken, so the route is planned from beyond it. */
+  reactionS: 4,
+  reactionFromMps: 4,
+  straightOnDeg: 35,
+  pastJunctionM: 12,
+  mostSkippedTurns: 2,
+  retryAfterM: 100,
+  retryAfterS: 5,
+  bannerS: 1,
+} as const;
+
+export const PROMPTS = {
+  fastRoadKmh: 60,
+  fastMarksM: [800, 300, 50],
+  slowMarksM: [300, 50],
+  /** With a fix each second, a prompt starts 2 to 3 s before its mark, inside the 4 s allowed. */
+  leadS: 3,
+  chainM: 100,
+  chainS: 10,
+  /** This close, the distance is left out. */
+  nowM: 25,
+  nowS: 6,
+  /** A maneuver is behind once the car is this far past it. */
+  passedM: 4,
+  facingRouteDeg: 60,
+  longStretchM: 2000,
+  /** Around a longer arc, the driver is told when to leave the roundabout. */
+  largeRoundaboutM: 120,
+  /** For judging whether a sentence ends before the next prompt is due. */
+  accelerationMps2: 1.5,
+} as const;
+
+export const ALERTS = {
+  cameraM: 500,
+  cameraHeadingDeg: 30,
+  cameraOffsetM: 25,
+  /** Positions are this rough, so another road must be nearer by more to own the camera. */
+  cameraRoadMarginM: 5,
+  tollBoothM: 500,
+  speedBumpM: 100,
+  speedBumpFromKmh: 45,
+  /** Alerts of one kind that are this close together are told once. */
+  sameAlertM: { camera: 60, tollBooth: 300, speedBump: 250 },
+  tooLateM: 30,
+} as const;
+
+export const ARRIVAL = {
+  radiusM: 30,
+  /** With more of the route left, the destination is across a median or behind a wall. */
+  routeLeftM: 50,
+  atEndM: 5,
+} as const;
+
+export const TIMING = { segmentsPerFix: 40 } as const;
