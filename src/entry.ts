@@ -1,2 +1,3 @@
 // A background launch loads no route file, so whatever defines a task is imported here.
+import "@/platform/location/location";
 import "expo-router/entry";

@@ -11,6 +11,7 @@ export let server: Awaited<ReturnType<typeof startMapServer>>;
 export const town = await compileAsciiMap({
   map: "a----b----c",
   ways: { abc: { highway: "residential", name: "Rua das Flores" } },
+  only: ["roads", "search", "tiles"],
 });
 
 const root = temporaryFolder();
@@ -39,7 +40,6 @@ export function packageBytes(version: string, info = {}): Buffer {
   database
     .prepare("UPDATE metadata SET value = json_patch(value, ?) WHERE name = 'turnbyturn'")
     .run(JSON.stringify({ version, ...info }));
-  database.exec("CREATE TABLE IF NOT EXISTS assets (path, data)"); //TEMP
   return database.serialize();
 }
 
