@@ -1,14 +1,25 @@
 import { mkdir } from "node:fs/promises";
+import type { AddressInfo } from "node:net";
 import fastifyCors from "@fastify/cors";
-import Fastify from "fastify";
+import Fastify, { type FastifyInstance, type FastifyRequest, LogController } from "fastify";
+import { addApiRoutes } from "./api-routes";
+import { type DatabaseLocation, openDatabase } from "./database/database";
+import { tryLockFolder } from "./database/folder-lock";
 import { sendError } from "./http/api-error";
 import { addWebApp } from "./http/web-app";
-import { addMapRoutes } from "./maps/map-routes";
+import { addMapRoutes, packageUrlOf } from "./maps/map-routes";
 import { openMapShelf } from "./maps/map-shelf";
+import { forgetOperatorDoor, openOperatorDoor } from "./operator/operator-door";
 
-export interface ServerOptions {
+const BODY_LIMIT_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+/** Long enough for a short operator command, or a server that is stopping, to let go of the folder. */
+const LOCK_WAIT_MS = 3_000;
+
+export interface ServerOptions extends DatabaseLocation {
   mapFile: string;
-  dataDir: string;
+  /** Earlier packages that drivers may still have, besides those that this data folder has served. */
+  olderMapFiles?: string[];
   port?: number;
   host?: string;
   /** The app's web build. */
@@ -17,22 +28,100 @@ export interface ServerOptions {
   packageHostUrl?: string;
   /** Adds a few made-up incidents, labelled as samples. */
   sampleTraffic?: boolean;
+  allowStandInReceipts?: boolean;
+  /** The addresses or ranges of reverse proxies, whose X-Forwarded headers are then believed. */
+  trustedProxies?: string;
+  /** Gets a JSON line for each fault, and for each request with `logsRequests`. Standard error by default. */
+  logStream?: { write(line: string): void };
+  logsRequests?: boolean;
 }
 
 export interface RunningServer {
   url: string;
+  packageUrl: string;
+  /** Maps are served before this; the other endpoints wait for it. It fails if the database cannot be opened. */
+  ready: Promise<void>;
   close(): Promise<void>;
 }
 
-export async function createServer(options: ServerOptions): Promise<RunningServer> {
-  await mkdir(options.dataDir, { recursive: true, mode: 0o700 });
-  const shelf = await openMapShelf([options.mapFile], options.dataDir);
-  const app = Fastify({ forceCloseConnections: true });
-  app.addHook("onClose", () => shelf.close());
+/** A server on loopback is still open to the world if a proxy or tunnel forwards to it. */
+function isPrivateRequest({ server, headers }: FastifyRequest, { trustedProxies }: ServerOptions): boolean {
+  const isForwarded =
+    trustedProxies ?? headers["x-forwarded-for"] ?? headers["x-real-ip"] ?? headers.forwarded;
+  return !isForwarded && /^(127\.|::1$)/.test((server.server.address() as AddressInfo).address);
+}
+
+async function createApp(options: ServerOptions): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: options.trustedProxies ?? false,
+    forceCloseConnections: true,
+    logger: { level: options.logsRequests ? "info" : "warn", stream: options.logStream ?? process.stderr },
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: sendError,
+  });
   app.setErrorHandler(sendError);
-  await app.register(fastifyCors, { methods: ["GET", "POST", "DELETE"], exposedHeaders: ["content-range"] });
+  // The route's pattern alone: a query tells where a driver is and what they look for.
+  app.addHook("onResponse", ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) });
+    done();
+  });
+  // Tokens travel in a header and never in a cookie, so any origin may call.
+  await app.register(fastifyCors, { exposedHeaders: ["content-range"] });
   await addWebApp(app, options.webDir);
-  addMapRoutes(app, shelf, options.packageHostUrl);
-  const url = await app.listen({ port: options.port ?? 0, host: options.host ?? "127.0.0.1" });
-  return { url, close: () => app.close() };
+  return app;
+}
+
+export async function createServer(options: ServerOptions): Promise<RunningServer> {
+  const { dataDir, databaseUrl } = options;
+  const closers: (() => unknown)[] = [];
+  let settled: Promise<unknown> = Promise.resolve();
+  async function close(): Promise<void> {
+    await settled;
+    for (const closer of closers.splice(0).reverse()) await closer();
+  }
+
+  try {
+    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    if (!databaseUrl) {
+      const lock = tryLockFolder(dataDir, LOCK_WAIT_MS);
+      if (!lock)
+        throw new Error(`another server or command is using ${dataDir}: stop it, or give another --data`);
+      closers.push(lock.release);
+      forgetOperatorDoor(dataDir);
+    }
+    const shelf = await openMapShelf([options.mapFile, ...(options.olderMapFiles ?? [])], dataDir);
+    closers.push(shelf.close);
+
+    const app = await createApp(options);
+    const opening = openDatabase(options);
+    closers.push(
+      () =>
+        opening.then(
+          (open) => open.close(),
+          () => {},
+        ),
+      () => app.close(),
+    );
+    const services = Promise.all([import("./services"), opening]).then(([{ createServices }, { database }]) =>
+      createServices(database, shelf, options.sampleTraffic ?? false, app.log),
+    );
+    settled = services.catch(() => {});
+    if (databaseUrl) await services;
+    else closers.push(await openOperatorDoor(dataDir, async (call) => (await services).operate(call)));
+
+    addMapRoutes(app, shelf, options.packageHostUrl);
+    addApiRoutes(
+      app,
+      services,
+      (request) => options.allowStandInReceipts || isPrivateRequest(request, options),
+    );
+    const url = await app.listen({ port: options.port ?? 0, host: options.host ?? "127.0.0.1" });
+    const packageUrl = packageUrlOf(shelf.current, url, options.packageHostUrl);
+    return { url, packageUrl, ready: services.then(() => {}), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }

@@ -4,24 +4,26 @@ import parseRange from "range-parser";
 import type { Manifest } from "@/types/api";
 import { ApiError } from "../http/api-error";
 import { CHUNK_BYTES } from "./chunk-checksums";
-import type { MapShelf } from "./map-shelf";
+import type { MapShelf, ServedMap } from "./map-shelf";
 
 const PACKAGES_PATH = "/maps/BR/packages";
 
 /** All downloads share one descriptor, which a broken-off download must not close. */
 const SHARED_DESCRIPTOR = { read, close: (_fd: number, done: () => void) => done() };
 
+export function packageUrlOf({ publicName }: ServedMap, serverUrl: string, packageHostUrl?: string): string {
+  return `${packageHostUrl?.replace(/\/+$/, "") ?? serverUrl + PACKAGES_PATH}/${publicName}`;
+}
+
 export function addMapRoutes(app: FastifyInstance, shelf: MapShelf, packageHostUrl?: string): void {
   app.get("/maps/BR/manifest", (request, reply): Manifest => {
-    const { info, sizeBytes, checksum, chunkChecksums, publicName } = shelf.current;
-    const folderUrl =
-      packageHostUrl?.replace(/\/+$/, "") ?? `${request.protocol}://${request.host}${PACKAGES_PATH}`;
+    const { info, sizeBytes, checksum, chunkChecksums } = shelf.current;
     reply.header("cache-control", "no-cache");
     return {
       version: info.version,
       sizeBytes,
       checksum,
-      url: `${folderUrl}/${publicName}`,
+      url: packageUrlOf(shelf.current, `${request.protocol}://${request.host}`, packageHostUrl),
       areaName: info.areaName,
       formatVersion: info.formatVersion,
       chunkBytes: CHUNK_BYTES,

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { MapChange, SpeedCamera, TrafficIncident } from "../lib/map-package/map-change";
+import type { SpeedCamera, TrafficIncident } from "../lib/map-package/map-change";
 
 export const NOTE_MAX_CHARS = 200;
 export const PASSWORD_MIN_CHARS = 8;
@@ -29,13 +29,15 @@ export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
-/** PostgreSQL stores neither NUL nor half a surrogate pair. */
+/** PostgreSQL stores neither NUL nor half a surrogate pair, which is what a length limit leaves of an emoji. */
+export const toStorableText = (text: string): string => text.replace(/[\0\ud800-\udfff]/gu, "").trim();
+
 export const storableText = (maxChars: number) =>
   z
     .string()
     .trim()
     .max(maxChars)
-    .regex(/^[^\0\ud800-\udfff]*$/u, "has a character that cannot be stored");
+    .refine((text) => text === toStorableText(text), "has a character that cannot be stored");
 
 /** Numbers with commas between them, as in `near=-25.4,-49.2`. */
 const numberList = z.string().transform((text) => text.split(",").map((part) => (part.trim() ? +part : NaN)));
@@ -55,7 +57,6 @@ export const manifestSchema = z.object({
 export type Manifest = z.infer<typeof manifestSchema>;
 
 export const changesQuerySchema = z.object({ since: z.iso.date().optional() });
-export type ChangesResponse = MapChange[];
 
 export const credentialsSchema = z.object({
   email: z.string().trim().toLowerCase().max(254).pipe(z.email()),
@@ -64,19 +65,14 @@ export const credentialsSchema = z.object({
 export type Credentials = z.infer<typeof credentialsSchema>;
 export const deleteAccountSchema = credentialsSchema.pick({ password: true });
 
-export interface Account {
-  id: string;
-  email: string;
-}
+export const accountSchema = z.object({ id: z.string(), email: z.string() });
+export type Account = z.infer<typeof accountSchema>;
 
-export interface SessionResponse {
-  token: string;
-  user: Account;
-}
+export const sessionSchema = z.object({ token: z.string(), user: accountSchema });
+export type SessionResponse = z.infer<typeof sessionSchema>;
 
 export const REPORT_TYPES = ["roadClosed", "turnRestriction", "name", "speedLimit", "newRoad"] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
-export type ReviewStatus = "sent" | "accepted" | "rejected";
 
 export const reportSchema = z.object({
   /** Chosen by the app, so that a report sent twice is one report. */
@@ -90,12 +86,15 @@ export const reportSchema = z.object({
 });
 export type ReportRequest = z.infer<typeof reportSchema>;
 
-export interface ReportResponse {
-  id: string;
-  status: ReviewStatus;
-}
+export const reportResponseSchema = z.object({
+  id: z.string(),
+  status: z.enum(["sent", "accepted", "rejected"]),
+});
+export type ReportResponse = z.infer<typeof reportResponseSchema>;
+export type ReviewStatus = ReportResponse["status"];
 
-export type ReportRecord = Required<ReportRequest> & ReportResponse;
+export const reportRecordSchema = reportSchema.required().extend(reportResponseSchema.shape);
+export type ReportRecord = z.infer<typeof reportRecordSchema>;
 
 export const placesQuerySchema = z.object({
   q: storableText(PLACE_QUERY_MAX_CHARS).min(1),
@@ -105,13 +104,10 @@ export const placesQuerySchema = z.object({
     .optional(),
 });
 
-export interface OnlinePlace {
-  id: string;
-  name: string;
-  address: string;
-  lat: number;
-  lon: number;
-}
+const placedShape = { id: z.string(), lat: latitudeSchema, lon: longitudeSchema };
+
+export const onlinePlaceSchema = z.object({ ...placedShape, name: z.string(), address: z.string() });
+export type OnlinePlace = z.infer<typeof onlinePlaceSchema>;
 
 export const PRODUCTS = ["traffic", "speedCameras"] as const;
 export type Product = (typeof PRODUCTS)[number];
@@ -127,11 +123,12 @@ export type Receipt = z.infer<typeof receiptSchema>;
 export const STAND_IN_STORE = "standIn";
 export const verifyRequestSchema = z.object({ receipt: receiptSchema });
 
-export interface SubscriptionResponse {
-  product: Product;
-  state: "none" | "active" | "expired";
-  expiresAt: string | null;
-}
+export const subscriptionSchema = z.object({
+  product: z.enum(PRODUCTS),
+  state: z.enum(["none", "active", "expired"]),
+  expiresAt: z.iso.datetime().nullable(),
+});
+export type SubscriptionResponse = z.infer<typeof subscriptionSchema>;
 
 /** West, south, east, north, as in GeoJSON. */
 const bboxSchema = numberList
@@ -144,7 +141,11 @@ const bboxSchema = numberList
   );
 
 export const camerasQuerySchema = z.object({ bbox: bboxSchema });
-export type CamerasResponse = SpeedCamera[];
+export const cameraSchema = z.object({
+  ...placedShape,
+  heading: z.number().optional(),
+  limitKmh: z.number().optional(),
+}) satisfies z.ZodType<SpeedCamera>;
 
 export const trafficQuerySchema = z.object({
   /** The client's map, which the segment ids belong to. The default is the one in the manifest. */
@@ -152,8 +153,13 @@ export const trafficQuerySchema = z.object({
   bbox: bboxSchema.optional(),
 });
 
-export interface LiveIncident extends TrafficIncident {
-  description: string;
+export const incidentSchema = z.object({
+  id: z.string(),
+  segmentIds: z.array(z.string()),
+  delayS: z.number(),
+  validUntil: z.iso.datetime(),
+  description: z.string(),
   /** Made up for the demo. */
-  isSample: boolean;
-}
+  isSample: z.boolean(),
+}) satisfies z.ZodType<TrafficIncident>;
+export type LiveIncident = z.infer<typeof incidentSchema>;

@@ -1,0 +1,64 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { sql } from "drizzle-orm";
+import { batched } from "./batched";
+import type { Database } from "./database";
+import { upsertSql } from "./json-sql";
+import { cameras, incidents, places, revisions } from "./schema";
+
+type DataSet = typeof revisions.$inferSelect.dataSet;
+
+const IMPORTED_TABLES = { places, cameras, incidents };
+const ROWS_PER_INSERT = 1_000;
+
+export type ImportedSet = keyof typeof IMPORTED_TABLES;
+export type ImportedRow<Name extends ImportedSet> = (typeof IMPORTED_TABLES)[Name]["$inferInsert"];
+
+export async function markEdited(transaction: Database, dataSet: DataSet): Promise<void> {
+  await transaction
+    .insert(revisions)
+    .values({ dataSet, revision: 1 })
+    .onConflictDoUpdate({ target: revisions.dataSet, set: { revision: sql`${revisions.revision} + 1` } });
+}
+
+/** Adds rows, or updates those with the same id, all or nothing. `replace` drops every other row. */
+export async function importRows<Name extends ImportedSet>(
+  database: Database,
+  dataSet: Name,
+  rows: readonly ImportedRow<Name>[],
+  replace: boolean,
+): Promise<number> {
+  const table: (typeof IMPORTED_TABLES)[ImportedSet] = IMPORTED_TABLES[dataSet];
+  const distinct = [...new Map(rows.map((row) => [row.id, row])).values()];
+  await database.transaction(async (transaction) => {
+    // First, because it also makes two imports of one data set take turns.
+    await markEdited(transaction, dataSet);
+    if (replace) await transaction.delete(table);
+    for (let first = 0; first < distinct.length; first += ROWS_PER_INSERT) {
+      await transaction.execute(upsertSql(table, distinct.slice(first, first + ROWS_PER_INSERT)));
+      await nextTurn();
+    }
+  });
+  return distinct.length;
+}
+
+/** Keeps something built from a data set in memory, and builds it again after each edit by any instance. */
+export type KeepCurrent = <Copy>(dataSet: DataSet, build: () => Promise<Copy>) => () => Promise<Copy>;
+
+export function watchDataSets(database: Database): KeepCurrent {
+  const revisionOf = batched(async (dataSets: DataSet[]) => {
+    const rows = await database.select().from(revisions);
+    return dataSets.map((name) => rows.find(({ dataSet }) => dataSet === name)?.revision ?? 0);
+  });
+
+  return <Copy>(dataSet: DataSet, build: () => Promise<Copy>) => {
+    let kept: { revision: number; copy: Promise<Copy> } | undefined;
+    return async () => {
+      const revision = await revisionOf(dataSet);
+      if (!kept || kept.revision < revision) {
+        kept = { revision, copy: build() };
+        kept.copy.catch(() => (kept = undefined));
+      }
+      return kept.copy;
+    };
+  };
+}

@@ -1,0 +1,25 @@
+import { createHash } from "node:crypto";
+import { containsPoint, type LatLon } from "@/lib/geo/coordinates";
+import type { TableRow } from "../../mapmaker/input/table-row";
+
+const BRAZIL = { south: -34, west: -74.1, north: 5.4, east: -28.8 };
+
+export const POSITION_COLUMNS = { lat: ["latitude", "y"], lon: ["longitude", "lng", "long", "x"] };
+
+/** Swapped, a Brazilian position lands in the ocean and would silently never be found. */
+export function looksSwapped({ lat, lon }: LatLon): boolean {
+  return !containsPoint(BRAZIL, { lat, lon }) && containsPoint(BRAZIL, { lat: lon, lon: lat });
+}
+
+export function readPosition(row: TableRow<"lat" | "lon">): LatLon {
+  const position = { lat: row.number("lat"), lon: row.number("lon") };
+  if (Math.abs(position.lat) > 90) row.refuse("lat", "a latitude from -90 to 90");
+  if (Math.abs(position.lon) > 180) row.refuse("lon", "a longitude from -180 to 180");
+  if (looksSwapped(position)) row.refuse("lat", "a latitude in Brazil: are lat and lon swapped?");
+  return position;
+}
+
+/** The same thing gets the same id in every file, so importing twice adds nothing. */
+export function contentId(...parts: unknown[]): string {
+  return createHash("sha256").update(JSON.stringify(parts)).digest("hex").slice(0, 16);
+}
