@@ -29,6 +29,7 @@ function wordsOf(name: string): string[] {
     .replace(/(\d)[.,](?=\d)/g, "$1 vírgula ")
     .replace(/(\d) ?[º°]|(\d)o(?= )/g, "$1$2º ")
     .replace(/(\d) ?ª/g, "$1ª ")
+    .replace(/(^|\D)[ºª]+/g, "$1")
     .replace(/[+&]/g, " e ")
     .replace(/ [-–·] |[/;:,]/g, " , ")
     .replace(/(\d)-(?=\d)/g, "$1 , ")

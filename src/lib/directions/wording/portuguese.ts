@@ -1,4 +1,4 @@
-import { type DistanceUnit, formatNumber } from "../formats";
+import { type DistanceUnit, formatNumber, type RoundedDistance } from "../formats";
 import type { Maneuver } from "../route";
 import { cardinalWords, ordinalWords } from "../speech/number-words";
 import { isMasculineName } from "../speech/street-types";
@@ -75,6 +75,13 @@ function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
   }
 }
 
+/** The plural starts at two: "1,5 quilômetro". Milhas are feminine, which a voice can't tell from digits. */
+function distanceWords({ amount, unit }: RoundedDistance): string {
+  const isFeminine = unit === "mi" && Number.isInteger(amount);
+  const count = isFeminine ? cardinalWords(amount, true) : formatNumber(amount, "pt-BR");
+  return `${count} ${UNITS[unit]}${amount < 2 ? "" : "s"}`;
+}
+
 export const PORTUGUESE: Phrasebook = {
   action,
   withLanes({ position, count, skipped }, instruction) {
@@ -85,8 +92,7 @@ export const PORTUGUESE: Phrasebook = {
   },
   inDistance: (distance, rest) => `em ${distance}, ${rest}`,
   andThen: (first, second) => `${first} e depois${second.startsWith("na ") ? "," : ""} ${second}`,
-  // The plural starts at two: "1,5 quilômetro".
-  distance: ({ amount, unit }) => `${formatNumber(amount, "pt-BR")} ${UNITS[unit]}${amount < 2 ? "" : "s"}`,
+  distance: distanceWords,
   fixed: {
     rerouting: "recalculando a rota",
     noRoute: "não foi possível encontrar uma nova rota",
