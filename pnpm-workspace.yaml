@@ -1,4 +1,6 @@
-verifyDepsBeforeRun: install
 onlyBuiltDependencies:
   - better-sqlite3
   - esbuild
+patchedDependencies:
+  expo-speech: patches/expo-speech.patch
+verifyDepsBeforeRun: install
