@@ -108,4 +108,7 @@ function checkPaths({ sources, outFile, speedsFile }: CompileOptions): void {
   if (inputs.some((input) => input?.ino === existing.ino && input.dev === existing.dev)) {
     throw new Error(`${outFile} is also an input: name another file to write`);
   }
+  // `build --out a.osm.pbf b.osm.pbf`, with the package's name forgotten, must not cost a download.
+  if (/\.(osm|pbf)$/i.test(outFile))
+    throw new Error(`${outFile} is named like OpenStreetMap data: name the package FILE.mbtiles`);
 }

@@ -23,9 +23,8 @@ const isId = (id: number) => Number.isInteger(id) && Math.abs(id) < 2 ** 50;
 
 /** Parses OSM XML once, so that the several passes of a build read the much faster PBF. */
 export async function convertXmlToPbf(
-  xmlPath: string,
+  { path, name, encoding }: { path: string; name: string; encoding: string },
   pbfPath: string,
-  name: string,
   skip: (reason: string) => void,
 ): Promise<void> {
   const writer = new PbfFileWriter(pbfPath);
@@ -79,9 +78,16 @@ export async function convertXmlToPbf(
   });
 
   try {
-    for await (const text of createReadStream(xmlPath, "utf8")) parser.write(text as string);
+    const decoder = new TextDecoder(encoding, { fatal: true });
+    for await (const chunk of createReadStream(path)) {
+      const text = decoder.decode(chunk as Buffer, { stream: true });
+      parser.write(hasRoot ? text : text.trimStart());
+    }
     isAtEnd = true;
     parser.close();
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== "ERR_ENCODING_INVALID_ENCODED_DATA") throw error;
+    throw new Error(`${name} is not valid ${encoding.toUpperCase()}: save it as UTF-8`);
   } finally {
     writer.close();
   }

@@ -9,7 +9,7 @@ const CELL_DEG = 0.01;
 const CELLS_PER_ROW = 360 / CELL_DEG;
 const STREET = /^(primary|secondary|tertiary|residential)$/;
 const NO_ROAD = /^(footway|path|steps|cycleway|bridleway|corridor|platform|proposed|construction)$/;
-/** A town's own node is its centre, if there are streets this near it. */
+/** The area's centre is the street nearest the largest town's node, if one is this near. */
 const MAX_TOWN_OFFSET_M = 1000;
 
 export interface Area {
@@ -21,7 +21,6 @@ export interface Area {
 /** A point on a street, standing for its cell. */
 interface Cell extends LatLon {
   streetCount: number;
-  isNamed: boolean;
 }
 
 /** Works out what the sources cover from where their roads are. */
@@ -30,6 +29,8 @@ export class AreaSurvey implements OsmConsumer {
   private readonly cells = new Map<number, Cell>();
   private readonly towns: Town[] = [];
   private readonly addressesByCity = new Map<string, number>();
+  private largestTown: Town | undefined;
+  private townStreet: { point?: LatLon; offsetM: number } = { offsetM: MAX_TOWN_OFFSET_M };
   private firstRoadPoint: LatLon | undefined;
 
   relation(): void {}
@@ -38,7 +39,9 @@ export class AreaSurvey implements OsmConsumer {
     const city = tags["addr:city"]?.trim();
     if (city) this.addressesByCity.set(city, (this.addressesByCity.get(city) ?? 0) + 1);
     if (tags.name && /^(city|town|village)$/.test(tags.place ?? "")) {
-      this.towns.push({ name: tags.name, lat, lon, population: readPopulation(tags)! });
+      const town = { name: tags.name, lat, lon, population: readPopulation(tags)! };
+      this.towns.push(town);
+      if (town.population > (this.largestTown?.population ?? 0)) this.largestTown = town;
     }
   }
 
@@ -52,7 +55,7 @@ export class AreaSurvey implements OsmConsumer {
     if (start < 0) return;
     const point = { lat: lats[start], lon: lons[start] };
     if (!this.firstRoadPoint && readWayRules(tags)) this.firstRoadPoint = point;
-    // A ferry line may run far out of the extract, and a car needs one to be there at all.
+    // A ferry line may run far out of the extract, so it counts only when it is the first road.
     if (tags.route === "ferry" && this.firstRoadPoint !== point) return;
     for (let i = start; i < lats.length; i++) {
       if (lats[i] < bounds.south) bounds.south = lats[i];
@@ -67,47 +70,34 @@ export class AreaSurvey implements OsmConsumer {
       !tags.bridge &&
       !tags.tunnel
     ) {
-      this.countStreet((point.lat + lats[start + 1]) / 2, (point.lon + lons[start + 1]) / 2, tags);
+      this.countStreet({ lat: (point.lat + lats[start + 1]) / 2, lon: (point.lon + lons[start + 1]) / 2 });
     }
   }
 
   /** Undefined if a car may use no road. */
   area(fallbackName: string): Area | undefined {
     if (!this.firstRoadPoint) return undefined;
-    const { lat, lon } = this.centralStreet() ?? this.firstRoadPoint;
+    const { lat, lon } = this.townStreet.point ?? this.densestStreet() ?? this.firstRoadPoint;
     const name = nameArea(this.bounds, this.towns, this.addressesByCity) ?? fallbackName;
     return { name, bounds: this.bounds, center: { lat: +lat.toFixed(6), lon: +lon.toFixed(6) } };
   }
 
-  private countStreet(lat: number, lon: number, tags: Tags): void {
-    const [row, column] = [Math.floor(lat / CELL_DEG), Math.floor(lon / CELL_DEG)];
-    const key = row * CELLS_PER_ROW + column;
-    const isNamed = tags.name !== undefined;
-    const cell = this.cells.get(key) ?? { lat, lon, streetCount: 0, isNamed };
-    this.cells.set(key, cell);
-    cell.streetCount += tags.highway === "residential" ? 1 : 2;
-    const offMiddle = (atLat: number, atLon: number) =>
-      Math.abs(atLat / CELL_DEG - row - 0.5) + Math.abs(atLon / CELL_DEG - column - 0.5);
-    const isBetter = isNamed === cell.isNamed ? offMiddle(lat, lon) < offMiddle(cell.lat, cell.lon) : isNamed;
-    if (isBetter) Object.assign(cell, { lat, lon, isNamed });
+  private countStreet(point: LatLon): void {
+    const key = Math.floor(point.lat / CELL_DEG) * CELLS_PER_ROW + Math.floor(point.lon / CELL_DEG);
+    const cell = this.cells.get(key);
+    if (cell) cell.streetCount++;
+    else this.cells.set(key, { ...point, streetCount: 1 });
+    const offsetM = this.largestTown ? distanceM(point, this.largestTown) : Infinity;
+    if (offsetM < this.townStreet.offsetM) this.townStreet = { point, offsetM };
   }
 
-  /** A street by the centre of the largest town; failing that, where streets are densest. */
-  private centralStreet(): Cell | undefined {
-    const bestBy = (score: (cell: Cell, key: number) => number) => {
-      let best: { cell?: Cell; score: number } = { score: -Infinity };
-      for (const [key, cell] of this.cells) {
-        const own = score(cell, key);
-        if (own > best.score) best = { cell, score: own };
-      }
-      return best.cell;
-    };
-    const [town] = this.towns.sort((a, b) => b.population - a.population);
-    const nearTown = town && bestBy((cell) => -distanceM(cell, town));
-    if (nearTown && distanceM(nearTown, town) <= MAX_TOWN_OFFSET_M) return nearTown;
+  private densestStreet(): LatLon | undefined {
     const around = [0, 0, 1, -1, CELLS_PER_ROW, -CELLS_PER_ROW];
-    return bestBy((_, key) =>
-      around.reduce((sum, step) => sum + (this.cells.get(key + step)?.streetCount ?? 0), 0),
-    );
+    let best: { cell?: Cell; count: number } = { count: 0 };
+    for (const [key, cell] of this.cells) {
+      const count = around.reduce((sum, step) => sum + (this.cells.get(key + step)?.streetCount ?? 0), 0);
+      if (count > best.count) best = { cell, count };
+    }
+    return best.cell;
   }
 }

@@ -21,6 +21,8 @@ import { addressTraits, isPoi, placeTraits, poiTraits, settlementTraits } from "
 
 const MIN_AREA_PIXELS = 12;
 const MIN_NAMED_WATER_PIXELS = 1500;
+/** A pond too small for its name even at this zoom goes without. */
+const LAST_NAMED_WATER_ZOOM = 16;
 const MAX_HOUSE_NUMBER_LENGTH = 8;
 const WATER_RANK = 70;
 
@@ -126,10 +128,10 @@ export class OsmFeatures implements OsmConsumer {
     if (largest.area === 0) return;
 
     const name = this.labels.drawable(tags.name);
-    const waterZoom = Math.min(MAX_TILE_ZOOM, zoomWhereAreaCovers(largest.area, MIN_NAMED_WATER_PIXELS));
+    const waterZoom = zoomWhereAreaCovers(largest.area, MIN_NAMED_WATER_PIXELS);
     const label =
-      name && traits?.layer === "water"
-        ? placeTraits("water", name, waterZoom, WATER_RANK)
+      name && traits?.layer === "water" && waterZoom <= LAST_NAMED_WATER_ZOOM
+        ? placeTraits("water", name, Math.min(MAX_TILE_ZOOM, waterZoom), WATER_RANK)
         : (poiTraits(tags, name, largest.area) ?? this.addressOf(tags));
     if (label) this.emit(featureOf(label, [labelPoint(largest.rings)]));
   }

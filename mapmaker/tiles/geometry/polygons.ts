@@ -2,6 +2,9 @@ import polylabel from "polylabel";
 import { boxAround, type Path } from "../tile-feature";
 import { ringContains, signedArea, simplified } from "./paths";
 
+/** Checking each of a coast's thousands of islands against its whole length would take minutes. */
+const MAX_CHECKED_HOLES = 200;
+
 /** Gives each hole to the smallest outer ring around it. A polygon is its outer ring, then its holes. */
 export function nestRings(outers: Path[], holes: Path[]): Path[][] {
   const polygons = outers
@@ -15,7 +18,8 @@ export function nestRings(outers: Path[], holes: Path[]): Path[][] {
     // A hole may touch its outer ring, so a second point gets a say.
     const holds = ({ rings }: (typeof polygons)[number]) =>
       [0, (hole.length >> 2) << 1].some((i) => ringContains(rings[0], hole[i], hole[i + 1]));
-    around.find(holds)?.rings.push(hole);
+    const isObvious = around.length === 1 && holes.length > MAX_CHECKED_HOLES;
+    (isObvious ? around[0] : around.find(holds))?.rings.push(hole);
   }
   return polygons.map(({ rings }) => rings);
 }

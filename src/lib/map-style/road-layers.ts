@@ -9,13 +9,13 @@ const WIDTHS: Partial<Record<RoadKind, number[]>> = {
   motorway: [0.6, 1.3, 2, 3.4, 6, 14, 36, 120],
   trunk: [0.4, 1, 1.7, 3, 5.5, 13, 34, 112],
   primary: [0, 0.5, 1.3, 2.6, 5.2, 13, 32, 104],
-  secondary: [0, 0, 0.8, 2, 4.4, 11.5, 29, 96],
-  tertiary: [0, 0, 0.4, 1.4, 3.6, 10, 26, 84],
-  street: [0, 0, 0, 0.5, 2.2, 7.5, 21, 68],
+  secondary: [0, 0.3, 0.9, 2, 4.4, 11.5, 29, 96],
+  tertiary: [0, 0, 0.6, 1.4, 3.6, 10, 26, 84],
+  street: [0, 0, 0, 0.6, 2.2, 7.5, 21, 68],
   pedestrian: [0, 0, 0, 0, 1.4, 4.5, 14, 44],
   service: [0, 0, 0, 0, 0.8, 3.5, 11, 36],
 };
-const CASING_WIDTHS = [0, 0, 0.5, 0.6, 0.8, 1.1, 1.5, 2.5];
+const CASING_WIDTHS = [0, 0, 0.6, 0.75, 0.85, 1.1, 1.5, 2.5];
 const LINK_WIDTH_SHARE = 0.65;
 
 const isCarriageway = isKind(...Object.keys(WIDTHS));
@@ -43,6 +43,24 @@ function roadColor({ highway, avenue, street, pedestrian }: MapColors, part: "fi
   return byKind(colors, street[part]);
 }
 
+/** `cased` from the zoom at which a road is wide enough for a casing, and `hairline` until then. */
+function onceCased(cased: Expression | number, hairline: Expression | number): Expression {
+  const casedBut = (...kinds: RoadKind[]): Expression => ["case", isKind(...kinds), hairline, cased];
+  return [
+    "step",
+    ["zoom"],
+    hairline,
+    10,
+    casedBut("secondary", "tertiary", "street"),
+    11,
+    casedBut("tertiary", "street"),
+    12,
+    casedBut("street"),
+    13,
+    cased,
+  ];
+}
+
 function line(
   id: string,
   filter: Expression,
@@ -58,6 +76,8 @@ function deck(name: string, isOnDeck: Expression, colors: MapColors, isDay: bool
   const filter: Expression = ["all", isCarriageway, isOnDeck];
   const isTunnel = name === "tunnel";
   const [fill, casing] = [roadColor(colors, "fill"), roadColor(colors, "casing")];
+  // A hairline has no room for a casing, so by day it takes the casing's colour to show on pale land.
+  const surface = isDay ? onceCased(fill, casing) : fill;
   return [
     line(
       `${name}-casing`,
@@ -65,7 +85,7 @@ function deck(name: string, isOnDeck: Expression, colors: MapColors, isDay: bool
       {
         "line-color": isTunnel && !isDay ? fill : casing,
         "line-width": roadWidth(1, name.startsWith("bridge") ? 3.2 : 2),
-        "line-opacity": byZoom({ 10: 0, 12: byKind({ street: 0 }, 1), 13: 1 }),
+        "line-opacity": onceCased(1, 0),
         ...(isTunnel && { "line-dasharray": [0.5, 0.35] }),
       },
       { minzoom: 10, cap: name === "road" ? "round" : "butt" },
@@ -73,15 +93,7 @@ function deck(name: string, isOnDeck: Expression, colors: MapColors, isDay: bool
     line(
       `${name}-surface`,
       filter,
-      {
-        // A hairline has no room for a casing, so by day it takes the casing's colour to show on pale land.
-        "line-color": isTunnel
-          ? colors.cover.urban
-          : isDay
-            ? byZoom({ 10: casing, 12: ["case", isKind("street"), casing, fill], 13: fill })
-            : fill,
-        "line-width": roadWidth(1, 0),
-      },
+      { "line-color": isTunnel ? colors.cover.urban : surface, "line-width": roadWidth(1, 0) },
       { cap: isTunnel ? "butt" : "round" },
     ),
     {
