@@ -1,13 +1,12 @@
 import { z } from "zod";
 import { storableText } from "@/types/api";
-import { mapChangeSchema } from "@/types/map-change-schema";
+import { lineOrPointSchema } from "@/types/map-change-schema";
 import { readText } from "../../mapmaker/input/read-text";
 import type { ImportedRow } from "../database/data-sets";
 import { contentId, looksSwapped } from "../operator/imported-position";
 import { pointsOf } from "./incident-geometry";
 
 const LONGEST_DELAY_S = 24 * 60 * 60;
-const lineOrPointSchema = mapChangeSchema.options[0].shape.geometry;
 const idSchema = z.union([storableText(200).min(1), z.number()]).nullish();
 
 const featureSchema = z.object({

@@ -1,0 +1,3 @@
+export function onReconnect(listener: () => void): void {
+  window.addEventListener("online", listener);
+}

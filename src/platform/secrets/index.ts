@@ -1,0 +1,10 @@
+import * as SecureStore from "expo-secure-store";
+
+// A locked iPhone must still read the token, for traffic during guidance and for the daily task.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secrets = {
+  read: (key: string): Promise<string | null> => SecureStore.getItemAsync(key, OPTIONS),
+  write: (key: string, value: string): Promise<void> => SecureStore.setItemAsync(key, value, OPTIONS),
+  remove: (key: string): Promise<void> => SecureStore.deleteItemAsync(key, OPTIONS),
+};
