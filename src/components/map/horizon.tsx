@@ -5,20 +5,28 @@ import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reani
 import type { MapScheme } from "@/lib/route-drawing/route-layers";
 
 const HAZE = {
-  day: ["rgb(206,224,240)", "rgba(230,235,239,0.9)", "rgba(245,243,240,0)"],
+  day: ["rgb(206,224,240)", "rgba(221,231,240,0.92)", "rgba(245,243,240,0)"],
   night: ["rgb(13,18,32)", "rgba(18,20,28,0.9)", "rgba(22,20,19,0)"],
 } as const;
 
 /** MapLibre Native draws no sky, so the far streets fade into a haze laid over the tilted map. */
-export function Horizon({ tilt, scheme }: { tilt: SharedValue<number>; scheme: MapScheme }): ReactElement {
+export function Horizon({
+  tilt,
+  scheme,
+  height,
+}: {
+  tilt: SharedValue<number>;
+  scheme: MapScheme;
+  height: number;
+}): ReactElement {
   const fading = useAnimatedStyle(() => ({ opacity: tilt.get() }));
   return (
-    <Animated.View testID="horizon" style={[styles.band, fading]}>
-      <LinearGradient colors={HAZE[scheme]} locations={[0, 0.35, 1]} style={StyleSheet.absoluteFill} />
+    <Animated.View testID="horizon" style={[styles.band, { height }, fading]}>
+      <LinearGradient colors={HAZE[scheme]} locations={[0, 0.5, 1]} style={StyleSheet.absoluteFill} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  band: { position: "absolute", top: 0, left: 0, right: 0, height: "28%", pointerEvents: "none" },
+  band: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
 });

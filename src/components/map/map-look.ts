@@ -1,6 +1,8 @@
+import { POSITION_BLUE } from "@/lib/route-drawing/map-layers";
+
 /** Colours that mean something on a map or a road sign, the same by day and by night. */
 export const SIGNAL = {
-  position: "#1667e8",
+  position: POSITION_BLUE,
   estimate: "#6b7280",
   white: "#ffffff",
   ink: "#1a1208",

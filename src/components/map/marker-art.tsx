@@ -3,6 +3,8 @@ import { View } from "react-native";
 import Svg, { Circle, Defs, Ellipse, Path, RadialGradient, Stop } from "react-native-svg";
 import { useMessages } from "@/i18n";
 import { mapMessages } from "@/i18n/route-view";
+import type { LatLon } from "@/lib/geo/coordinates";
+import { MapMarker } from "@/platform/map-view";
 import { PALETTES } from "@/theme";
 import { MARKER_SIZE } from "./followed-marker";
 import { SIGNAL } from "./map-look";
@@ -69,23 +71,24 @@ export function PositionArt({
   );
 }
 
-/** Its tip is at the bottom of its box. */
-export function PinArt(): ReactElement {
+export function DestinationPin({ point }: { point: LatLon }): ReactElement {
   const gold = PALETTES.dark.accent;
   return (
-    <View testID="destination-pin" style={{ width: 40, height: 50 }}>
-      <Svg width={40} height={50} viewBox="0 0 40 50">
-        <Ellipse cx={20} cy={47} rx={7} ry={3} fill={SIGNAL.ink} fillOpacity={0.3} />
-        <Path
-          d="M20 47C15 38 3 31 3 19a17 17 0 0 1 34 0C37 31 25 38 20 47Z"
-          fill={SIGNAL.ink}
-          stroke={SIGNAL.white}
-          strokeWidth={2.5}
-          strokeLinejoin="round"
-        />
-        <Path d="M14.5 28.5V11" stroke={gold} strokeWidth={2.2} strokeLinecap="round" />
-        <Path d="M14.5 11h14l-3.4 5 3.4 5h-14Z" fill={gold} />
-      </Svg>
-    </View>
+    <MapMarker point={point} anchor="bottom">
+      <View testID="destination-pin" style={{ width: 40, height: 50 }}>
+        <Svg width={40} height={50} viewBox="0 0 40 50">
+          <Ellipse cx={20} cy={47} rx={7} ry={3} fill={SIGNAL.ink} fillOpacity={0.3} />
+          <Path
+            d="M20 47C15 38 3 31 3 19a17 17 0 0 1 34 0C37 31 25 38 20 47Z"
+            fill={SIGNAL.ink}
+            stroke={SIGNAL.white}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+          />
+          <Path d="M14.5 28.5V11" stroke={gold} strokeWidth={2.2} strokeLinecap="round" />
+          <Path d="M14.5 11h14l-3.4 5 3.4 5h-14Z" fill={gold} />
+        </Svg>
+      </View>
+    </MapMarker>
   );
 }

@@ -10,6 +10,8 @@ const ZOOM_NOTCH = 0.25;
 export interface RigState {
   /** In "free" the user holds the map, and nothing moves it. */
   mode: "follow" | "free" | "overview";
+  /** Whether there is a pose yet. */
+  isAimed: boolean;
   /** The car, or the dot of the Map screen. */
   marker?: { position: LatLon; headingDeg: number };
   /** Set while the map slides under a marker that stays at this spot of the screen. */
@@ -21,7 +23,8 @@ export interface RigState {
 export interface CameraRig extends StoreApi<RigState> {
   /** The pose last asked for, or the one that the user left the map in. */
   pose(): CameraPose | undefined;
-  connect(moveCamera: MoveCamera): void;
+  /** Returns the way to disconnect. */
+  connect(moveCamera: MoveCamera): () => void;
   /** An eased change of view: recentering, tilting, an overview. */
   swingTo(pose: CameraPose): void;
   /** A steady move to the next fix. It waits for a swing to end. */
@@ -40,7 +43,7 @@ interface RigOptions {
 
 /** Turns poses into camera commands, and keeps track of who has the camera: the car or the user. */
 export function createCameraRig({ recentersItself, reducesMotion }: RigOptions): CameraRig {
-  const store = createStore<RigState>(() => ({ mode: "follow", zoom: 16 }));
+  const store = createStore<RigState>(() => ({ mode: "follow", isAimed: false, zoom: 16 }));
   let moveCamera: MoveCamera | undefined;
   let target: CameraPose | undefined;
   let swingTimer: ReturnType<typeof setTimeout> | undefined;
@@ -75,9 +78,13 @@ export function createCameraRig({ recentersItself, reducesMotion }: RigOptions):
       moveCamera = move;
       send(0, "ease");
       pin();
+      return () => {
+        if (moveCamera === move) moveCamera = undefined;
+      };
     },
     swingTo(pose) {
       target = pose;
+      if (!store.getState().isAimed) store.setState({ isAimed: true, zoom: pose.zoom });
       cancelSwing();
       if (!moveCamera || reducesMotion) {
         send(0, "ease");

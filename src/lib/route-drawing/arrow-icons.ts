@@ -40,7 +40,11 @@ export function maneuverIcon(maneuver: Maneuver): ArrowIcon | undefined {
     case "turnRight":
       return drawIcon({ taken: turn(TURN_ANGLES_DEG[sharpness]) });
     case "keep":
-      if (side === "straight") return drawIcon({ taken: AHEAD, others: [fork(-1), fork(1)] });
+      if (side === "straight")
+        return drawIcon({
+          taken: AHEAD,
+          others: [-1, 1].map((way) => [straight(8), bend(45 * way, 32), straight(34)]),
+        });
       return drawIcon({ taken: fork(sign), others: [[...fork(-sign), straight(10)]] });
     case "exit":
       return drawIcon({ taken: [straight(18), bend(48 * sign, 28), straight(20)], others: [[straight(76)]] });
@@ -62,13 +66,13 @@ export function maneuverIcon(maneuver: Maneuver): ArrowIcon | undefined {
 }
 
 const LANE_STEPS: Record<LaneDirection, Step[]> = {
-  reverse: [straight(44), bend(-180, 16), straight(10)],
+  reverse: [straight(27), bend(-180, 15), straight(2)],
   sharpLeft: [straight(44), bend(-135, 9), straight(16)],
-  left: [straight(22), bend(-90, 16), straight(8)],
-  slightLeft: [straight(20), bend(-45, 24), straight(16)],
+  left: [straight(22), bend(-90, 16), straight(10)],
+  slightLeft: [straight(12), bend(-50, 24), straight(24)],
   through: [straight(60)],
-  slightRight: [straight(20), bend(45, 24), straight(16)],
-  right: [straight(22), bend(90, 16), straight(8)],
+  slightRight: [straight(12), bend(50, 24), straight(24)],
+  right: [straight(22), bend(90, 16), straight(10)],
   sharpRight: [straight(44), bend(135, 9), straight(16)],
 };
 
@@ -76,9 +80,14 @@ const LANE_STEPS: Record<LaneDirection, Step[]> = {
 export function laneIcon({ directions, recommended, taken }: Lane): ArrowIcon {
   const painted: LaneDirection[] = directions.length > 0 ? directions : ["through"];
   const lit = recommended ? (taken ?? painted[0]) : undefined;
+  const stepsOf = (direction: LaneDirection): Step[] =>
+    // A left arrow moves up to make room for a U-turn under it.
+    direction === "left" && painted.includes("reverse")
+      ? [straight(28), ...LANE_STEPS.left]
+      : LANE_STEPS[direction];
   return drawIcon({
-    taken: lit && LANE_STEPS[lit],
-    others: painted.filter((direction) => direction !== lit).map((direction) => LANE_STEPS[direction]),
+    taken: lit && stepsOf(lit),
+    others: painted.filter((direction) => direction !== lit).map(stepsOf),
     othersHaveHeads: true,
     standsOnBase: true,
     stroke: 12,

@@ -12,18 +12,18 @@ export const ARROW_MIN_ZOOM = 13.5;
 export function roadArrowShapes(line: MeasuredLine, maneuver: Maneuver, zoom: number): FeatureCollection {
   if (maneuver.type === "depart" || maneuver.type === "arrive") return NO_SHAPES;
   const widthM = routeWidthPoints(zoom) * metresPerPoint(zoom, pointAlong(line, maneuver.atDistanceM).lat);
-  const headM = 1.7 * widthM;
-  const neckAtM = Math.min(maneuver.endDistanceM + 2.4 * widthM, lineLengthM(line) - headM);
+  const headM = 1.8 * widthM;
+  const neckAtM = Math.min(maneuver.endDistanceM + 2 * widthM, lineLengthM(line) - headM);
   if (neckAtM <= maneuver.endDistanceM) return NO_SHAPES;
 
-  const shaft = pointsBetween(line, Math.max(0, maneuver.atDistanceM - 4 * widthM), neckAtM);
+  const shaft = pointsBetween(line, Math.max(0, maneuver.atDistanceM - 3.5 * widthM), neckAtM);
   const neck = shaft[shaft.length - 1];
   // Square to the shaft's end, even when the road turns again under the head.
   const towardsDeg = bearingDeg(pointAlong(line, neckAtM - widthM / 2), neck);
   const head = [
-    movePoint(neck, towardsDeg - 90, 1.05 * widthM),
+    movePoint(neck, towardsDeg - 90, 1.25 * widthM),
     movePoint(neck, towardsDeg, headM),
-    movePoint(neck, towardsDeg + 90, 1.05 * widthM),
+    movePoint(neck, towardsDeg + 90, 1.25 * widthM),
   ];
   return collect([lineShape(shaft, { part: "shaft" }), areaShape(head, { part: "head" })]);
 }

@@ -1,9 +1,10 @@
 import type { ExpressionSpecification, LineLayerSpecification } from "@maplibre/maplibre-gl-style-spec";
+import type { MapScheme } from "../map-style/map-style";
 import type { OverlayLayer, OverlaySlot } from "./overlay-slots";
 import { ARROW_MIN_ZOOM } from "./road-arrow";
 import { routeWidth } from "./route-width";
 
-export type MapScheme = "day" | "night";
+export type { MapScheme };
 
 export const ROUTE_COLORS = {
   day: {
@@ -107,10 +108,10 @@ export function roadArrowLayers(source: string): OverlayLayer[] {
         ...part("shaft"),
         id: "shaft-outline",
         color: ARROW_OUTLINE,
-        width: routeWidth(0.7, ARROW_OUTLINE_POINTS),
+        width: routeWidth(0.8, ARROW_OUTLINE_POINTS),
       },
       { ...part("head"), id: "head-outline", color: ARROW_OUTLINE, width: 2 * ARROW_OUTLINE_POINTS },
-      { ...part("shaft"), id: "shaft", color: ARROW_FILL, width: routeWidth(0.7) },
+      { ...part("shaft"), id: "shaft", color: ARROW_FILL, width: routeWidth(0.8) },
     ]),
     {
       slot,

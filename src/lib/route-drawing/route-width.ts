@@ -5,8 +5,9 @@ const WIDTH_STOPS = [
   [5, 4],
   [13, 6],
   [15, 9],
-  [17, 15],
-  [19, 24],
+  [16.5, 14],
+  [17.5, 21],
+  [19, 28],
 ] as const;
 
 export function routeWidthPoints(zoom: number): number {

@@ -1,12 +1,14 @@
-import { type LngLat, Map as WebMap, setWorkerUrl } from "maplibre-gl";
+import { addProtocol, type AddProtocolAction, type LngLat, Map as WebMap, setWorkerUrl } from "maplibre-gl";
 import { type CameraPose, paddingFor } from "@/lib/camera/pose";
 import type { LatLon } from "@/lib/geo/coordinates";
+import { loadMapResource, MAP_PROTOCOL } from "../engine/map-protocol";
 import { type MapViewProps, MAX_ZOOM, MIN_ZOOM } from "./map-view-api";
 
 const LONG_PRESS_MS = 550;
 const LONG_PRESS_SLOP_POINTS = 8;
 
 setWorkerUrl("/maplibre-gl-worker.mjs");
+addProtocol(MAP_PROTOCOL, loadMapResource as AddProtocolAction);
 
 const toLatLon = ({ lat, lng }: LngLat): LatLon => ({ lat, lon: lng });
 
@@ -52,8 +54,8 @@ export function createWebMap(container: HTMLElement, props: () => MapViewProps):
   });
   map.jumpTo(toCameraOptions(initialPose, size));
 
-  map.once("style.load", () =>
-    props().onReady(({ pose, durationMs, easing }) =>
+  map.once("style.load", () => {
+    const disconnect = props().onReady(({ pose, durationMs, easing }) =>
       map.easeTo({
         ...toCameraOptions(pose, props().size),
         duration: durationMs,
@@ -61,8 +63,9 @@ export function createWebMap(container: HTMLElement, props: () => MapViewProps):
         essential: true,
         ...(easing === "linear" && { easing: (share: number) => share }),
       }),
-    ),
-  );
+    );
+    map.on("remove", disconnect);
+  });
   map.on("move", ({ originalEvent }) => {
     if (originalEvent) props().onGesture();
     props().onCameraChange({

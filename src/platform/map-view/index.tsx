@@ -66,7 +66,7 @@ export function MapView(props: MapViewProps): ReactElement {
     }),
   );
   useEffect(() => {
-    if (isLoaded) announceReady();
+    if (isLoaded) return announceReady();
   }, [isLoaded]);
 
   const reportMove: MapProps["onRegionIsChanging"] = ({ nativeEvent: view }) => {

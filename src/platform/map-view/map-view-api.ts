@@ -13,8 +13,8 @@ export interface MapViewProps {
   size: { width: number; height: number };
   testID: string;
   accessibilityLabel: string;
-  /** The style has loaded, and the camera can be moved from now on. */
-  onReady(moveCamera: MoveCamera): void;
+  /** The style has loaded, and the camera can be moved until the returned function is called. */
+  onReady(moveCamera: MoveCamera): () => void;
   /** Called again and again while the user drags, pinches or turns the map. */
   onGesture(): void;
   onCameraChange(seen: SeenPose): void;

@@ -1,0 +1,69 @@
+import { memo, type ReactElement, useEffect, useMemo, useState } from "react";
+import { useStore } from "zustand";
+import { MapCanvas } from "@/components/map/map-canvas";
+import { CarArt, DestinationPin } from "@/components/map/marker-art";
+import { FadingRouteLine } from "@/components/map/route-line";
+import type { MapCamera } from "@/components/map/use-map-camera";
+import type { CameraRig } from "@/lib/camera/camera-rig";
+import { createCarFollower } from "@/lib/camera/car-follower";
+import type { CameraView } from "@/lib/camera/follow-camera";
+import type { Route } from "@/lib/directions/route";
+import { roadArrowShapes } from "@/lib/route-drawing/road-arrow";
+import { type MapScheme, roadArrowLayers } from "@/lib/route-drawing/route-layers";
+import { MapShapes } from "@/platform/map-view";
+import { useTripStore } from "@/store/trip/trip-store";
+import { useProgress } from "./use-progress";
+
+const ARROW_LAYERS = roadArrowLayers("arrow");
+
+function RoadArrow({ route, rig }: { route: Route; rig: CameraRig }): ReactElement | null {
+  const maneuver = useProgress(({ maneuverIndex }) => route.maneuvers[maneuverIndex]);
+  const zoom = useStore(rig, (state) => state.zoom);
+  const data = useMemo(
+    () => maneuver && roadArrowShapes(route.line, maneuver, zoom),
+    [route, maneuver, zoom],
+  );
+  return data ? <MapShapes id="arrow" data={data} layers={ARROW_LAYERS} /> : null;
+}
+
+function Car(): ReactElement {
+  return <CarArt isEstimate={useProgress(({ isEstimate }) => isEstimate) ?? false} />;
+}
+
+interface Props {
+  route: Route;
+  camera: MapCamera;
+  view: CameraView;
+  scheme: MapScheme;
+}
+
+/** Fixes reach the camera straight from the store, so the map's own tree doesn't render for them. */
+export const GuidanceMap = memo(function GuidanceMap({ route, camera, view, scheme }: Props) {
+  const { rig } = camera;
+  const [follower] = useState(() => createCarFollower(rig));
+  const mode = useStore(rig, (state) => state.mode);
+
+  useEffect(() => {
+    function follow({ route, progress }: ReturnType<typeof useTripStore.getState>): void {
+      if (route && progress) follower.update(route, progress, view, Date.now());
+    }
+    follow(useTripStore.getState());
+    return useTripStore.subscribe(follow);
+  }, [follower, view, mode]);
+
+  const { width, height, covered } = view.viewport;
+  return (
+    <MapCanvas
+      testID="guidance-map"
+      {...{ camera, scheme, width, height }}
+      isTilted={view.is3d && mode !== "overview"}
+      isDriving
+      coveredTop={covered.top}
+      marker={<Car />}
+    >
+      <FadingRouteLine route={route} fade={follower} scheme={scheme} />
+      <RoadArrow route={route} rig={rig} />
+      <DestinationPin point={route.destination} />
+    </MapCanvas>
+  );
+});

@@ -1,0 +1,142 @@
+import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useIs3d } from "@/components/map/map-controls";
+import { MapCredit } from "@/components/map/map-credit";
+import { useMapCamera } from "@/components/map/use-map-camera";
+import { useHeight, useMapFrame } from "@/components/map/use-map-frame";
+import { daylightAt } from "@/lib/camera/daylight";
+import type { Route } from "@/lib/directions/route";
+import { useTripStore } from "@/store/trip/trip-store";
+import { SIZE, SPACE } from "@/theme";
+import type { Place } from "@/types/place";
+import { ArrivalCard } from "./arrival-card";
+import { DrivingChips, RecenterButton, SimulationControls } from "./driving-controls";
+import { GuidanceMap } from "./guidance-map";
+import { ManeuverCard } from "./maneuver-card";
+import { CameraWarning, ThenChip } from "./road-notes";
+import { SpeedPanel } from "./speed-panel";
+import { GpsBanner, ReroutingCard } from "./trip-banners";
+import { TripBar } from "./trip-bar";
+import { useProgress } from "./use-progress";
+
+const SHORT_SCREEN_HEIGHT = 700;
+
+interface Props {
+  route: Route;
+  destination: Place;
+  onEnd(): void;
+}
+
+/** Lays the cards around the map: above and below it in portrait, and in a column at its left in landscape. */
+export function GuidanceScreen({ route, destination, onEnd }: Props): ReactElement {
+  const { width, height, margin, columnWidth, onLayout } = useMapFrame();
+  const camera = useMapCamera({ recentersItself: true });
+  const { rig } = camera;
+  const mode = useStore(rig, (state) => state.mode);
+  const isDriving = useTripStore(({ state }) => state !== "arrived");
+  const isRerouting = useTripStore(({ banner }) => banner === "rerouting" || banner === "noNewRoute");
+  const scheme = useProgress(({ position, timeMs }) => daylightAt(position, timeMs)) ?? "day";
+  const is3d = useIs3d();
+  const [wantsNorthUp, setWantsNorthUp] = useState(false);
+  const isNorthUp = wantsNorthUp && !is3d;
+  const [cardHeight, measureCard] = useHeight(110);
+  const [barHeight, measureBar] = useHeight(76);
+
+  const cardWidth = columnWidth ?? Math.min(SIZE.contentWidth, width - margin.left - margin.right);
+  const column = { width: cardWidth, left: columnWidth ? margin.left : (width - cardWidth) / 2 };
+  const top = margin.top + (columnWidth ? 0 : cardHeight);
+  const bottom = margin.bottom + (columnWidth ? 0 : barHeight);
+  const left = columnWidth ? margin.left + columnWidth : 0;
+  const right = columnWidth ? margin.right : 0;
+  const view = useMemo(
+    () => ({ viewport: { width, height, covered: { top, right, bottom, left } }, is3d, isNorthUp }),
+    [width, height, top, right, bottom, left, is3d, isNorthUp],
+  );
+  const toggleOverview = useCallback(
+    () => rig.setMode(rig.getState().mode === "overview" ? "follow" : "overview"),
+    [rig],
+  );
+  const mapFoot = {
+    left: columnWidth ? left + SPACE.sm : margin.left,
+    right: margin.right,
+    bottom: bottom + (columnWidth ? 0 : SPACE.xs),
+  };
+
+  return (
+    <View style={styles.screen} onLayout={onLayout}>
+      <GuidanceMap {...{ route, camera, view, scheme }} />
+      <View style={[styles.foot, mapFoot]}>
+        <View style={styles.side}>
+          {isDriving && <SpeedPanel />}
+          <MapCredit scheme={scheme} />
+        </View>
+        <View style={styles.middle}>
+          {mode !== "follow" && <RecenterButton onPress={() => rig.setMode("follow")} />}
+        </View>
+        {isDriving && (
+          <DrivingChips
+            camera={camera}
+            isNorthUp={isNorthUp}
+            onCompass={is3d ? undefined : () => setWantsNorthUp(!wantsNorthUp)}
+          />
+        )}
+      </View>
+      {isDriving && (
+        <View style={[styles.stack, column, { top: margin.top }]}>
+          <View onLayout={measureCard}>
+            {isRerouting ? (
+              <ReroutingCard minHeight={Math.min(cardHeight, 110)} />
+            ) : (
+              <ManeuverCard
+                route={route}
+                destinationName={destination.name}
+                width={cardWidth}
+                isCompact={height < SHORT_SCREEN_HEIGHT}
+              />
+            )}
+          </View>
+          <GpsBanner />
+          <View style={styles.notes}>
+            {!isRerouting && <ThenChip route={route} />}
+            <CameraWarning />
+          </View>
+        </View>
+      )}
+      <View style={[styles.stack, column, { bottom: margin.bottom }]} onLayout={measureBar}>
+        {isDriving ? (
+          <TripBar
+            isOverview={mode === "overview"}
+            onOverview={toggleOverview}
+            onEnd={onEnd}
+            header={<SimulationControls />}
+          />
+        ) : (
+          <ArrivalCard destination={destination} walkM={route.maneuvers.at(-1)?.walkM} onDone={onEnd} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: "hidden" },
+  stack: { position: "absolute", gap: 6, pointerEvents: "box-none" },
+  notes: { flexDirection: "row", flexWrap: "wrap", gap: 6, pointerEvents: "box-none" },
+  foot: {
+    position: "absolute",
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    pointerEvents: "box-none",
+  },
+  side: { alignItems: "flex-start", gap: SPACE.xs, pointerEvents: "none" },
+  middle: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 18,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+});

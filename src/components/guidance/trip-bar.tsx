@@ -1,0 +1,107 @@
+import { memo, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { MapCard } from "@/components/map/map-card";
+import { SIGNAL } from "@/components/map/map-look";
+import { MapText } from "@/components/map/map-text";
+import { useClockText } from "@/components/map/use-clock-text";
+import { Icon, Tappable } from "@/components/ui";
+import { useMessages } from "@/i18n";
+import { guidanceMessages, previewMessages } from "@/i18n/route-view";
+import { formatDistance, formatDuration } from "@/lib/directions/formats";
+import { useWording } from "@/store/settings-store";
+import { FONT, OVER_MAP, PALETTES, SPACE } from "@/theme";
+import { useProgress } from "./use-progress";
+
+const MINUTE_MS = 60_000;
+/** A shorter delay is lost in the rounding. */
+export const SHOWN_DELAY_S = 30;
+
+function Remaining(): ReactElement | null {
+  const wording = useWording();
+  const { traffic, arrive } = useMessages(previewMessages);
+  const clockText = useClockText();
+  const shown = useProgress(({ remainingS, remainingM, arrivalAtMs, trafficDelayS }) => ({
+    time: formatDuration(remainingS),
+    distance: formatDistance(remainingM, wording),
+    arrivalMs: Math.round(arrivalAtMs / MINUTE_MS) * MINUTE_MS,
+    delay: trafficDelayS >= SHOWN_DELAY_S ? formatDuration(trafficDelayS) : undefined,
+  }));
+  if (!shown) return null;
+  const arrival = clockText(shown.arrivalMs);
+  return (
+    <View style={styles.remaining}>
+      <MapText testID="remaining-time" variant="title" style={styles.time}>
+        {shown.time}
+      </MapText>
+      <MapText isCentered style={styles.details}>
+        <MapText testID="remaining-distance" style={styles.details}>
+          {shown.distance}
+        </MapText>
+        {"  ·  "}
+        <MapText testID="arrival-time" aria-label={arrive(arrival)} style={styles.details}>
+          {arrival}
+        </MapText>
+      </MapText>
+      {shown.delay && (
+        <MapText testID="traffic-delay" variant="label" tone="danger">
+          {traffic(shown.delay)}
+        </MapText>
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  isOverview: boolean;
+  onOverview(): void;
+  onEnd(): void;
+  header: ReactNode;
+}
+
+export const TripBar = memo(function TripBar({ isOverview, onOverview, onEnd, header }: Props) {
+  const texts = useMessages(guidanceMessages);
+  return (
+    <MapCard testID="trip-bar">
+      {header}
+      <View style={styles.bar}>
+        <Tappable testID="end" aria-label={texts.end} onPress={onEnd} style={[styles.button, styles.end]}>
+          <Icon name="close" size={26} />
+          <MapText maxFontSizeMultiplier={1} style={styles.caption}>
+            {texts.end}
+          </MapText>
+        </Tappable>
+        <Remaining />
+        <Tappable
+          testID="overview"
+          aria-label={texts.overview}
+          aria-selected={isOverview}
+          onPress={onOverview}
+          style={[styles.button, isOverview && styles.active]}
+        >
+          <Icon name="md:map-marker-path" size={26} tone={isOverview ? "onAccent" : "text"} />
+          <MapText maxFontSizeMultiplier={1} tone={isOverview ? "onAccent" : "text"} style={styles.caption}>
+            {texts.route}
+          </MapText>
+        </Tappable>
+      </View>
+    </MapCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, padding: SPACE.sm },
+  button: {
+    width: 66,
+    height: 58,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 15,
+    backgroundColor: PALETTES.dark.selected,
+  },
+  end: { backgroundColor: OVER_MAP.error },
+  active: { backgroundColor: PALETTES.dark.accent },
+  caption: { fontFamily: FONT.medium, fontSize: 13, lineHeight: 16 },
+  remaining: { flex: 1, alignItems: "center" },
+  time: { lineHeight: 32 },
+  details: { fontFamily: FONT.medium, fontSize: 18, lineHeight: 24, color: SIGNAL.softText },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { ManeuverArt } from "@/components/guidance/arrow-art";
+import { MapText } from "@/components/map/map-text";
+import { formatDistance } from "@/lib/directions/formats";
+import { maneuverText } from "@/lib/directions/prompts";
+import type { Route } from "@/lib/directions/route";
+import { useWording } from "@/store/settings-store";
+import { PALETTES, SPACE } from "@/theme";
+
+/** Each step with the distance driven to reach it. */
+export function StepList({ route: { maneuvers } }: { route: Route }): ReactElement {
+  const wording = useWording();
+  return (
+    <FlatList
+      testID="steps"
+      role="list"
+      style={styles.list}
+      data={maneuvers}
+      extraData={wording}
+      renderItem={({ item, index }) => (
+        <View role="listitem" accessible style={styles.step}>
+          <ManeuverArt maneuver={item} size={34} color={PALETTES.dark.accent} />
+          <MapText style={styles.words}>{maneuverText(item, wording)}</MapText>
+          {index > 0 && (
+            <MapText variant="label" tone="secondary">
+              {formatDistance(item.atDistanceM - maneuvers[index - 1].atDistanceM, wording)}
+            </MapText>
+          )}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, flexShrink: 1 },
+  step: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    minHeight: 56,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: 1,
+    borderColor: PALETTES.dark.hairline,
+  },
+  words: { flex: 1 },
+});
