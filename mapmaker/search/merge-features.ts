@@ -1,6 +1,7 @@
 import { type Bounds, distanceM, type LatLon, METRES_PER_DEGREE } from "@/lib/geo/coordinates";
 import type { House } from "@/lib/search/house-list";
 import { type EntryKind, NAME_SEPARATOR } from "@/lib/search/index-format";
+import type { PostcodeSpot } from "@/lib/search/index-reader";
 import type { AreaMap } from "./area-map";
 import { boxAround, centreOf, gapM, growBox } from "./boxes";
 import type { NameGroup } from "./feature-spill";
@@ -11,7 +12,7 @@ export interface NewEntry extends LatLon {
   street: string;
   areaId: number;
   houses: House[];
-  ceps: number[];
+  postcodes: Omit<PostcodeSpot, "entryId">[];
 }
 
 type Feature = NameGroup[number];
@@ -69,9 +70,9 @@ function streetEntry(street: Street, townId: number, areas: AreaMap): NewEntry {
     names === middle.names ? [] : names.split(NAME_SEPARATOR).slice(1),
   );
   const houses = new Map<string, House>();
-  const ceps = new Set<number>();
+  const byCep = new Map<number, LatLon[]>();
   for (const { house, cep, lat, lon } of street.features) {
-    if (cep) ceps.add(cep);
+    if (cep) byCep.set(cep, [...(byCep.get(cep) ?? []), { lat, lon }]);
     if (!house || houses.has(house.number + house.letter)) continue;
     houses.set(house.number + house.letter, {
       ...house,
@@ -90,7 +91,10 @@ function streetEntry(street: Street, townId: number, areas: AreaMap): NewEntry {
     lon: middle.lon,
     areaId: areas.areaIdAt(middle, townId),
     houses: [...houses.values()].sort((a, b) => a.number - b.number),
-    ceps: [...ceps],
+    postcodes: [...byCep].map(([cep, points]) => {
+      const median = points.sort((a, b) => a.lat + a.lon - b.lat - b.lon)[points.length >> 1];
+      return { ...median, cep, uses: points.length, areaId: areas.areaIdAt(median, townId) };
+    }),
   };
 }
 
@@ -111,8 +115,15 @@ function placeEntries(places: Feature[], townId: number, areas: AreaMap): NewEnt
       twin.street ||= street;
       continue;
     }
-    const ownAreaId = areaId ?? areas.areaIdAt({ lat, lon }, townId);
-    entries.push({ kind, names, street, lat, lon, areaId: ownAreaId, houses: [], ceps: cep ? [cep] : [] });
+    const spot = { lat, lon, areaId: areaId ?? areas.areaIdAt({ lat, lon }, townId) };
+    entries.push({
+      kind,
+      names,
+      street,
+      ...spot,
+      houses: [],
+      postcodes: cep ? [{ ...spot, cep, uses: 1 }] : [],
+    });
   }
   return entries;
 }

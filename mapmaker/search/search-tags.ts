@@ -97,6 +97,10 @@ export function placeOf(tags: Tags): { kind: EntryKind; names: string } | undefi
   }
   if (!isPlace) return undefined;
   const names = namesOf(tags);
+  // Plots of land are often named by a code such as "G3L6".
+  if (tags.landuse && !/\p{L}{3}/u.test(names)) return undefined;
+  // Most aerodromes are farm strips; "aeroporto" means one with flights.
+  if (tags.aeroway === "aerodrome" && !tags.iata) category = undefined;
   if (names) return { kind: category ?? "place", names };
   const isOpenToAll = tags.access === undefined || tags.access === "yes";
   if (!category || !USEFUL_UNNAMED.has(category) || !isOpenToAll) return undefined;

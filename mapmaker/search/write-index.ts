@@ -1,15 +1,15 @@
-import type { Database } from "better-sqlite3";
+import type { Database, Statement } from "better-sqlite3";
 import type { LatLon } from "@/lib/geo/coordinates";
 import { packHouses } from "@/lib/search/house-list";
 import {
   cellTerm,
   COARSE_CELL_DEG,
-  ENTRY_KINDS,
   FINE_CELL_DEG,
   labelTerms,
   toUnits,
   UNITS_PER_DEGREE,
 } from "@/lib/search/index-format";
+import { type Label, LABELS_PER_PAGE, packLabels } from "@/lib/search/label-page";
 import { nameKey } from "@/lib/search/words";
 import type { BuildContext } from "../package-part";
 import type { AreaMap } from "./area-map";
@@ -21,10 +21,11 @@ const SCHEMA = `
     id INTEGER PRIMARY KEY, name TEXT, key TEXT, town INT, state TEXT, population INT, lat INT, lon INT);
   CREATE INDEX search_areas_by_key ON search_areas (key);
   CREATE TABLE search_towns (key TEXT, area INT, entry INT, population INT, PRIMARY KEY (key, area)) WITHOUT ROWID;
-  CREATE TABLE search_labels (id INTEGER PRIMARY KEY, kind INT, names TEXT, street TEXT);
+  CREATE TABLE search_labels (page INTEGER PRIMARY KEY, labels TEXT);
   CREATE TABLE search_entries (id INTEGER PRIMARY KEY, label INT, area INT, lat INT, lon INT);
   CREATE TABLE search_houses (entry INTEGER PRIMARY KEY, houses TEXT);
-  CREATE TABLE search_postcodes (cep INT, entry INT, PRIMARY KEY (cep, entry)) WITHOUT ROWID;
+  CREATE TABLE search_postcodes (
+    cep INT, entry INT, area INT, uses INT, lat INT, lon INT, PRIMARY KEY (cep, entry)) WITHOUT ROWID;
   CREATE VIRTUAL TABLE search_terms USING fts5 (
     terms, content = '', detail = none, columnsize = 0, tokenize = "ascii tokenchars '_'");
   INSERT INTO search_terms (search_terms, rank) VALUES ('automerge', 0), ('hashsize', 33554432);`;
@@ -56,27 +57,54 @@ function writeAreas(output: Database, { areas }: AreaMap): void {
   }
 }
 
+class LabelPages {
+  private readonly insert: Statement<[number, string]>;
+  private page: Label[] = [];
+  private pageCount = 0;
+
+  constructor(output: Database) {
+    this.insert = output.prepare("INSERT INTO search_labels VALUES (?, ?)");
+  }
+
+  /** Returns the label's id. */
+  add(label: Label): number {
+    if (this.page.length === LABELS_PER_PAGE) this.flush();
+    return this.pageCount * LABELS_PER_PAGE + this.page.push(label) - 1;
+  }
+
+  flush(): void {
+    this.insert.run(this.pageCount++, packLabels(this.page));
+    this.page = [];
+  }
+}
+
 /** Writes the labels, and spills the entries for sorting by place. Returns their count. */
 function writeLabels({ output, progress }: BuildContext, spill: FeatureSpill, areas: AreaMap): number {
   spill.database.exec(
     "CREATE TABLE entries (place INTEGER, label INTEGER, area INTEGER, lat INTEGER, lon INTEGER, terms, houses, ceps, is_town INTEGER)",
   );
   const spillEntry = spill.database.prepare("INSERT INTO entries VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)");
-  const insertLabel = output.prepare("INSERT INTO search_labels VALUES (NULL, ?, ?, ?)");
+  const pages = new LabelPages(output);
   let featureCount = 0;
   let entryCount = 0;
   for (const group of spill.groups()) {
     const labels = new Map<string, { id: number; terms: string }>();
     for (const entry of mergeFeatures(group, areas)) {
-      const { kind, names, street, houses, ceps } = entry;
+      const { kind, names, street, houses, postcodes } = entry;
       const labelKey = `${kind}\n${names}\n${street}`;
       let label = labels.get(labelKey);
       if (!label) {
-        const id = Number(insertLabel.run(ENTRY_KINDS.indexOf(kind), names, street).lastInsertRowid);
-        labels.set(labelKey, (label = { id, terms: labelTerms(names, kind) }));
+        labels.set(labelKey, (label = { id: pages.add(entry), terms: labelTerms(names, kind) }));
       }
       const houseList = houses.length > 0 ? packHouses(houses, entry) : null;
-      const cepList = ceps.length > 0 ? ceps.join() : null;
+      const cepRows = postcodes.map(({ cep, areaId, uses, lat, lon }) => [
+        cep,
+        areaId,
+        uses,
+        toUnits(lat),
+        toUnits(lon),
+      ]);
+      const cepList = cepRows.length > 0 ? JSON.stringify(cepRows) : null;
       const point = [toUnits(entry.lat), toUnits(entry.lon)];
       spillEntry.run(
         placeOrder(entry),
@@ -92,6 +120,7 @@ function writeLabels({ output, progress }: BuildContext, spill: FeatureSpill, ar
     }
     progress("Joining streets and addresses", (featureCount += group.length) / spill.count);
   }
+  pages.flush();
   return entryCount;
 }
 
@@ -99,7 +128,9 @@ function writeEntries({ output, progress }: BuildContext, spill: FeatureSpill, e
   const insertEntry = output.prepare("INSERT INTO search_entries VALUES (?, ?, ?, ?, ?)");
   const insertTerms = output.prepare("INSERT INTO search_terms (rowid, terms) VALUES (?, ?)");
   const insertHouses = output.prepare("INSERT INTO search_houses VALUES (?, ?)");
-  const insertPostcode = output.prepare("INSERT INTO search_postcodes VALUES (?, ?)");
+  const insertPostcode = output.prepare(
+    "INSERT INTO search_postcodes (entry, cep, area, uses, lat, lon) VALUES (?, ?, ?, ?, ?, ?)",
+  );
   const townEntries: [entry: number, area: number][] = [];
   const sorted = spill.database.prepare<[], SortedEntry>(
     "SELECT label, area, lat, lon, terms, houses, ceps, is_town FROM entries ORDER BY place, label",
@@ -113,7 +144,7 @@ function writeEntries({ output, progress }: BuildContext, spill: FeatureSpill, e
       `${terms} ${cellTerm(point, FINE_CELL_DEG)} ${cellTerm(point, COARSE_CELL_DEG)}`,
     );
     if (houses) insertHouses.run(id, houses);
-    for (const cep of ceps?.split(",") ?? []) insertPostcode.run(Number(cep), id);
+    if (ceps) for (const row of JSON.parse(ceps) as number[][]) insertPostcode.run(id, ...row);
     if (isTown) townEntries.push([id, area]);
     if (id % 10_000 === 0) progress("Writing the search index", id / entryCount);
   }

@@ -1,5 +1,7 @@
 import { router } from "expo-router";
-import type { LatLon } from "@/lib/geo/coordinates";
+import { isOnEarth, type LatLon } from "@/lib/geo/coordinates";
+import { MAX_TEXT_LENGTH } from "@/lib/links/locate-text";
+import { PLACE_SOURCES } from "@/store/places/places-store";
 import type { Place } from "@/types/place";
 
 /** With no `address`, Destination detail looks the nearest one up. */
@@ -28,4 +30,22 @@ export function openPlaceText({ text, source, name }: PlaceText): void {
 
 export function dropPin({ lat, lon }: LatLon): void {
   openDestination({ lat, lon, source: "pin" });
+}
+
+/** Any app or page can send these, so nothing about them is taken for granted. */
+export function readDestinationParams(params: Record<string, unknown>): PlaceDraft | PlaceText {
+  const field = (key: string): string | undefined =>
+    String(params[key] ?? "").slice(0, MAX_TEXT_LENGTH) || undefined;
+  const source = PLACE_SOURCES.find((known) => known === field("source")) ?? "link";
+  const point = { lat: Number(field("lat")), lon: Number(field("lon")) };
+  const name = field("name");
+  if (!isOnEarth(point)) return { source, name, text: field("text") ?? field("address") ?? "" };
+  return {
+    ...point,
+    source,
+    name,
+    address: field("address"),
+    externalId: field("externalId"),
+    isApproximate: field("approximate") === "1",
+  };
 }

@@ -1,6 +1,6 @@
 import { distanceM, type LatLon } from "../geo/coordinates";
 import { kindTerm, prefixTerm, streetTypeTerm, wordCountTerm } from "./index-format";
-import type { Entry, IndexReader } from "./index-reader";
+import type { Entry, IndexReader, PostcodeSpot } from "./index-reader";
 import { typedStreetType } from "./name-match";
 import { isTown, type NamedArea } from "./named-areas";
 import type { ParsedQuery, QueryWord } from "./parse-query";
@@ -14,8 +14,8 @@ export interface Search {
   /** False when `near` is only the middle of the map. */
   isNearKnown: boolean;
   namedAreas: NamedArea[];
-  /** The entries that hold the query's CEP. */
-  atPostcode: Entry[];
+  /** Where the query's CEP is. */
+  atPostcode: PostcodeSpot[];
   /** The words at which a name may begin. */
   starts: number[];
 }
@@ -102,7 +102,13 @@ function entriesFrom(search: Search, start: number): Entry[] {
 /** The entries that the query may mean, each once, for match-cost.ts to put in order. */
 export function findCandidates(search: Search): Entry[] {
   const { reader, query, near } = search;
-  const found = [...search.atPostcode, ...search.starts.flatMap((start) => entriesFrom(search, start))];
+  const found = search.starts.flatMap((start) => entriesFrom(search, start));
+  found.push(
+    ...reader.withIds(
+      search.atPostcode.map(({ entryId }) => entryId),
+      near,
+    ),
+  );
   const townWords = query.words.slice(0, query.state?.start);
   if (townWords.length > 0) found.push(...reader.townEntries(joinKeys(townWords), near));
   for (const { start, end, category } of query.categories) {

@@ -4,12 +4,13 @@ import { type House, unpackHouses } from "./house-list";
 import {
   cellTerm,
   COARSE_CELL_DEG,
-  ENTRY_KINDS,
   type EntryKind,
   FINE_CELL_DEG,
   NAME_SEPARATOR,
+  toUnits,
   UNITS_PER_DEGREE,
 } from "./index-format";
+import { LABELS_PER_PAGE, unpackLabel } from "./label-page";
 
 /** A town, or a neighbourhood of one. */
 export interface Area extends LatLon {
@@ -35,7 +36,16 @@ export interface Entry extends LatLon {
   areaId: number;
 }
 
-type EntryRow = Omit<Entry, "kind" | "names"> & { kind: number; names: string };
+type EntryRow = Pick<Entry, "id" | "areaId" | "lat" | "lon"> & { label: number; labels: string };
+
+/** The middle of an entry's addresses that have one CEP. */
+export interface PostcodeSpot extends LatLon {
+  cep: number;
+  entryId: number;
+  areaId: number;
+  /** How many map features say so; a lone one may be a mistake. */
+  uses: number;
+}
 
 /** Up to this many matches are simply sorted by distance. */
 const FEW_MATCHES = 300;
@@ -52,16 +62,18 @@ const MATCHES = "SELECT rowid FROM search_terms WHERE search_terms MATCH ?";
 
 /** Takes a latitude, a longitude, the scale of longitude, the parameters of `ids` and a count. */
 const nearestOf = (ids: string): string => `
-  SELECT e.id, l.kind, l.names, l.street, e.area AS areaId,
+  SELECT e.id, e.label, l.labels, e.area AS areaId,
     e.lat / ${UNITS_PER_DEGREE}.0 AS lat, e.lon / ${UNITS_PER_DEGREE}.0 AS lon
   FROM (
     SELECT * FROM (SELECT *, lat - ? AS north, (lon - ?) * ? AS east FROM search_entries WHERE id IN (${ids}))
     ORDER BY north * north + east * east LIMIT ?
-  ) e JOIN search_labels l ON l.id = e.label`;
+  ) e JOIN search_labels l ON l.page = e.label / ${LABELS_PER_PAGE}`;
 
 const NEAREST_MATCHES = nearestOf(`${MATCHES} LIMIT ${MOST_SORTED}`);
 const NEAREST_LISTED = nearestOf("SELECT value FROM json_each(?)");
-const NEAREST_POSTCODES = nearestOf("SELECT entry FROM search_postcodes WHERE cep BETWEEN ? AND ?");
+const POSTCODES = `
+  SELECT cep, entry AS entryId, area AS areaId, uses, lat / ${UNITS_PER_DEGREE}.0 AS lat, lon / ${UNITS_PER_DEGREE}.0 AS lon
+  FROM search_postcodes WHERE cep BETWEEN ? AND ? ORDER BY abs(cep - ?), abs(lat - ?) + abs(lon - ?) LIMIT 12`;
 const NEAREST_TOWNS = nearestOf(
   "SELECT entry FROM search_towns WHERE key BETWEEN ? AND ? ORDER BY population DESC LIMIT 5",
 );
@@ -109,8 +121,14 @@ export class IndexReader {
     return this.entries(NEAREST_MATCHES, [terms ? `(${terms}) AND (${cells})` : cells], point, count);
   }
 
-  withPostcodes(first: number, last: number, point: LatLon, count: number): Entry[] {
-    return this.entries(NEAREST_POSTCODES, [first, last], point, count);
+  /** The spots with this CEP, or with the nearest ones of its sector, which is its first five digits. */
+  postcodeSpots(cep: number, { lat, lon }: LatLon): PostcodeSpot[] {
+    const sector = cep - (cep % 1000);
+    return this.database.all(POSTCODES, [sector, sector + 999, cep, toUnits(lat), toUnits(lon)]);
+  }
+
+  withIds(ids: readonly number[], point: LatLon): Entry[] {
+    return ids.length > 0 ? this.entries(NEAREST_LISTED, [JSON.stringify(ids)], point, ids.length) : [];
   }
 
   /** The largest towns whose key starts so. */
@@ -124,7 +142,7 @@ export class IndexReader {
 
   /** Of the many called "Centro", those in the given towns come first, then the nearest. */
   areasNamed(key: string, townIds: readonly number[], { lat, lon }: LatLon): Area[] {
-    const params = [key, JSON.stringify(townIds), lat * UNITS_PER_DEGREE, lon * UNITS_PER_DEGREE];
+    const params = [key, JSON.stringify(townIds), toUnits(lat), toUnits(lon)];
     return this.database.all<Area>(AREAS_BY_KEY, params);
   }
 
@@ -149,17 +167,12 @@ export class IndexReader {
 
   private entries(sql: string, params: readonly (string | number)[], point: LatLon, count: number): Entry[] {
     const eastScale = metresPerDegreeLon(point.lat) / METRES_PER_DEGREE;
-    const place = [point.lat * UNITS_PER_DEGREE, point.lon * UNITS_PER_DEGREE, eastScale];
+    const place = [toUnits(point.lat), toUnits(point.lon), eastScale];
     const rows = this.database.all<EntryRow>(sql, [...place, ...params, count]);
     this.loadAreas(rows.map((row) => row.areaId));
-    return rows.map(({ id, kind, names, street, areaId, lat, lon }) => ({
-      id,
-      kind: ENTRY_KINDS[kind],
-      names: names.split(NAME_SEPARATOR),
-      street,
-      areaId,
-      lat,
-      lon,
-    }));
+    return rows.map(({ id, label, labels, areaId, lat, lon }) => {
+      const { kind, names, street } = unpackLabel(labels, label % LABELS_PER_PAGE);
+      return { id, kind, names: names.split(NAME_SEPARATOR), street, areaId, lat, lon };
+    });
   }
 }

@@ -1,6 +1,6 @@
 import { distanceM, type LatLon } from "../geo/coordinates";
 import type { Search } from "./candidates";
-import type { Area, Entry } from "./index-reader";
+import type { Area, Entry, PostcodeSpot } from "./index-reader";
 import { matchName, type NameMatch, rememberedName, wordCost } from "./name-match";
 import { isTown } from "./named-areas";
 import type { Span } from "./parse-query";
@@ -15,18 +15,22 @@ export interface Match {
   /** The query names the entry's town, neighbourhood or CEP. */
   isLocated: boolean;
   isPartial: boolean;
+  isLoose: boolean;
+  /** Set when only the CEP points to the entry. */
+  postcode?: PostcodeSpot;
 }
 
 const COST = {
   /** A word next to the name that is no part of it. */
   strayNameWord: 3,
   strayWord: 1.5,
-  otherName: 0.2,
-  byKindOnly: 0.1,
+  otherName: 0.8,
+  idleWord: 0.7,
+  byPostcodeOnly: 0.5,
   otherState: 2,
   otherPostcode: 2,
   perDoubledDistance: 0.35,
-  placeOverStreet: 0.2,
+  placeOverStreet: 0.3,
 };
 /** Neighbourhood borders are loose in people's minds, and a long street crosses several. */
 const DISTRICT_REACH_M = 2000;
@@ -79,6 +83,7 @@ function takeHouse({ query }: Search, from: number, words: Explanation): Match["
   words.isExplained[at] = true;
   const next = query.words[at + 1];
   const hasLetter = next?.plain.length === 1 && !next.startsClause && !isNumeric(next.plain);
+  if (hasLetter) words.isExplained[at + 1] = true;
   return { number: Number(query.words[at].key), letter: hasLetter ? next.plain.toUpperCase() : "" };
 }
 
@@ -103,7 +108,7 @@ function judge(search: Search, entry: Entry, name: NameMatch): Match {
   const isOtherState = !!state && words.take(state) && !!own?.state && own.state !== state.code;
   if (entry.street) takeOwnStreet(search, entry, words);
   const house = entry.kind === "street" ? takeHouse(search, name.end, words) : undefined;
-  const hasPostcode = atPostcode.some(({ id }) => id === entry.id);
+  const hasPostcode = atPostcode.some(({ entryId }) => entryId === entry.id);
 
   let cost = name.cost + rankCost(search, entry, own, namedArea) + (isOtherState ? COST.otherState : 0);
   if (atPostcode.length > 0 && !hasPostcode) {
@@ -114,6 +119,7 @@ function judge(search: Search, entry: Entry, name: NameMatch): Match {
   let touchesName = true;
   query.words.forEach((word, i) => {
     if (i >= name.end && (word.startsClause || !isLeftOver(i))) touchesName = false;
+    if (word.isIdle && !words.isExplained[i]) cost += COST.idleWord;
     if (!isLeftOver(i)) return;
     const isNameWord = touchesName && i >= name.end && !isNumeric(word.plain);
     hasStrayNameWord ||= isNameWord;
@@ -126,7 +132,23 @@ function judge(search: Search, entry: Entry, name: NameMatch): Match {
   const isUnconfirmed =
     !isLocated && !!own?.townId && query.words.some((_, i) => i >= name.end && isLeftOver(i));
   const isElsewhere = isOtherState || isUnconfirmed || (namesOtherTown && !hasPostcode && !namedArea);
-  return { entry, cost, house, isLocated, isPartial: hasStrayNameWord || isElsewhere };
+  return {
+    entry,
+    cost,
+    house,
+    isLocated,
+    isLoose: !!name.isLoose,
+    isPartial: hasStrayNameWord || isElsewhere,
+  };
+}
+
+function matchPostcode(search: Search, entry: Entry, postcode: PostcodeSpot): Match {
+  const match = judge(search, entry, {
+    start: 0,
+    end: 0,
+    cost: COST.byPostcodeOnly * (1 + 1 / postcode.uses),
+  });
+  return { ...match, postcode, isPartial: match.isPartial || postcode.cep !== search.query.cep };
 }
 
 /** The best reading of the query as this entry: by one of its names, by its kind, or by its CEP. */
@@ -135,16 +157,16 @@ export function matchEntry(search: Search, entry: Entry): Match | undefined {
   const readings: NameMatch[] = [];
   entry.names.forEach((name, i) => {
     for (const start of starts) {
-      const match = matchName(query, start, rememberedName(name));
+      const match = matchName(query, start, rememberedName(name), entry.kind === "street");
       if (match) readings.push({ ...match, cost: match.cost + (i > 0 ? COST.otherName : 0) });
     }
   });
   const kind = query.categories.find(({ start, category }) => start === 0 && category === entry.kind);
   // For "posto" the nearest one is wanted, whatever it is called.
-  if (kind) readings.push({ start: 0, end: kind.end, cost: COST.byKindOnly });
-  if (atPostcode.some(({ id }) => id === entry.id)) readings.push({ start: 0, end: 0, cost: 0.5 });
+  if (kind) readings.push({ start: 0, end: kind.end, cost: 0 });
 
-  let best: Match | undefined;
+  const postcode = atPostcode.find(({ entryId }) => entryId === entry.id);
+  let best = postcode && matchPostcode(search, entry, postcode);
   for (const reading of readings) {
     const match = judge(search, entry, reading);
     if (!best || match.cost < best.cost) best = match;

@@ -1,15 +1,17 @@
 import { spellingsOf } from "./index-format";
 import type { ParsedQuery, QueryWord, Span } from "./parse-query";
-import { TITLES } from "./vocabulary";
+import { STREET_TYPES, TITLES } from "./vocabulary";
 import { isNumeric, type NameWords, splitName, streetTypeOf, type Word } from "./words";
 
 /** How a run of the query's words fits a name. Costs are on the scale of match-cost.ts. */
 export interface NameMatch extends Span {
   cost: number;
+  /** Another street type was typed, or a word of the name, other than a title, was not. */
+  isLoose?: boolean;
 }
 
 const COST = {
-  otherSpelling: 0.05,
+  otherSpelling: 0.12,
   unfinishedWord: 0.6,
   /** "rua 20 1" is more likely house 1 than the start of a longer name. */
   unfinishedNumber: 1,
@@ -17,8 +19,13 @@ const COST = {
   anyWordLeftOut: 0.9,
   wordLeftOut: 0.35,
   titleLeftOut: 0.3,
-  typeLeftOut: 0.15,
+  wordToCome: 0.05,
+  typeLeftOut: 0.1,
+  /** People drop "Rua" and "Avenida" more readily than "Travessa". */
+  rareTypeLeftOut: 0.3,
   otherType: 1.5,
+  /** "Rua Curitiba" is not the town. */
+  typeForNoType: 3.5,
 };
 
 const MAX_REMEMBERED_NAMES = 5000;
@@ -50,16 +57,23 @@ export function typedStreetType(words: readonly Word[], start: number): number {
   return start + 1 < words.length && !words[start + 1].startsClause ? streetTypeOf(words[start]) : -1;
 }
 
-function leftOutCost(words: readonly Word[], isUsed: readonly boolean[]): number {
+function typeCost(typed: number, mapped: number, isStreet: boolean): number {
+  if (typed === mapped) return 0;
+  if (typed >= 0) return mapped >= 0 || isStreet ? COST.otherType : COST.typeForNoType;
+  return mapped <= STREET_TYPES.indexOf("avenida") ? COST.typeLeftOut : COST.rareTypeLeftOut;
+}
+
+/** The words from `firstToCome` on are not left out: the user has not reached them yet. */
+function leftOutCost(words: readonly Word[], isUsed: readonly boolean[], firstToCome: number) {
   let cost = 0;
   let lacksWord = false;
   words.forEach((word, i) => {
     if (isUsed[i]) return;
-    const isTitle = TITLES.has(word.plain);
-    cost += isTitle ? COST.titleLeftOut : COST.wordLeftOut;
-    lacksWord ||= !isTitle;
+    const isExcused = i >= firstToCome || TITLES.has(word.plain);
+    cost += i >= firstToCome ? COST.wordToCome : isExcused ? COST.titleLeftOut : COST.wordLeftOut;
+    lacksWord ||= !isExcused;
   });
-  return cost + (lacksWord ? COST.anyWordLeftOut : 0);
+  return { cost: cost + (lacksWord ? COST.anyWordLeftOut : 0), lacksWord };
 }
 
 /** Takes the query's words from `start` for as long as they are words of the name, in any order. */
@@ -67,11 +81,12 @@ export function matchName(
   { words: typed }: ParsedQuery,
   start: number,
   name: NameWords,
+  isStreet = true,
 ): NameMatch | undefined {
   const streetType = name.words[0]?.key === typed[start].key ? -1 : typedStreetType(typed, start);
   const first = streetType < 0 ? start : start + 1;
   const isUsed = name.words.map(() => false);
-  let cost = streetType === name.streetType ? 0 : streetType < 0 ? COST.typeLeftOut : COST.otherType;
+  let cost = typeCost(streetType, name.streetType, isStreet);
   let lastUsed = -1;
   let end = first;
   for (; end < typed.length; end++) {
@@ -87,5 +102,9 @@ export function matchName(
     isUsed[(lastUsed = best)] = true;
     cost += bestCost;
   }
-  return end === first ? undefined : { start, end, cost: cost + leftOutCost(name.words, isUsed) };
+  if (end === first) return undefined;
+  const isMidWord = end === typed.length && typed[end - 1].key !== name.words[lastUsed].key;
+  const leftOut = leftOutCost(name.words, isUsed, isMidWord ? lastUsed + 1 : Infinity);
+  const hasOtherType = streetType >= 0 && streetType !== name.streetType;
+  return { start, end, cost: cost + leftOut.cost, isLoose: leftOut.lacksWord || hasOtherType };
 }

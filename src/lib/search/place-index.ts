@@ -23,7 +23,6 @@ export interface PlaceIndex {
 }
 
 const DEFAULT_LIMIT = 20;
-const POSTCODE_ENTRIES = 12;
 
 /** `roadsNear` gives the streets their shape, with the daily changes applied; without it each is one point. */
 export function openPlaceIndex(database: PackageDatabase, roadsNear: RoadsNear = () => []): PlaceIndex {
@@ -42,7 +41,10 @@ export function openPlaceIndex(database: PackageDatabase, roadsNear: RoadsNear =
     const near = position ?? center;
     const namedAreas = findNamedAreas(reader, query, near);
     const { cep } = query;
-    const atPostcode = cep === undefined ? [] : reader.withPostcodes(cep, cep, near, POSTCODE_ENTRIES);
+    const inSector = cep === undefined ? [] : reader.postcodeSpots(cep, near);
+    const exact = inSector.filter((spot) => spot.cep === cep);
+    // The map has few of the CEPs. With nothing else to go by, its neighbours are a fair suggestion.
+    const atPostcode = exact.length > 0 || query.words.length > 0 ? exact : inSector;
     const starts = nameStarts(query, namedAreas);
     return { reader, query, near, isNearKnown: position !== undefined, namedAreas, atPostcode, starts };
   }

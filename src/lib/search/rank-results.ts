@@ -2,6 +2,7 @@ import { distanceM } from "../geo/coordinates";
 import type { Search } from "./candidates";
 import { describeEntry, describeHouse } from "./describe";
 import { type HouseSpot, locateHouse } from "./house-numbers";
+import type { Entry } from "./index-reader";
 import type { Match } from "./match-cost";
 import type { SearchResult } from "./search-result";
 import { ontoStreet, type RoadsNear } from "./street-shapes";
@@ -11,8 +12,10 @@ type PlacedMatch = Match & { spot?: HouseSpot };
 const NO_NUMBERS_COST = 1.1;
 const NAMESAKE_COST = NO_NUMBERS_COST + 0.1;
 /** Results this much worse than the best are noise. */
-const MAX_COST_GAP = 4;
+const MAX_COST_GAP = 2.9;
 const SAME_PLACE_M = 250;
+/** Nearer than this, two entries may be one street that crosses a border. */
+const SAME_STREET_M = 3000;
 /** Looking a spot up in the road graph is the dearest step, so only the first few get it. */
 const SNAPPED_RESULTS = 3;
 
@@ -20,13 +23,14 @@ const byCost = (a: Match, b: Match): number => a.cost - b.cost;
 
 /** Of many streets with one name the nearest town's comes first, even if another town has the number mapped. */
 function demoteNamesakes({ reader, isNearKnown }: Search, sorted: Match[]): void {
-  const firstTowns = new Map<string, number | undefined>();
+  const nearest = new Map<string, Entry>();
   for (const match of sorted) {
     if (!isNearKnown || !match.house || match.isLocated) continue;
-    const [name] = match.entry.names;
-    const townId = reader.area(match.entry.areaId)?.townId;
-    if (!firstTowns.has(name)) firstTowns.set(name, townId);
-    else if (firstTowns.get(name) !== townId) match.cost += NAMESAKE_COST;
+    const { entry } = match;
+    const first = nearest.get(entry.names[0]) ?? entry;
+    nearest.set(entry.names[0], first);
+    const isInOtherTown = reader.area(first.areaId)?.townId !== reader.area(entry.areaId)?.townId;
+    if (isInOtherTown && distanceM(first, entry) > SAME_STREET_M) match.cost += NAMESAKE_COST;
   }
 }
 
@@ -39,9 +43,12 @@ function placeHouse({ reader }: Search, match: Match): PlacedMatch {
 
 function describeMatch(
   { reader }: Search,
-  { entry, house, spot }: PlacedMatch,
+  { entry: whole, house, spot, postcode }: PlacedMatch,
   roadsNear?: RoadsNear,
 ): SearchResult {
+  const entry = postcode
+    ? { ...whole, lat: postcode.lat, lon: postcode.lon, areaId: postcode.areaId }
+    : whole;
   if (!house) return describeEntry(reader, entry);
   const [name] = entry.names;
   if (!spot) return describeHouse(reader, name, house, entry, false);
@@ -69,7 +76,9 @@ export function rankResults(
       (other) =>
         other.name === result.name && other.kind === result.kind && distanceM(other, result) < SAME_PLACE_M,
     );
-    if (!isRepeat) results.push(match.isPartial ? { ...result, isPartialMatch: true } : result);
+    // A mapped house number confirms a street whose name was written loosely.
+    const isPartial = match.isPartial || (match.isLoose && !match.spot?.isExact);
+    if (!isRepeat) results.push(isPartial ? { ...result, isPartialMatch: true } : result);
   }
   return results;
 }

@@ -14,6 +14,6 @@ export interface SearchResult extends LatLon {
   category?: Category;
   /** The house number is interpolated, or is not on the map. */
   isApproximate?: boolean;
-  /** Part of the text does not fit this result, so only a person should choose it. */
+  /** The text does not fit this result whole, so only a person should choose it. */
   isPartialMatch?: boolean;
 }

@@ -27,6 +27,7 @@ function splitPieces(text: string): Word[] {
   const tidy = plainText(text)
     .replace(/\bd['`]\s?/g, "")
     .replace(/['`]/g, "")
+    .replace(/(\d)o\b|^(\d+)a\b/g, "$1$2")
     .replace(/\b(\d{1,2})\.(\d{3})\b/g, "$1$2")
     .replace(/\bn\.? ?(?:s|sra)\b\.?(?= +[a-z])/g, "nossa senhora");
   const words: Word[] = [];

@@ -1,0 +1,5 @@
+import type { DeviceList } from "@/types/device-entry";
+
+export async function listEventLocations(): Promise<DeviceList> {
+  return "needsPhone";
+}
