@@ -4,7 +4,8 @@ import { Banner, Button, EmptyState, Screen } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { commonMessages } from "@/i18n/common";
 import { permissionMessages } from "@/i18n/permission";
-import { usePositionStore } from "@/store/position-store";
+import { location } from "@/platform/location/location";
+import { isGranted, usePositionStore } from "@/store/position-store";
 import { changeSettings } from "@/store/settings-store";
 
 function openMap(): void {
@@ -17,11 +18,12 @@ export default function PermissionScreen(): ReactElement {
   const { notNow } = useMessages(commonMessages);
   const permission = usePositionStore((store) => store.permission);
   const [isAsking, setIsAsking] = useState(false);
-  const step = permission === "whileUsing" ? "always" : "whileUsing";
+  const step = permission === "whileUsing" && location.canGuideInBackground ? "always" : "whileUsing";
+  const isSettled = permission === "always" || (permission === "whileUsing" && step !== "always");
 
   useEffect(() => {
-    if (permission === "always") openMap();
-  }, [permission]);
+    if (isSettled) openMap();
+  }, [isSettled]);
 
   async function ask(): Promise<void> {
     const { requestWhileUsing, requestAlways } = usePositionStore.getState();
@@ -29,8 +31,7 @@ export default function PermissionScreen(): ReactElement {
     const answer = await (step === "always" ? requestAlways() : requestWhileUsing()).finally(() =>
       setIsAsking(false),
     );
-    const hasSecondStep = step === "whileUsing" && answer === "whileUsing";
-    if (!hasSecondStep && answer !== "always") openMap();
+    if (!isGranted(answer) || (step === "always" && answer !== "always")) openMap();
   }
 
   const { title, body, action } = texts[step];
