@@ -6,6 +6,7 @@ import {
   dropRoundaboutApproaches,
   joinSlipLanes,
   joinSplitTurns,
+  sharpenRoundedCorners,
   straightenJogs,
 } from "./passes/compound-junctions";
 import { findDecisions } from "./passes/decisions";
@@ -32,6 +33,7 @@ const PASSES: Pass[] = [
   joinSlipLanes,
   straightenJogs,
   joinSplitTurns,
+  sharpenRoundedCorners,
   dropRoundaboutApproaches,
   addMerges,
 ];

@@ -18,31 +18,44 @@ const SIZES: Record<RoadClass, number> = {
   ferry: 0,
 };
 
-/**
- * How another road at a junction compares with the one that the route takes.
- * "minor" is a driveway or farm track; "main" looks more like the way on than the route does.
- */
-export type Standing = "minor" | "lesser" | "equal" | "main";
+/** How another road at a junction compares with the one that the route takes. */
+export type Standing =
+  /** A driveway or farm track, or an alley off a main road. */
+  | "minor"
+  /** Visibly smaller, or a ramp. */
+  | "lesser"
+  /** It looks the same, and only the name says that the route is the way on. */
+  | "lookalike"
+  | "equal"
+  /** It looks more like the way on than the route does. */
+  | "main";
 
 export function sizeOf(road: Road): number {
-  return road.isLocalAccess ? Math.min(1, SIZES[road.roadClass]) : SIZES[road.roadClass];
+  const size = SIZES[road.roadClass];
+  if (road.isLocalAccess) return Math.min(size, SIZES.livingStreet);
+  // One dirt road looks much like another, whatever its class.
+  return road.isUnpaved ? Math.min(size, SIZES.tertiary) : size;
 }
 
-/** How much a road looks like the continuation of another. */
-function continuity(from: Road, to: Road): number {
-  const keepsName = isSameRoad(from, to) && (from.isLink || !to.isLink);
+/** How far a road falls short of looking like the continuation of another. */
+function shortfall(from: Road, to: Road): number {
   const shrinkage = Math.max(0, sizeOf(from) - sizeOf(to));
   const becomesLink = to.isLink && !from.isLink;
   const losesPaving = to.isUnpaved && !from.isUnpaved;
-  return (keepsName ? 2 : 0) - shrinkage - (becomesLink ? 2 : 0) - (losesPaving ? 1 : 0);
+  return shrinkage + (becomesLink ? 2 : 0) + (losesPaving ? 1 : 0);
+}
+
+function keepsName(from: Road, to: Road): boolean {
+  return isSameRoad(from, to) && (from.isLink || !to.isLink);
 }
 
 export function standingOf(other: Road, from: Road, taken: Road): Standing {
-  const lead = continuity(from, taken) - continuity(from, other);
-  const sizeLead = sizeOf(taken) - sizeOf(other);
-  if (lead >= 0 && sizeLead >= (sizeOf(other) === 0 ? 1 : 3) && sizeOf(other) <= 2 && lead >= 2)
+  const visibleLead = shortfall(from, other) - shortfall(from, taken);
+  const lead = visibleLead + (keepsName(from, taken) ? 2 : 0) - (keepsName(from, other) ? 2 : 0);
+  const size = sizeOf(other);
+  if (visibleLead >= 2 && size <= SIZES.residential && sizeOf(taken) - size >= (size === 0 ? 2 : 3))
     return "minor";
-  if (lead >= 2 || (lead >= 0 && sizeOf(other) === 0 && sizeLead > 0)) return "lesser";
+  if (lead >= 2) return visibleLead >= 2 ? "lesser" : "lookalike";
   return lead <= -2 ? "main" : "equal";
 }
 

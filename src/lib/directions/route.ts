@@ -54,7 +54,7 @@ export interface Maneuver {
   bearingDeg?: number;
   /** Which exit of a roundabout, counting from 1; absent when the route ends inside it. */
   exitNumber?: number;
-  /** The route starts in this roundabout, so the maneuver is at its exit. */
+  /** The car is in this roundabout already, as at the start of a route, so the maneuver is at its exit. */
   startsInside?: boolean;
   /** For the screen: the name of the road taken, or else its number. */
   streetName?: string;

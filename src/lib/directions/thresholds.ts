@@ -16,13 +16,17 @@ export const ANGLES_DEG = {
 };
 
 /** How much straighter than another road the route must be to go unmentioned, by that road's standing. */
-export const OBVIOUS_MARGINS_DEG = { minor: -30, lesser: -8, equal: 22, main: 50 };
+export const OBVIOUS_MARGINS_DEG = { minor: -25, lesser: -8, lookalike: 12, equal: 22, main: 50 };
 
 export const LENGTHS_M = {
   /** Less of a road than this, at either end of a route, is an accident of snapping. */
   stub: 5,
   /** Two turns this close are one junction to the driver. */
   junction: 25,
+  /** Streets no further out of line than this are seen to face each other. */
+  jog: 13,
+  /** How far into a fork the driver sees, and the side of the triangle where country roads meet. */
+  corner: 45,
   /** The widest median that a U-turn crosses on an ordinary street. */
   median: 70,
   slipLane: 110,

@@ -1,5 +1,7 @@
-import type { RoadPath } from "../../routing/road-path";
-import { gapM, sweptAngleDeg } from "../path-geometry";
+import { turnAngleDeg } from "../../geo/coordinates";
+import { bearingAlongDeg } from "../../geo/measured-line";
+import type { PathSegment, RoadPath } from "../../routing/road-path";
+import { branchAngleDeg, endM, gapM, sweptAngleDeg } from "../path-geometry";
 import { isSameRoad, streetNameOf } from "../road-names";
 import { isChoice, isTurn, sideOfAngle, type Step, turnStep } from "../step";
 import { ANGLES_DEG, LENGTHS_M } from "../thresholds";
@@ -31,34 +33,60 @@ export const joinSlipLanes = rewriting((steps, index, path) => {
   return { steps: [turnStep(step.from, to, angleDeg)], count: endsInStep ? 2 : 1 };
 });
 
-function isOneJunction(path: RoadPath, step: Step, next: Step | undefined): next is Step {
+function followsWithin(path: RoadPath, step: Step, next: Step | undefined, withinM: number): next is Step {
   return (
-    next !== undefined &&
-    isChoice(step) &&
-    isChoice(next) &&
-    gapM(path, step.from, next.from + 1) <= LENGTHS_M.junction
+    next !== undefined && isChoice(step) && isChoice(next) && gapM(path, step.from, next.from + 1) <= withinM
   );
+}
+
+function hasWayStraightOn(approach: PathSegment): boolean {
+  return approach.branches.some(
+    (branch) => branch.canEnter && Math.abs(branchAngleDeg(approach, branch)) < ANGLES_DEG.veer,
+  );
+}
+
+/** The direction of travel some way past a step's junction, from the direction before it. */
+function angleBeyondDeg(path: RoadPath, step: Step, beyondM: number): number {
+  const approach = path.segments[step.from];
+  return turnAngleDeg(approach.endBearingDeg, bearingAlongDeg(path.line, endM(approach) + beyondM));
+}
+
+/** How far the path goes from a step's junction to the next one's, or to its end. */
+function clearRunM(path: RoadPath, step: Step, next: Step | undefined): number {
+  return (next ? endM(path.segments[next.from]) : path.distanceM) - endM(path.segments[step.from]);
 }
 
 /** A street that crosses another a few metres out of line is driven straight across. */
 export const straightenJogs = rewriting((steps, index, path) => {
   const step = steps[index];
-  const next = steps[index + 1];
-  if (!isOneJunction(path, step, next) || !isTurn(step) || !isTurn(next) || step.side === next.side)
-    return undefined;
-  const turnAngleDeg = sweptAngleDeg(path, step.from, next.to);
-  if (Math.abs(turnAngleDeg) > ANGLES_DEG.veer) return undefined;
-  const staysOnRoad = isSameRoad(path.segments[step.from].road, path.segments[next.to].road);
-  const isSlight = gapM(path, step.from, next.to) <= LENGTHS_M.junction / 2;
-  const across: Step = { type: "keep", side: "straight", from: step.from, to: next.to, turnAngleDeg };
-  return { steps: staysOnRoad && isSlight ? [] : [across], count: 2 };
+  const next: Step | undefined = steps[index + 1];
+  if (!isTurn(step) || Math.abs(step.turnAngleDeg) < ANGLES_DEG.slight) return undefined;
+  const isPair = clearRunM(path, step, next) <= LENGTHS_M.jog;
+  if (isPair && !(next && isTurn(next) && next.side !== step.side)) return undefined;
+  const angleDeg = isPair
+    ? sweptAngleDeg(path, step.from, next.to)
+    : angleBeyondDeg(path, step, LENGTHS_M.jog);
+  if (Math.abs(angleDeg) > (isPair ? ANGLES_DEG.veer : ANGLES_DEG.straight)) return undefined;
+  const { from } = step;
+  const { to } = isPair ? next : step;
+  // With a way straight on as well, this is a hop to the next carriageway.
+  const side = hasWayStraightOn(path.segments[from]) ? step.side : "straight";
+  const isObvious = side === "straight" && isSameRoad(path.segments[from].road, path.segments[to].road);
+  return {
+    steps: isObvious ? [] : [{ type: "keep", side, from, to, turnAngleDeg: angleDeg }],
+    count: isPair ? 2 : 1,
+  };
 });
 
-/** Two veers the same way inside one junction add up to a single turn. */
+/** Two veers the same way, inside one junction or along one side of its triangle, add up to a single turn. */
 export const joinSplitTurns = rewriting((steps, index, path) => {
   const step = steps[index];
   const next = steps[index + 1];
-  if (!isOneJunction(path, step, next)) return undefined;
+  const isVeer = Math.abs(step.turnAngleDeg) < ANGLES_DEG.slight && step.side !== "straight";
+  if (
+    !followsWithin(path, step, next, isVeer && next && isTurn(next) ? LENGTHS_M.corner : LENGTHS_M.junction)
+  )
+    return undefined;
   const angleDeg = sweptAngleDeg(path, step.from, next.to);
   const side = sideOfAngle(angleDeg);
   const agrees = (part: Step): boolean => part.side === side || part.side === "straight";
@@ -68,6 +96,19 @@ export const joinSplitTurns = rewriting((steps, index, path) => {
     ? { ...(step.side === side ? step : next), from: step.from, to: next.to }
     : turnStep(step.from, next.to, angleDeg);
   return { steps: [joined], count: 2 };
+});
+
+/** A street that parts gently from the road and is round the corner within sight is a turn, not a fork. */
+export const sharpenRoundedCorners = rewriting((steps, index, path) => {
+  const step = steps[index];
+  const isGentle = step.type === "keep" || step.sharpness === "slight";
+  if (!isGentle || step.to > step.from + 1 || path.segments[step.to].road.isLink) return undefined;
+  if (clearRunM(path, step, steps[index + 1]) < LENGTHS_M.corner) return undefined;
+  const angleDeg = angleBeyondDeg(path, step, LENGTHS_M.corner);
+  const size = Math.abs(angleDeg);
+  if (sideOfAngle(angleDeg) !== step.side || size < ANGLES_DEG.bend || size > ANGLES_DEG.sharp)
+    return undefined;
+  return { steps: [turnStep(step.from, step.to, angleDeg)], count: 1 };
 });
 
 /** "At the roundabout" already says not to take its bypass lane. */

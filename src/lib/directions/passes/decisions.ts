@@ -1,7 +1,7 @@
 import type { RoadPath } from "../../routing/road-path";
 import type { Step } from "../step";
 import { junctionStep } from "./junctions";
-import { pointRoundaboutStep, roundaboutStep, touchesRoundabout } from "./roundabouts";
+import { joinsRingFromInside, pointRoundaboutStep, roundaboutStep, touchesRoundabout } from "./roundabouts";
 
 /** Features and junctions are measured separately, and may disagree by rounding. */
 const SAME_SPOT_M = 1;
@@ -21,15 +21,19 @@ export function findDecisions(path: RoadPath, first: number, last: number): Step
     if (onward.road.roadClass === "ferry") {
       return approach.road.roadClass === "ferry" ? undefined : { type: "ferry", from, to, turnAngleDeg: 0 };
     }
-    if (approach.road.isRoundabout) return from === first ? roundaboutStep(path, from, true) : undefined;
-    if (onward.road.isRoundabout) return roundaboutStep(path, to, false);
+    if (approach.road.isRoundabout) {
+      const isFirstOfRing = from === first || !segments[from - 1].road.isRoundabout;
+      const isUnannounced = from === first || (isFirstOfRing && joinsRingFromInside(segments[from - 1]));
+      return isUnannounced ? roundaboutStep(path, from, true) : undefined;
+    }
+    if (onward.road.isRoundabout && !joinsRingFromInside(approach)) return roundaboutStep(path, to, false);
 
     while (nextMini < miniRoundaboutsM.length && miniRoundaboutsM[nextMini] < onward.startM - SAME_SPOT_M)
       nextMini++;
     const isMini =
       nextMini < miniRoundaboutsM.length && miniRoundaboutsM[nextMini] < onward.startM + SAME_SPOT_M;
     const isTurningBack = (approach.id ^ 1) === onward.id;
-    if ((isMini && approach.branches.length > 0) || touchesRoundabout(approach)) {
+    if ((isMini && approach.branches.length > 0) || touchesRoundabout(path, from)) {
       return pointRoundaboutStep(path, from, isTurningBack);
     }
     if (isTurningBack) return { type: "uturn", from, to, turnAngleDeg: -180, side: "left" };

@@ -1,7 +1,7 @@
 import type { Branch, PathSegment, RoadPath } from "../../routing/road-path";
 import { branchAngleDeg, netAngleDeg } from "../path-geometry";
-import { isSameRoad } from "../road-names";
-import { isHighway, type Standing, standingOf } from "../road-standing";
+import { isSameRoad, streetNameOf } from "../road-names";
+import { isHighway, sizeOf, type Standing, standingOf } from "../road-standing";
 import { sideOfAngle, type Step, turnStep } from "../step";
 import { ANGLES_DEG, OBVIOUS_MARGINS_DEG } from "../thresholds";
 
@@ -35,39 +35,44 @@ function isRival({ angleDeg, standing, branch }: OtherRoad, junction: Junction):
   return branch.canEnter && Math.abs(angleDeg) < Math.abs(junction.angleDeg) + OBVIOUS_MARGINS_DEG[standing];
 }
 
-/** The road itself curves, and whatever meets it there is plainly a side road. */
+/** The road itself curves, and whatever meets it there is plainly a side road. Round a corner, only driveways are. */
 function isBendPastSideRoads({ approach, onward, angleDeg, others }: Junction): boolean {
+  if (Math.abs(angleDeg) > ANGLES_DEG.bend) {
+    return others.every(({ standing, branch }) => standing === "minor" && sizeOf(branch.road) === 0);
+  }
   const staysOnRoad = isSameRoad(approach.road, onward.road);
-  const isGentle = Math.abs(angleDeg) <= ANGLES_DEG.bend;
+  return others.every(
+    ({ standing }) =>
+      standing === "minor" || (staysOnRoad && (standing === "lesser" || standing === "lookalike")),
+  );
+}
+
+/** A ramp or carriageway joins other traffic at a shallow angle, with nowhere else to go. */
+function isForcedVeer({ approach, onward, angleDeg, others }: Junction): boolean {
+  const entersNewStreet =
+    !approach.road.isLink && streetNameOf(approach.road) && !isSameRoad(approach.road, onward.road);
+  if (entersNewStreet || Math.abs(angleDeg) > ANGLES_DEG.bend) return false;
   return others.every(
     (other) =>
-      other.standing === "minor" ||
-      (staysOnRoad && other.standing === "lesser" && (isGentle || isBehind(other, angleDeg))),
+      other.standing === "minor" || (!other.branch.canEnter && Math.abs(other.angleDeg) > ANGLES_DEG.veer),
   );
 }
 
-/** On the outside of the bend and off to the side, so it does not look like a way on. */
-function isBehind(other: OtherRoad, angleDeg: number): boolean {
-  return Math.abs(other.angleDeg) > ANGLES_DEG.sharp && other.angleDeg * angleDeg < 0;
-}
-
-/** Joining other traffic at a shallow angle, with nowhere else to go. */
-function isForcedVeer({ angleDeg, others }: Junction): boolean {
-  return (
-    Math.abs(angleDeg) <= ANGLES_DEG.bend &&
-    others.every(
-      (other) =>
-        other.standing === "minor" || (!other.branch.canEnter && Math.abs(other.angleDeg) > ANGLES_DEG.veer),
-    )
-  );
-}
-
-function leavesHighway({ approach, onward, angleDeg, others }: Junction): boolean {
-  if (!isHighway(approach) || Math.abs(angleDeg) > ANGLES_DEG.bend) return false;
-  if (!onward.road.isLink && !onward.road.isOneWay) return false;
-  return (
-    others.some(({ standing, branch }) => branch.canEnter && standing === "main" && !branch.road.isLink) &&
-    !isHighway(onward)
+/** The main road, if the route leaves it here by a ramp or by a highway's side road. */
+function roadLeftByExit({ approach, onward, angleDeg, others }: Junction): OtherRoad | undefined {
+  if (
+    approach.road.isLink ||
+    Math.abs(angleDeg) > (isHighway(approach) ? ANGLES_DEG.bend : ANGLES_DEG.slight)
+  )
+    return undefined;
+  const isSideRoad = isHighway(approach) && onward.road.isOneWay && !isHighway(onward);
+  if (!onward.road.isLink && !isSideRoad) return undefined;
+  return others.find(
+    (other) =>
+      other.branch.canEnter &&
+      other.standing === "main" &&
+      !other.branch.road.isLink &&
+      Math.abs(other.angleDeg) < ANGLES_DEG.bend,
   );
 }
 
@@ -93,14 +98,13 @@ function stepAt(junction: Junction, from: number): Step | undefined {
         other.standing !== "minor" &&
         Math.abs(other.angleDeg - angleDeg) < ANGLES_DEG.straight),
   );
-  if (leavesHighway(junction)) {
-    const mains = others.filter(({ standing, branch }) => branch.canEnter && standing === "main");
-    return { ...step, type: "exit", side: sideOfAngle(angleDeg - mains[0].angleDeg) };
-  }
+  const mainRoad = roadLeftByExit(junction);
+  if (mainRoad) return { ...step, type: "exit", side: sideOfAngle(angleDeg - mainRoad.angleDeg) };
   const isFork = rivals.some((rival) => Math.abs(rival.angleDeg - angleDeg) < ANGLES_DEG.fork);
   if (size <= ANGLES_DEG.straight && !isFork) return { ...step, type: "keep", side: "straight" };
-  if (size <= ANGLES_DEG.veer && rivals.length > 0)
-    return { ...step, type: "keep", side: forkSide(angleDeg, prongs) };
+  const side = forkSide(angleDeg, prongs);
+  const widestDeg = side === "straight" ? ANGLES_DEG.straight : ANGLES_DEG.veer;
+  if (size <= widestDeg) return { ...step, type: "keep", side };
   return turnStep(from, from + 1, angleDeg);
 }
 

@@ -8,7 +8,7 @@ function isExit({ canEnter, road }: Branch): boolean {
   return canEnter && !road.isRoundabout && !road.isLocalAccess;
 }
 
-/** Traffic circles anticlockwise, so of the exits at one spot, those further right are passed first. */
+/** Traffic circles anticlockwise: exits lie right of the ring, and of those at one spot the rightmost comes first. */
 function exitsRightOf(approach: PathSegment, angleDeg: number, upToDeg = 180): number {
   return approach.branches.filter((branch) => {
     const branchDeg = branchAngleDeg(approach, branch);
@@ -27,7 +27,7 @@ export function roundaboutStep(path: RoadPath, first: number, startsInside: bool
   }
   const to = last + 1;
   let exitNumber = 1 + exitsRightOf(segments[last], netAngleDeg(path, last, to), ANGLES_DEG.sharp);
-  for (let i = first; i < last; i++) exitNumber += segments[i].branches.filter(isExit).length;
+  for (let i = first; i < last; i++) exitNumber += exitsRightOf(segments[i], netAngleDeg(path, i, i + 1));
   if (startsInside) {
     return {
       type: "roundabout",
@@ -43,10 +43,33 @@ export function roundaboutStep(path: RoadPath, first: number, startsInside: bool
   return { type: "roundabout", from, to, turnAngleDeg, exitNumber };
 }
 
-/** An entry and the first exit that share one point of the ring, so that none of the ring is driven. */
-export function touchesRoundabout({ branches }: PathSegment): boolean {
-  for (let i = 0; i < branches.length; i++) if (branches[i].road.isRoundabout) return true;
-  return false;
+/**
+ * An entry and the first exit share one point of the ring, so that none of the ring is driven.
+ * A highway that runs straight past a ring, or through its middle, is not on it.
+ */
+export function touchesRoundabout(path: RoadPath, from: number): boolean {
+  const approach = path.segments[from];
+  let isTouching = false;
+  for (let i = 0; i < approach.branches.length; i++) {
+    if (!approach.branches[i].road.isRoundabout) continue;
+    const angleDeg = netAngleDeg(path, from, from + 1);
+    if (angleDeg < ANGLES_DEG.veer || branchAngleDeg(approach, approach.branches[i]) > angleDeg) return false;
+    isTouching = true;
+  }
+  return isTouching;
+}
+
+/** From a road through the middle of a ring, its traffic comes from the right, and joining it is a plain turn. */
+export function joinsRingFromInside(approach: PathSegment): boolean {
+  return approach.branches.some((branch) => {
+    const angleDeg = branchAngleDeg(approach, branch);
+    return (
+      branch.road.isRoundabout &&
+      branch.hasTrafficIn &&
+      angleDeg > ANGLES_DEG.veer &&
+      angleDeg < ANGLES_DEG.sharp
+    );
+  });
 }
 
 /** A roundabout that the path meets at a single point. */

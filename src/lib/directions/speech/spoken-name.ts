@@ -13,10 +13,14 @@ const LETTERED_PARTS = /^(blocos?|quadra|conjunto|lote)$/i;
 const MONTHS =
   /^(janeiro|fevereiro|março|abril|maio|junho|julho|agosto|setembro|outubro|novembro|dezembro)$/i;
 
-/** Drops the asides and second names that mappers add, but not which of several carriageways this is. */
+/**
+ * Drops asides, second names and the sector before a Brasília block ("SHIS QI 11"),
+ * but not which of several carriageways this is.
+ */
 function withoutAsides(name: string): string {
   return name
     .replace(/\((?:pista )?(expressa|central|local|lateral|marginal)\)/i, " - pista $1")
+    .replace(/^S[A-Z]{2,4} (?=[A-Z]{2,5} \d)/, "")
     .replace(/\([^()]*\)/g, " ")
     .replace(/^(\S+ \S+ \S.*?) [-–·] (?! *pista |norte|sul|leste|oeste|bloco).*/i, "$1");
 }
