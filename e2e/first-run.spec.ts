@@ -40,7 +40,7 @@ test("check 1: the download reaches 100% and the Map screen shows the position",
   await context.grantPermissions(["geolocation"]);
   await driver.sendFix(CURITIBA_START);
   await expect(page.getByRole("tab", { name: "Map" })).toHaveAttribute("aria-selected", "true");
-  await expect(page.getByTestId("car-marker")).toBeInViewport();
+  await expect(page.getByTestId("position")).toBeInViewport();
 });
 
 test("check 2: offline from a cold start, an address gives a route with distance and arrival", async ({

@@ -17,9 +17,9 @@ async function runOrExit(args: string[]): Promise<void> {
   if (!(await runNode(args, { stdio: "inherit" })).isSuccess) process.exit(1);
 }
 
-async function defaultSource(): Promise<string> {
+function defaultSource(): string {
   if (existsSync(DEMO_EXTRACT)) return DEMO_EXTRACT;
-  if (!existsSync(SAMPLE_TOWN)) await writeSampleTown(SAMPLE_TOWN);
+  if (!existsSync(SAMPLE_TOWN)) writeSampleTown(SAMPLE_TOWN);
   return SAMPLE_TOWN;
 }
 
@@ -28,8 +28,13 @@ async function packageFor(source: string): Promise<string> {
   if (source.endsWith(".mbtiles")) return source;
   const stats = isUrl(source) ? undefined : statSync(source, { throwIfNoEntry: false });
   const identity = [source, stats?.size, stats?.mtimeMs, PACKAGE_FORMAT_VERSION].join();
-  const name = basename(source).replace(/[.?].*/, "").replace(/[^\w-]/g, "_");
-  const file = join(MAPS_DIR, `${name}-${createHash("sha256").update(identity).digest("hex").slice(0, 8)}.mbtiles`);
+  const name = basename(source)
+    .replace(/[.?].*/, "")
+    .replace(/[^\w-]/g, "_");
+  const file = join(
+    MAPS_DIR,
+    `${name}-${createHash("sha256").update(identity).digest("hex").slice(0, 8)}.mbtiles`,
+  );
   if (!existsSync(file)) await runOrExit([COMMAND, "build", source, "--out", file]);
   return file;
 }
@@ -40,9 +45,17 @@ async function start(args: string[]): Promise<void> {
   mkdirSync(MAPS_DIR, { recursive: true });
   // pnpm runs scripts from the project's root, wherever the command was typed.
   const source = given && !isUrl(given) ? resolve(process.env.INIT_CWD ?? ".", given) : given;
-  const mapFile = await packageFor(source ?? (await defaultSource()));
+  const mapFile = await packageFor(source ?? defaultSource());
   await runOrExit([tool("tsx"), "scripts/build-web.ts"]);
-  await runOrExit([COMMAND, "serve", "--map", mapFile, "--sample-traffic", "--allow-stand-in-receipts", ...args]);
+  await runOrExit([
+    COMMAND,
+    "serve",
+    "--map",
+    mapFile,
+    "--sample-traffic",
+    "--allow-stand-in-receipts",
+    ...args,
+  ]);
 }
 
 void start(process.argv.slice(2).filter((arg) => arg !== "--"));

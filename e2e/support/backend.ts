@@ -23,7 +23,9 @@ export async function extractPackage(name: string): Promise<string> {
 export async function startBackend(mapFile: string, flags: string[] = []): Promise<Backend> {
   const dataDir = mkdtempSync(join(tmpdir(), "turnbyturn-e2e-"));
   const args = ["serve", "--map", mapFile, "--data", dataDir, "--port", "0", "--sample-traffic", ...flags];
-  const server = spawn(process.execPath, ["bin/turnbyturn.mjs", ...args]);
+  const server = spawn(process.execPath, ["bin/turnbyturn.mjs", ...args], {
+    env: { ...process.env, DATABASE_URL: "" },
+  });
   const exit = once(server, "close");
   let output = "";
   server.stderr.on("data", (piece) => (output += piece));

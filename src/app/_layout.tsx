@@ -2,6 +2,7 @@ import "@/theme/global.css";
 import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
+import { SignInRedirect } from "@/components/account/sign-in-redirect";
 import { ObstacleScreen } from "@/components/frame/obstacle-screen";
 import { SaveFailureBanner } from "@/components/frame/save-failure-banner";
 import { TripDialogs } from "@/components/trip/trip-dialogs";
@@ -25,6 +26,7 @@ export default function RootLayout(): ReactElement {
         <>
           <Stack screenOptions={{ headerShown: false }} />
           <TripDialogs />
+          <SignInRedirect />
           <SaveFailureBanner />
         </>
       )}
