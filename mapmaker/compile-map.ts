@@ -7,6 +7,7 @@ import { readOsm } from "./osm/read-osm";
 import { createMetadataTable, digestFiles, versionName, writePackageInfo } from "./package-metadata";
 import type { BuildContext } from "./package-part";
 import { PACKAGE_PARTS, type PartName } from "./parts";
+import { readMeasuredSpeeds } from "./speed-model/measured-speeds";
 import { nameFromSource } from "./survey/area-name";
 import { AreaSurvey, type Area } from "./survey/area-survey";
 
@@ -70,6 +71,8 @@ async function fillPackage(options: CompileOptions, tools: Omit<BuildContext, "a
   let area: Area | undefined = undefined;
   const context: BuildContext = { ...tools, area: () => area! };
   const { output, speedsFile } = context;
+  // The roads part reads it last of all, which is too late to hear of a typing error.
+  if (speedsFile) await readMeasuredSpeeds(speedsFile);
   createMetadataTable(output);
   const sources = await fetchSources(options.sources, context);
   const parts = (Object.keys(PACKAGE_PARTS) as PartName[])

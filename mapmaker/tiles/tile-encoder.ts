@@ -31,6 +31,7 @@ interface Grid {
   stepsPerPixel: number;
   tolerance: number;
   minArea: number;
+  minLength: number;
   isDeepest: boolean;
 }
 
@@ -48,8 +49,10 @@ export class TileEncoder {
     const grid: Grid = {
       snap: (path) => snapped(path, left, top, step),
       stepsPerPixel: extent / TILE_PIXELS,
-      tolerance: 1.1 + coarseness / 2,
-      minArea: 6 * 2 ** coarseness,
+      tolerance: 1.1 + coarseness / 4,
+      minArea: 6 * 1.5 ** coarseness,
+      // Seen from afar, a town's own avenues are only specks.
+      minLength: tile.zoom <= 5 ? 4 : 0,
       isDeepest,
     };
 
@@ -123,13 +126,15 @@ function mergedLines(features: TileFeature[], { layer, properties }: Appearance,
   }
   if (layer !== "road_names") {
     const lines = joinLines(pieces, { keepsDirection: properties.oneway !== undefined, minCosine: -0.9 });
-    return lines.map((line) => simplified(line, grid.tolerance));
+    return lines
+      .filter((line) => !grid.minLength || lengthOf(line) >= grid.minLength)
+      .map((line) => simplified(line, grid.tolerance));
   }
   // The deepest tiles are seen magnified up to 16 times, where a name fits on a much shorter street.
-  const minLength =
+  const nameLength =
     (String(properties.name).length * LETTER_PIXELS * grid.stepsPerPixel) / (grid.isDeepest ? 12 : 1);
   return joinLines(pieces, { minCosine: 0.5 })
-    .filter((line) => lengthOf(line) >= minLength)
+    .filter((line) => lengthOf(line) >= nameLength)
     .map((line) => simplified(line, 3 * grid.tolerance));
 }
 

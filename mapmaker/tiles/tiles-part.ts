@@ -13,7 +13,7 @@ import { TileEncoder } from "./tile-encoder";
 import { TileTable } from "./tile-table";
 
 export const MAX_TILE_BYTES = 200_000;
-const MAX_COARSENESS = 8;
+const MAX_COARSENESS = 14;
 
 /** The picture of the map: vector tiles, and the glyphs and sprites that its labels need. */
 export function createTilesPart(context: BuildContext): PackagePart {

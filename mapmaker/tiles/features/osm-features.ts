@@ -129,8 +129,10 @@ export class OsmFeatures implements OsmConsumer {
 
     const name = this.labels.drawable(tags.name);
     const waterZoom = zoomWhereAreaCovers(largest.area, MIN_NAMED_WATER_PIXELS);
+    // A river has its name along its centre line.
+    const isLake = traits?.layer === "water" && tags.water !== "river" && !tags.waterway;
     const label =
-      name && traits?.layer === "water" && waterZoom <= LAST_NAMED_WATER_ZOOM
+      name && isLake && waterZoom <= LAST_NAMED_WATER_ZOOM
         ? placeTraits("water", name, Math.min(MAX_TILE_ZOOM, waterZoom), WATER_RANK)
         : (poiTraits(tags, name, largest.area) ?? this.addressOf(tags));
     if (label) this.emit(featureOf(label, [labelPoint(largest.rings)]));

@@ -9,6 +9,15 @@ export const FIRST_LABEL_LAYER_ID = "house-numbers";
 /** The zoom from which a place of each rank shows. */
 const POI_ZOOM_BY_RANK = [11, 13, 15, 16, 17];
 
+/** A city of a million people has rank 20 or less, and larger type. */
+const citySize = (points: number, extra: number): Expression => [
+  "step",
+  ["get", "rank"],
+  points + extra,
+  21,
+  points,
+];
+
 type Label = Pick<SymbolLayerSpecification, "minzoom" | "maxzoom" | "filter" | "layout">;
 
 /** Lowest priority first: where labels collide, the later layer wins. */
@@ -98,7 +107,7 @@ export function labelLayers(colors: MapColors): LayerSpecification[] {
       layout: { "text-font": [MAP_FONTS.regular], "text-size": 12.5, "text-max-width": 6 },
     }),
     label("street-names", "road_names", colors.text, {
-      minzoom: 14.5,
+      minzoom: 14,
       filter: ["!", ["has", "main"]],
       layout: {
         ...alongLine,
@@ -139,7 +148,13 @@ export function labelLayers(colors: MapColors): LayerSpecification[] {
     settlements("villages", 16, ["village", "hamlet"], byZoom({ 10: 11, 14: 14 }), MAP_FONTS.regular),
     regions("states", ["state"], { minzoom: 3.5, maxzoom: 6.5 }, byZoom({ 4: 10, 6: 13 })),
     settlements("towns", 15, ["town"], byZoom({ 6: 11, 10: 14, 14: 17 }), MAP_FONTS.regular),
-    settlements("cities", 14, ["city"], byZoom({ 3: 11.5, 7: 15, 12: 20 }), MAP_FONTS.medium),
-    regions("countries", ["country"], { maxzoom: 6 }, byZoom({ 1: 9, 5: 14 })),
+    settlements(
+      "cities",
+      14,
+      ["city"],
+      byZoom({ 3: citySize(11.5, 1), 7: citySize(13.5, 4), 12: citySize(18, 4) }),
+      MAP_FONTS.medium,
+    ),
+    regions("countries", ["country"], { maxzoom: 4.2 }, byZoom({ 1: 9, 5: 14 })),
   ];
 }

@@ -102,7 +102,7 @@ export const MAP_COLORS: Record<MapScheme, MapColors> = {
     border: "#6a6473",
     building: "#292728",
     buildingEdge: "#322f30",
-    buildingWall: "#353334",
+    buildingWall: "#46444a",
     highway: { fill: "#667793", casing: "#14161b" },
     avenue: { fill: "#66666d", casing: "#131213" },
     street: { fill: "#4a494e", casing: "#161516" },

@@ -150,7 +150,7 @@ export function roadLayers(colors: MapColors, isDay: boolean): LayerSpecificatio
       {
         "line-color": colors.unpaved,
         "line-width": roadWidth(0.3, 0.6),
-        "line-dasharray": [2, 2],
+        "line-dasharray": [3, 2],
         "line-opacity": byZoom({ 11: 0, 12: 0.8 }),
       },
       { minzoom: 11 },
