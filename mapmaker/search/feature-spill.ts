@@ -8,6 +8,7 @@ import {
   toUnits,
   UNITS_PER_DEGREE,
 } from "@/lib/search/index-format";
+import { Memo } from "@/lib/search/memo";
 import { joinKeys, splitName } from "@/lib/search/words";
 
 /** Something that bears a name: one way of a street, a house on it, a place or a settlement. */
@@ -37,14 +38,17 @@ type Row = [
   details: string,
 ];
 
-const MAX_REMEMBERED_KEYS = 200_000;
+function keyOf(names: string): { key: string; streetType: number } {
+  const { streetType, words } = splitName(names.split(NAME_SEPARATOR)[0]);
+  return { key: joinKeys(words), streetType };
+}
 
 /** Holds the features on disk and gives them back by name, so memory does not grow with the country. */
 export class FeatureSpill {
   readonly database: Database.Database;
   count = 0;
   private readonly insert: Database.Statement<Row>;
-  private readonly keys = new Map<string, { key: string; streetType: number }>();
+  private readonly keys = new Memo<{ key: string; streetType: number }>(200_000);
 
   constructor(scratchDir: string) {
     this.database = new Database(join(scratchDir, "search-features")).unsafeMode(true);
@@ -56,7 +60,7 @@ export class FeatureSpill {
 
   /** A name with no Latin letter or digit cannot be typed, and is left out. */
   add({ kind, names, lat, lon, cep, street, way, house, areaId }: Feature): void {
-    const { key, streetType } = this.keyOf(names);
+    const { key, streetType } = this.keys.get(names, keyOf);
     if (!key) return;
     const box = way && [
       way.bounds.south - lat,
@@ -90,16 +94,6 @@ export class FeatureSpill {
       group.push(readFeature(row));
     }
     if (group.length > 0) yield group;
-  }
-
-  private keyOf(names: string): { key: string; streetType: number } {
-    let known = this.keys.get(names);
-    if (!known) {
-      if (this.keys.size >= MAX_REMEMBERED_KEYS) this.keys.clear();
-      const { streetType, words } = splitName(names.split(NAME_SEPARATOR)[0]);
-      this.keys.set(names, (known = { key: joinKeys(words), streetType }));
-    }
-    return known;
   }
 }
 

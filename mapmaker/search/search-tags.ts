@@ -19,26 +19,29 @@ const USEFUL_UNNAMED = new Set<EntryKind>([
   "tyres",
 ]);
 
-/** The keys that make a named thing a destination; with a pattern, only for those values. */
-const PLACE_KEYS = Object.entries<RegExp | undefined>({
-  amenity: undefined,
-  shop: undefined,
-  tourism: undefined,
-  leisure: undefined,
-  office: undefined,
-  craft: undefined,
-  healthcare: undefined,
-  historic: undefined,
-  aeroway: /^(aerodrome|terminal)$/,
-  railway: /^station$/,
-  natural: /^(beach|peak|cave_entrance)$/,
-  waterway: /^waterfall$/,
-  highway: /^(services|rest_area)$/,
-  place: /^(square|locality|farm|isolated_dwelling|island)$/,
-  landuse: /^(residential|commercial|retail|industrial|cemetery|military)$/,
-  man_made: /^(works|lighthouse|pier)$/,
-  building: undefined,
-});
+const ANY = /./;
+/** The keys that make a named thing a destination, with the values that count. */
+const PLACE_KEYS = new Map(
+  Object.entries({
+    amenity: ANY,
+    shop: ANY,
+    tourism: ANY,
+    leisure: ANY,
+    office: ANY,
+    craft: ANY,
+    healthcare: ANY,
+    historic: ANY,
+    aeroway: /^(aerodrome|terminal)$/,
+    railway: /^station$/,
+    natural: /^(beach|peak|cave_entrance)$/,
+    waterway: /^waterfall$/,
+    highway: /^(services|rest_area)$/,
+    place: /^(square|locality|farm|isolated_dwelling|island)$/,
+    landuse: /^(residential|commercial|retail|industrial|cemetery|military)$/,
+    man_made: /^(works|lighthouse|pier)$/,
+    building: ANY,
+  }),
+);
 
 const STREET_WEIGHTS = new Map([
   ...["motorway", "trunk", "primary", "secondary", "tertiary"].map((highway) => [highway, 1] as const),
@@ -89,9 +92,9 @@ export function streetWeight({ highway, area }: Tags): number {
 export function placeOf(tags: Tags): { kind: EntryKind; names: string } | undefined {
   let isPlace = tags.highway === "pedestrian" && tags.area === "yes";
   let category: Category | undefined;
-  for (const [key, pattern] of PLACE_KEYS) {
-    const value = tags[key];
-    if (value === undefined || (pattern && !pattern.test(value))) continue;
+  for (const key in tags) {
+    const value = tags[key] ?? "";
+    if (!PLACE_KEYS.get(key)?.test(value)) continue;
     isPlace = true;
     category ??= CATEGORY_BY_TAG.get(`${key}=${value}`);
   }

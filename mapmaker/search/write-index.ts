@@ -10,9 +10,11 @@ import {
   UNITS_PER_DEGREE,
 } from "@/lib/search/index-format";
 import { type Label, LABELS_PER_PAGE, packLabels } from "@/lib/search/label-page";
+import { Memo } from "@/lib/search/memo";
 import { nameKey } from "@/lib/search/words";
 import type { BuildContext } from "../package-part";
 import type { AreaMap } from "./area-map";
+import { CommonPrefixes } from "./common-prefixes";
 import type { FeatureSpill } from "./feature-spill";
 import { mergeFeatures } from "./merge-features";
 
@@ -26,9 +28,11 @@ const SCHEMA = `
   CREATE TABLE search_houses (entry INTEGER PRIMARY KEY, houses TEXT);
   CREATE TABLE search_postcodes (
     cep INT, entry INT, area INT, uses INT, lat INT, lon INT, PRIMARY KEY (cep, entry)) WITHOUT ROWID;
+  CREATE TABLE search_prefixes (prefix TEXT PRIMARY KEY, terms TEXT) WITHOUT ROWID;
+  -- Small pages, because FTS5 skips to a page of a long list and then reads it entry by entry.
   CREATE VIRTUAL TABLE search_terms USING fts5 (
     terms, content = '', detail = none, columnsize = 0, tokenize = "ascii tokenchars '_'");
-  INSERT INTO search_terms (search_terms, rank) VALUES ('automerge', 0), ('hashsize', 33554432);`;
+  INSERT INTO search_terms (search_terms, rank) VALUES ('pgsz', 500), ('automerge', 0), ('hashsize', 33554432);`;
 
 type SortedEntry = [
   label: number,
@@ -79,7 +83,12 @@ class LabelPages {
 }
 
 /** Writes the labels, and spills the entries for sorting by place. Returns their count. */
-function writeLabels({ output, progress }: BuildContext, spill: FeatureSpill, areas: AreaMap): number {
+function writeLabels(
+  { output, progress }: BuildContext,
+  spill: FeatureSpill,
+  areas: AreaMap,
+  prefixes: CommonPrefixes,
+): number {
   spill.database.exec(
     "CREATE TABLE entries (place INTEGER, label INTEGER, area INTEGER, lat INTEGER, lon INTEGER, terms, houses, ceps, is_town INTEGER)",
   );
@@ -88,13 +97,16 @@ function writeLabels({ output, progress }: BuildContext, spill: FeatureSpill, ar
   let featureCount = 0;
   let entryCount = 0;
   for (const group of spill.groups()) {
-    const labels = new Map<string, { id: number; terms: string }>();
+    const labels = new Map<string, { id: number; terms: string; entryCount: number }>();
     for (const entry of mergeFeatures(group, areas)) {
       const { kind, names, street, houses, postcodes } = entry;
       const labelKey = `${kind}\n${names}\n${street}`;
       let label = labels.get(labelKey);
       if (!label) {
-        labels.set(labelKey, (label = { id: pages.add(entry), terms: labelTerms(names, kind) }));
+        labels.set(
+          labelKey,
+          (label = { id: pages.add(entry), terms: labelTerms(names, kind).join(" "), entryCount: 0 }),
+        );
       }
       const houseList = houses.length > 0 ? packHouses(houses, entry) : null;
       const cepRows = postcodes.map(({ cep, areaId, uses, lat, lon }) => [
@@ -117,14 +129,21 @@ function writeLabels({ output, progress }: BuildContext, spill: FeatureSpill, ar
         Number(kind === "town"),
       );
       entryCount++;
+      label.entryCount++;
     }
+    for (const label of labels.values()) prefixes.count(label.terms.split(" "), label.entryCount);
     progress("Joining streets and addresses", (featureCount += group.length) / spill.count);
   }
   pages.flush();
   return entryCount;
 }
 
-function writeEntries({ output, progress }: BuildContext, spill: FeatureSpill, entryCount: number): void {
+function writeEntries(
+  { output, progress }: BuildContext,
+  spill: FeatureSpill,
+  prefixes: CommonPrefixes,
+  entryCount: number,
+): void {
   const insertEntry = output.prepare("INSERT INTO search_entries VALUES (?, ?, ?, ?, ?)");
   const insertTerms = output.prepare("INSERT INTO search_terms (rowid, terms) VALUES (?, ?)");
   const insertHouses = output.prepare("INSERT INTO search_houses VALUES (?, ?)");
@@ -135,13 +154,15 @@ function writeEntries({ output, progress }: BuildContext, spill: FeatureSpill, e
   const sorted = spill.database.prepare<[], SortedEntry>(
     "SELECT label, area, lat, lon, terms, houses, ceps, is_town FROM entries ORDER BY place, label",
   );
+  const withPrefixes = (terms: string): string => [terms, ...prefixes.termsFor(terms.split(" "))].join(" ");
+  const allTerms = new Memo<string>(50_000);
   let id = 0;
   for (const [label, area, lat, lon, terms, houses, ceps, isTown] of sorted.raw().iterate()) {
     const point = { lat: lat / UNITS_PER_DEGREE, lon: lon / UNITS_PER_DEGREE };
     insertEntry.run(++id, label, area, lat, lon);
     insertTerms.run(
       BigInt(id),
-      `${terms} ${cellTerm(point, FINE_CELL_DEG)} ${cellTerm(point, COARSE_CELL_DEG)}`,
+      `${allTerms.get(terms, withPrefixes)} ${cellTerm(point, FINE_CELL_DEG)} ${cellTerm(point, COARSE_CELL_DEG)}`,
     );
     if (houses) insertHouses.run(id, houses);
     if (ceps) for (const row of JSON.parse(ceps) as number[][]) insertPostcode.run(id, ...row);
@@ -158,5 +179,8 @@ function writeEntries({ output, progress }: BuildContext, spill: FeatureSpill, e
 export function writeIndex(context: BuildContext, spill: FeatureSpill, areas: AreaMap): void {
   context.output.exec(SCHEMA);
   writeAreas(context.output, areas);
-  writeEntries(context, spill, writeLabels(context, spill, areas));
+  const prefixes = new CommonPrefixes();
+  const entryCount = writeLabels(context, spill, areas, prefixes);
+  prefixes.write(context.output);
+  writeEntries(context, spill, prefixes, entryCount);
 }

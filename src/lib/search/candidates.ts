@@ -1,10 +1,10 @@
 import { distanceM, type LatLon } from "../geo/coordinates";
-import { kindTerm, prefixTerm, streetTypeTerm, wordCountTerm } from "./index-format";
+import { kindTerm, streetTypeTerm, wordCountTerm } from "./index-format";
 import type { Entry, IndexReader, PostcodeSpot } from "./index-reader";
-import { typedStreetType } from "./name-match";
+import { rememberedName, typedStreetType } from "./name-match";
 import { isTown, type NamedArea } from "./named-areas";
 import type { ParsedQuery, QueryWord } from "./parse-query";
-import { isNumeric, joinKeys } from "./words";
+import { isNumeric, joinKeys, type NameWords } from "./words";
 
 /** A query, with all that is known before any entry is judged. */
 export interface Search {
@@ -36,10 +36,10 @@ export function nameStarts({ words, categories }: ParsedQuery, namedAreas: reado
   return starts.filter((start) => start < words.length && !words[start].isIdle).slice(0, MAX_STARTS);
 }
 
-function wordTerms({ key, prefix, otherKeys }: QueryWord): string {
+function wordTerms(reader: IndexReader, { key, prefix, otherKeys }: QueryWord): string {
   if (prefix === undefined) return key;
   const wholeKeys = key.startsWith(prefix) ? otherKeys : [key, ...otherKeys];
-  return `(${[prefixTerm(prefix), ...wholeKeys].join(" OR ")})`;
+  return `(${[reader.startingWith(prefix), ...wholeKeys].join(" OR ")})`;
 }
 
 /** Where to look for a name that takes the words from `start` to `end`: in the places that the other words name. */
@@ -66,11 +66,12 @@ function mayEndName({ query, namedAreas }: Search, end: number): boolean {
 function entriesNamed(search: Search, start: number, first: number, end: number): Entry[] {
   const { reader, query } = search;
   const words = query.words.slice(first, end);
-  const loose = words.map(wordTerms).join(" AND ");
+  const loose = words.map((word) => wordTerms(reader, word)).join(" AND ");
   const whole = `${words.map((word) => word.key).join(" AND ")} AND ${wordCountTerm(words.length)}`;
   const category = query.categories.find((span) => span.end === start || span.start === end)?.category;
-  const narrowing =
-    first > start ? streetTypeTerm(typedStreetType(query.words, start)) : category && kindTerm(category);
+  const key = joinKeys(words);
+  const streetType = typedStreetType(query.words, start);
+  const narrowing = streetType >= 0 ? streetTypeTerm(streetType) : category && kindTerm(category);
   const count = end === query.words.length ? 25 : 10;
   const found: Entry[] = [];
   for (const anchor of anchorsFor(search, start, end)) {
@@ -78,6 +79,9 @@ function entriesNamed(search: Search, start: number, first: number, end: number)
     found.push(...nearest);
     if (nearest.length === 0) break;
     // Near names that merely hold these words must not crowd out the very name, or the type asked for.
+    const names = nearest.map((entry) => rememberedName(entry.names[0]));
+    const isTyped = (name: NameWords): boolean => streetType < 0 || name.streetType === streetType;
+    if (names.some((name) => isTyped(name) && joinKeys(name.words) === key) && !category) continue;
     found.push(...reader.nearest(whole, anchor, 8, 2));
     if (narrowing) found.push(...reader.nearest(`${loose} AND ${narrowing}`, anchor, count, 3));
   }

@@ -21,9 +21,6 @@ export const toUnits = (degrees: number): number => Math.round(degrees * UNITS_P
 /** Between the names of one entry; the first is the one shown. */
 export const NAME_SEPARATOR = ";";
 
-/** Starts of words up to this length are terms of their own, since FTS5 would merge half the index for them. */
-const INDEXED_PREFIX_LENGTH = 2;
-
 /** Each entry holds the term of its cell in both grids. */
 export const FINE_CELL_DEG = 0.03;
 export const COARSE_CELL_DEG = 0.5;
@@ -32,10 +29,7 @@ export const COARSE_CELL_DEG = 0.5;
 export const streetTypeTerm = (streetType: number): string => `_t${streetType}`;
 export const kindTerm = (kind: EntryKind): string => `_k${ENTRY_KINDS.indexOf(kind)}`;
 export const wordCountTerm = (count: number): string => `_n${count}`;
-
-export function prefixTerm(letters: string): string {
-  return letters.length <= INDEXED_PREFIX_LENGTH ? `_p${letters}` : `${letters}*`;
-}
+export const prefixTerm = (letters: string): string => `_p${letters}`;
 
 /** The cell that holds the point, or one a few rows and columns from it. */
 export function cellTerm({ lat, lon }: LatLon, cellDeg: number, rowsNorth = 0, columnsEast = 0): string {
@@ -50,18 +44,13 @@ export function spellingsOf({ key, plain }: Word): string[] {
 }
 
 /** The terms that find an entry by its names and kind. */
-export function labelTerms(names: string, kind: EntryKind): string {
+export function labelTerms(names: string, kind: EntryKind): string[] {
   const terms = new Set(isCategory(kind) ? [kindTerm(kind)] : []);
   for (const name of names.split(NAME_SEPARATOR)) {
     const { streetType, words } = splitName(name);
     if (streetType >= 0) terms.add(streetTypeTerm(streetType));
     terms.add(wordCountTerm(words.length));
-    for (const spelling of words.flatMap(spellingsOf)) {
-      terms.add(spelling);
-      for (let length = 1; length <= INDEXED_PREFIX_LENGTH; length++) {
-        terms.add(prefixTerm(spelling.slice(0, length)));
-      }
-    }
+    for (const spelling of words.flatMap(spellingsOf)) terms.add(spelling);
   }
-  return [...terms].join(" ");
+  return [...terms];
 }

@@ -11,6 +11,7 @@ import {
   UNITS_PER_DEGREE,
 } from "./index-format";
 import { LABELS_PER_PAGE, unpackLabel } from "./label-page";
+import { Memo } from "./memo";
 
 /** A town, or a neighbourhood of one. */
 export interface Area extends LatLon {
@@ -99,11 +100,27 @@ function cellsAround(point: LatLon, cellDeg: number, reach: number): string {
 /** All the SQL of the search. `terms` is an FTS5 expression made of word keys and our own terms, never of raw text. */
 export class IndexReader {
   private readonly areas = new Map<number, Area>();
+  /** While the number and the town are typed, the street is looked up again at each keystroke. */
+  private readonly nearestEntries = new Memo<Entry[]>(100);
 
   constructor(private readonly database: PackageDatabase) {}
 
   /** The nearest matches, searched in widening rings until `enough` are surely the nearest. */
   nearest(terms: string, point: LatLon, count: number, enough: number): Entry[] {
+    const key = `${terms} ${point.lat} ${point.lon} ${count} ${enough}`;
+    return this.nearestEntries.get(key, () => this.searchRings(terms, point, count, enough));
+  }
+
+  /** An expression for the words that start so. */
+  startingWith(letters: string): string {
+    const [common] = this.database.all<{ terms: string }>(
+      "SELECT terms FROM search_prefixes WHERE prefix = ?",
+      [letters],
+    );
+    return common ? common.terms : `${letters}*`;
+  }
+
+  private searchRings(terms: string, point: LatLon, count: number, enough: number): Entry[] {
     const [first] = this.database.all<{ ids: string; count: number }>(FIRST_MATCHES, [terms]);
     if (first.count === 0) return [];
     if (first.count < FEW_MATCHES) return this.entries(NEAREST_LISTED, [first.ids], point, count);
@@ -166,7 +183,8 @@ export class IndexReader {
   }
 
   private entries(sql: string, params: readonly (string | number)[], point: LatLon, count: number): Entry[] {
-    const eastScale = metresPerDegreeLon(point.lat) / METRES_PER_DEGREE;
+    // Rounded, since the last digit of a cosine differs between JavaScript engines.
+    const eastScale = Math.round((1000 * metresPerDegreeLon(point.lat)) / METRES_PER_DEGREE) / 1000;
     const place = [toUnits(point.lat), toUnits(point.lon), eastScale];
     const rows = this.database.all<EntryRow>(sql, [...place, ...params, count]);
     this.loadAreas(rows.map((row) => row.areaId));

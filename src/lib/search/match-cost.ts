@@ -87,8 +87,14 @@ function takeHouse({ query }: Search, from: number, words: Explanation): Match["
   return { number: Number(query.words[at].key), letter: hasLetter ? next.plain.toUpperCase() : "" };
 }
 
-function rankCost(search: Search, entry: Entry, own: Area | undefined, namedArea: Area | undefined): number {
-  const fromNear = distanceCost(entry, search.near) * (search.isNearKnown ? 1 : 0.2);
+function rankCost(
+  search: Search,
+  entry: Entry,
+  own: Area | undefined,
+  namedArea: Area | undefined,
+  isInNamedState: boolean,
+): number {
+  const fromNear = distanceCost(entry, search.near) * (search.isNearKnown && !isInNamedState ? 1 : 0.2);
   const size = Math.log10(Math.max(1000, own?.population ?? 0)) - 3;
   if (entry.kind === "town") return fromNear / 2 - 0.2 - 0.45 * size;
   const kindCost = entry.kind === "street" || entry.kind === "district" ? 0 : COST.placeOverStreet;
@@ -105,12 +111,16 @@ function judge(search: Search, entry: Entry, name: NameMatch): Match {
   for (const span of query.categories) if (span.category === entry.kind) words.take(span);
   const namedArea = takeAreas(search, entry, own, words);
   const { state } = query;
-  const isOtherState = !!state && words.take(state) && !!own?.state && own.state !== state.code;
+  const namesState = !!state && words.take(state) && !!own?.state;
+  const isOtherState = namesState && own.state !== state.code;
   if (entry.street) takeOwnStreet(search, entry, words);
   const house = entry.kind === "street" ? takeHouse(search, name.end, words) : undefined;
   const hasPostcode = atPostcode.some(({ entryId }) => entryId === entry.id);
 
-  let cost = name.cost + rankCost(search, entry, own, namedArea) + (isOtherState ? COST.otherState : 0);
+  let cost =
+    name.cost +
+    rankCost(search, entry, own, namedArea, namesState && !isOtherState) +
+    (isOtherState ? COST.otherState : 0);
   if (atPostcode.length > 0 && !hasPostcode) {
     cost += Math.min(COST.otherPostcode, 0.5 + distanceCost(entry, atPostcode[0]));
   }

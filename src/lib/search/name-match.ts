@@ -1,4 +1,5 @@
 import { spellingsOf } from "./index-format";
+import { Memo } from "./memo";
 import type { ParsedQuery, QueryWord, Span } from "./parse-query";
 import { STREET_TYPES, TITLES } from "./vocabulary";
 import { isNumeric, type NameWords, splitName, streetTypeOf, type Word } from "./words";
@@ -28,18 +29,10 @@ const COST = {
   typeForNoType: 3.5,
 };
 
-const MAX_REMEMBERED_NAMES = 5000;
-const splitNames = new Map<string, NameWords>();
+const splitNames = new Memo<NameWords>(5000);
 
 /** Each keystroke brings back mostly the same names. */
-export function rememberedName(name: string): NameWords {
-  let split = splitNames.get(name);
-  if (!split) {
-    if (splitNames.size >= MAX_REMEMBERED_NAMES) splitNames.clear();
-    splitNames.set(name, (split = splitName(name)));
-  }
-  return split;
-}
+export const rememberedName = (name: string): NameWords => splitNames.get(name, splitName);
 
 /** Undefined when the typed word cannot be this one. */
 export function wordCost(typed: QueryWord, word: Word): number | undefined {
