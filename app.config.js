@@ -22,6 +22,8 @@ module.exports = withCleartextBackend({
       {
         CFBundleDevelopmentRegion: "pt-BR",
         ITSAppUsesNonExemptEncryption: false,
+        // For speech with the screen locked. The plugins add the other modes.
+        UIBackgroundModes: ["audio"],
         NSLocalNetworkUsageDescription: "Permite baixar o mapa de um servidor na sua rede local.",
       },
       ...listed("infoPlist"),
@@ -46,6 +48,7 @@ module.exports = withCleartextBackend({
   web: { output: "single", favicon: "./assets/favicon.png", themeColor: NIGHT },
   plugins: [
     "expo-router",
+    ["expo-dev-client", { addGeneratedScheme: false }],
     ["expo-splash-screen", { image: "./assets/adaptive-icon.png", imageWidth: 240, backgroundColor: NIGHT }],
     ["expo-localization", { supportedLocales: ["pt-BR", "en"] }],
     "@maplibre/maplibre-react-native",

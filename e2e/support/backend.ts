@@ -1,9 +1,8 @@
-import { spawn } from "node:child_process";
-import { once } from "node:events";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { runNode, tool } from "../../scripts/run";
+import { spawnServer } from "../../server/testing/serve-process";
 
 export interface Backend {
   url: string;
@@ -22,24 +21,10 @@ export async function extractPackage(name: string): Promise<string> {
 /** A real `turnbyturn serve`, on a free port unless `flags` name one. */
 export async function startBackend(mapFile: string, flags: string[] = []): Promise<Backend> {
   const dataDir = mkdtempSync(join(tmpdir(), "turnbyturn-e2e-"));
-  const args = ["serve", "--map", mapFile, "--data", dataDir, "--port", "0", "--sample-traffic", ...flags];
-  const server = spawn(process.execPath, ["bin/turnbyturn.mjs", ...args], {
-    env: { ...process.env, DATABASE_URL: "" },
-  });
-  const exit = once(server, "close");
-  let output = "";
-  server.stderr.on("data", (piece) => (output += piece));
-  const url = await new Promise<string>((resolve, reject) => {
-    server.stdout.on("data", (piece) => {
-      const address = /Listening on (http:\S+)/.exec((output += piece))?.[1];
-      if (address) resolve(address);
-    });
-    void exit.then(() => reject(new Error(`turnbyturn serve ended: ${output}`)));
-  });
+  const server = await spawnServer(["--map", mapFile, "--data", dataDir, "--sample-traffic", ...flags]);
   async function stop(): Promise<void> {
-    server.kill("SIGKILL");
-    await exit;
+    await server.stop("SIGKILL");
     rmSync(dataDir, { recursive: true, force: true });
   }
-  return { url, dataDir, mapFile, stop };
+  return { url: server.url, dataDir, mapFile, stop };
 }
