@@ -3,7 +3,6 @@ import type { RoadPath } from "../routing/road-path";
 import { narrowedByNext } from "./lanes/lane-advice";
 import { arrival, departure, describeStep, turningBack } from "./maneuvers";
 import {
-  dropRoundaboutApproaches,
   joinSlipLanes,
   joinSplitTurns,
   sharpenRoundedCorners,
@@ -11,6 +10,7 @@ import {
 } from "./passes/compound-junctions";
 import { findDecisions } from "./passes/decisions";
 import { addMerges } from "./passes/merges";
+import { dropRoundaboutApproaches, dropTollPlazaLanes } from "./passes/needless-forks";
 import { joinRetornos } from "./passes/retornos";
 import type { Pass } from "./passes/rewrite";
 import { endM } from "./path-geometry";
@@ -29,6 +29,7 @@ export interface RouteOptions {
 
 /** From what the map draws to what the driver perceives. Larger patterns go first. */
 const PASSES: Pass[] = [
+  dropTollPlazaLanes,
   joinRetornos,
   joinSlipLanes,
   straightenJogs,
@@ -70,5 +71,5 @@ export function buildRoute(path: RoadPath, options: RouteOptions): Route {
     maneuver.text = maneuverText(maneuver, wording);
     maneuver.spoken = maneuverPrompt({ maneuver }, wording);
   }
-  return { ...path, ...summarise(path), destination, isAlternative, maneuvers };
+  return Object.assign({}, path, summarise(path), { destination, isAlternative, maneuvers });
 }

@@ -58,18 +58,30 @@ function lastOfRamps(segments: PathSegment[], step: Step, last: number): number 
 export function describeStep(path: RoadPath, steps: Step[], index: number): Maneuver {
   const { segments } = path;
   const step = steps[index];
-  const { from, to, ...shape } = step;
+  const { from, to } = step;
   const approach = segments[from];
   const last = Math.max(to, steps[index + 1]?.from ?? segments.length - 1);
   const sign = signFor(segments, step, last);
   const endsInRoundabout = step.type === "roundabout" && !step.exitNumber;
-  const name = endsInRoundabout ? undefined : nameAhead(segments, to, lastOfRamps(segments, step, last));
+  const end = lastOfRamps(segments, step, last);
+  const name = endsInRoundabout ? undefined : nameAhead(segments, to, end);
   const isOwnName = name !== undefined && name === labelOf(approach.road) && !approach.road.isLink;
   // A ramp is often given the name of the road that it leaves.
-  const streetName = (isOwnName && step.type === "exit" ? undefined : name) ?? sign?.roadRefs[0];
+  const isRampName =
+    isOwnName && !segments.slice(to, end + 1).some(({ road }) => !road.isLink && labelOf(road) === name);
+  const streetName = (isRampName ? undefined : name) ?? sign?.roadRefs[0];
+  // Spelled out, because spreading objects here would be a quarter of the time that directions take.
   return {
-    ...blank(step.type, endM(approach), approach),
-    ...shape,
+    type: step.type,
+    side: step.side,
+    sharpness: step.sharpness,
+    turnAngleDeg: step.turnAngleDeg,
+    exitNumber: step.exitNumber,
+    startsInside: step.startsInside,
+    approachKmh: speedKmhOf(approach),
+    text: "",
+    spoken: "",
+    atDistanceM: endM(approach),
     endDistanceM: to === from + 1 ? endM(approach) : segments[to].startM,
     streetName,
     staysOnRoad: (isOwnName && streetName === name) || undefined,

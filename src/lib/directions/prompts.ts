@@ -41,7 +41,11 @@ function spokenLabels({ type, streetName, sign }: Maneuver, { language, streetNa
   if (!streetNamesOn) return { exitRef };
   const street = say(streetName);
   const towards = type === "exit" || type === "keep" || !street ? say(sign?.towards[0]) : undefined;
-  return { exitRef, street, towards: towards && street?.includes(towards) ? undefined : towards };
+  return {
+    exitRef,
+    street,
+    towards: towards && street?.toLowerCase().includes(towards.toLowerCase()) ? undefined : towards,
+  };
 }
 
 /** What the voice says about a maneuver. */

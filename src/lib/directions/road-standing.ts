@@ -55,6 +55,8 @@ export function standingOf(other: Road, from: Road, taken: Road): Standing {
   const size = sizeOf(other);
   if (visibleLead >= 2 && size <= SIZES.residential && sizeOf(taken) - size >= (size === 0 ? 2 : 3))
     return "minor";
+  // Ramps are classed by where they lead, and all look the same.
+  if (from.isLink && other.isLink && lead >= 0) return "equal";
   if (lead >= 2) return visibleLead >= 2 ? "lesser" : "lookalike";
   return lead <= -2 ? "main" : "equal";
 }

@@ -1,5 +1,9 @@
 /** Angles are changes of direction: 0 is straight on, 90 a square turn, 180 the way back. */
 export const ANGLES_DEG = {
+  /** Two roads that part by less than this are one road, mapped twice. */
+  overlap: 0.05,
+  /** Up to here a road is dead ahead, even beside a fork. */
+  deadAhead: 10,
   /** Up to here a driver would call it straight on. */
   straight: 20,
   /** Up to here it is a fork or a bend; beyond it, a turn. */
@@ -33,6 +37,8 @@ export const LENGTHS_M = {
   retorno: 400,
   /** A fork this close before a roundabout is its bypass lane. */
   roundaboutFlare: 40,
+  /** A fork this close before a toll booth only chooses the booth. */
+  tollPlaza: 300,
   /** After a ramp this long, the driver is told of the merge. */
   longRamp: 400,
   /** A name that lasts less than this is not the one on the street sign. */

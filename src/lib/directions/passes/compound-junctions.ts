@@ -7,6 +7,11 @@ import { isChoice, isTurn, sideOfAngle, type Step, turnStep } from "../step";
 import { ANGLES_DEG, LENGTHS_M } from "../thresholds";
 import { rewriting } from "./rewrite";
 
+/** Whether a step can be part of a turn to one side. */
+function leansTo(step: Step, side: Step["side"]): boolean {
+  return step.side === side || step.side === "straight";
+}
+
 /** The first segment after the link, or nameless one-way cut, that a step enters. */
 function slipLaneEnd(path: RoadPath, { from }: Step): number | undefined {
   const { segments } = path;
@@ -26,7 +31,7 @@ export const joinSlipLanes = rewriting((steps, index, path) => {
   const angleDeg = sweptAngleDeg(path, step.from, to);
   const side = sideOfAngle(angleDeg);
   const size = Math.abs(angleDeg);
-  if (side !== step.side || size < ANGLES_DEG.slight || size > ANGLES_DEG.reverse) return undefined;
+  if (!leansTo(step, side) || size < ANGLES_DEG.slight || size > ANGLES_DEG.reverse) return undefined;
   const next: Step | undefined = steps[index + 1];
   const endsInStep = next !== undefined && next.from < to;
   if (endsInStep && !(isChoice(next) && next.to === to && next.side === side)) return undefined;
@@ -60,9 +65,10 @@ function clearRunM(path: RoadPath, step: Step, next: Step | undefined): number {
 export const straightenJogs = rewriting((steps, index, path) => {
   const step = steps[index];
   const next: Step | undefined = steps[index + 1];
-  if (!isTurn(step) || Math.abs(step.turnAngleDeg) < ANGLES_DEG.slight) return undefined;
+  if (!isChoice(step) || Math.abs(step.turnAngleDeg) <= ANGLES_DEG.veer) return undefined;
   const isPair = clearRunM(path, step, next) <= LENGTHS_M.jog;
-  if (isPair && !(next && isTurn(next) && next.side !== step.side)) return undefined;
+  if (isPair && !(next && isTurn(next) && next.side !== step.side && next.to === next.from + 1))
+    return undefined;
   const angleDeg = isPair
     ? sweptAngleDeg(path, step.from, next.to)
     : angleBeyondDeg(path, step, LENGTHS_M.jog);
@@ -89,8 +95,7 @@ export const joinSplitTurns = rewriting((steps, index, path) => {
     return undefined;
   const angleDeg = sweptAngleDeg(path, step.from, next.to);
   const side = sideOfAngle(angleDeg);
-  const agrees = (part: Step): boolean => part.side === side || part.side === "straight";
-  if (!agrees(step) || !agrees(next) || Math.abs(angleDeg) > ANGLES_DEG.sharp) return undefined;
+  if (!leansTo(step, side) || !leansTo(next, side) || Math.abs(angleDeg) > ANGLES_DEG.sharp) return undefined;
   const isStillFork = Math.abs(angleDeg) <= ANGLES_DEG.veer;
   const joined = isStillFork
     ? { ...(step.side === side ? step : next), from: step.from, to: next.to }
@@ -101,7 +106,7 @@ export const joinSplitTurns = rewriting((steps, index, path) => {
 /** A street that parts gently from the road and is round the corner within sight is a turn, not a fork. */
 export const sharpenRoundedCorners = rewriting((steps, index, path) => {
   const step = steps[index];
-  const isGentle = step.type === "keep" || step.sharpness === "slight";
+  const isGentle = isChoice(step) && (!isTurn(step) || step.sharpness === "slight");
   if (!isGentle || step.to > step.from + 1 || path.segments[step.to].road.isLink) return undefined;
   if (clearRunM(path, step, steps[index + 1]) < LENGTHS_M.corner) return undefined;
   const angleDeg = angleBeyondDeg(path, step, LENGTHS_M.corner);
@@ -109,16 +114,4 @@ export const sharpenRoundedCorners = rewriting((steps, index, path) => {
   if (sideOfAngle(angleDeg) !== step.side || size < ANGLES_DEG.bend || size > ANGLES_DEG.sharp)
     return undefined;
   return { steps: [turnStep(step.from, step.to, angleDeg)], count: 1 };
-});
-
-/** "At the roundabout" already says not to take its bypass lane. */
-export const dropRoundaboutApproaches = rewriting((steps, index, path) => {
-  const step = steps[index];
-  const next: Step | undefined = steps[index + 1];
-  const isApproach =
-    step.type === "keep" &&
-    step.side !== "right" &&
-    next?.type === "roundabout" &&
-    gapM(path, step.from, next.from + 1) <= LENGTHS_M.roundaboutFlare;
-  return isApproach ? { steps: [], count: 1 } : undefined;
 });

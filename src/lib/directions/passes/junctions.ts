@@ -1,3 +1,5 @@
+import { turnAngleDeg } from "../../geo/coordinates";
+import type { Road } from "../../map-package/road";
 import type { Branch, PathSegment, RoadPath } from "../../routing/road-path";
 import { branchAngleDeg, netAngleDeg } from "../path-geometry";
 import { isSameRoad, streetNameOf } from "../road-names";
@@ -30,9 +32,24 @@ function isPlainCrossing(approach: PathSegment, angleDeg: number): boolean {
   return true;
 }
 
+/** A second way that a mapper has laid exactly over the route. */
+function isDrawnTwice({ bearingDeg, road }: Branch, approach: PathSegment, onward: PathSegment): boolean {
+  const liesAlong = (pathDeg: number, pathRoad: Road): boolean =>
+    Math.abs(turnAngleDeg(pathDeg, bearingDeg)) < ANGLES_DEG.overlap &&
+    road.roadClass === pathRoad.roadClass &&
+    !road.isLink;
+  return (
+    liesAlong(onward.startBearingDeg, onward.road) || liesAlong(approach.endBearingDeg + 180, approach.road)
+  );
+}
+
 /** A road that a driver who heard nothing might take instead. */
 function isRival({ angleDeg, standing, branch }: OtherRoad, junction: Junction): boolean {
-  return branch.canEnter && Math.abs(angleDeg) < Math.abs(junction.angleDeg) + OBVIOUS_MARGINS_DEG[standing];
+  const size = Math.abs(junction.angleDeg);
+  // Where a road ends in a Y, the straighter arm is a poor clue, and poorer the wider the Y.
+  const isY = standing === "equal" && junction.others.length === 1;
+  const marginDeg = OBVIOUS_MARGINS_DEG[standing] + (isY ? Math.max(0, size - ANGLES_DEG.straight) : 0);
+  return branch.canEnter && Math.abs(angleDeg) < size + marginDeg;
 }
 
 /** The road itself curves, and whatever meets it there is plainly a side road. Round a corner, only driveways are. */
@@ -90,7 +107,13 @@ function stepAt(junction: Junction, from: number): Step | undefined {
   const isObvious = size <= ANGLES_DEG.veer || isBendPastSideRoads(junction) || isForcedVeer(junction);
   if (rivals.length === 0 && isObvious) return undefined;
 
-  const step = { from, to: from + 1, turnAngleDeg: angleDeg };
+  const fork = (type: "exit" | "keep", side: Step["side"]): Step => ({
+    type,
+    from,
+    to: from + 1,
+    turnAngleDeg: angleDeg,
+    side,
+  });
   const prongs = others.filter(
     (other) =>
       rivals.includes(other) ||
@@ -99,12 +122,12 @@ function stepAt(junction: Junction, from: number): Step | undefined {
         Math.abs(other.angleDeg - angleDeg) < ANGLES_DEG.straight),
   );
   const mainRoad = roadLeftByExit(junction);
-  if (mainRoad) return { ...step, type: "exit", side: sideOfAngle(angleDeg - mainRoad.angleDeg) };
+  if (mainRoad) return fork("exit", sideOfAngle(angleDeg - mainRoad.angleDeg));
   const isFork = rivals.some((rival) => Math.abs(rival.angleDeg - angleDeg) < ANGLES_DEG.fork);
-  if (size <= ANGLES_DEG.straight && !isFork) return { ...step, type: "keep", side: "straight" };
+  if (size <= ANGLES_DEG.deadAhead && !isFork) return fork("keep", "straight");
   const side = forkSide(angleDeg, prongs);
   const widestDeg = side === "straight" ? ANGLES_DEG.straight : ANGLES_DEG.veer;
-  if (size <= widestDeg) return { ...step, type: "keep", side };
+  if (size <= widestDeg) return fork("keep", side);
   return turnStep(from, from + 1, angleDeg);
 }
 
@@ -115,7 +138,8 @@ export function junctionStep(path: RoadPath, from: number): Step | undefined {
   const angleDeg = netAngleDeg(path, from, from + 1);
   if (isPlainCrossing(approach, angleDeg)) return undefined;
   const onward = path.segments[from + 1];
-  const others = approach.branches.map((branch) => ({
+  const branches = approach.branches.filter((branch) => !isDrawnTwice(branch, approach, onward));
+  const others = branches.map((branch) => ({
     branch,
     angleDeg: branchAngleDeg(approach, branch),
     standing: standingOf(branch.road, approach.road, onward.road),

@@ -50,7 +50,7 @@ function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
     case "keep":
       return (side ? `keep ${side}` : "go straight") + onward(maneuver, labels);
     case "exit":
-      return `take ${labels.exitRef ? `exit ${labels.exitRef}` : "the exit"}${onSide(side)}${where("onto", labels)}`;
+      return `take ${labels.exitRef ? `exit ${labels.exitRef}` : "the exit"}${onSide(side)}${onward(maneuver, labels)}`;
     case "merge":
       return `merge${where("onto", { ...labels, street: labels.street ?? "the main road" })}`;
     case "uturn":

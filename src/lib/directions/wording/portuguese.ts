@@ -57,8 +57,10 @@ function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
     case "keep":
       if (!side) return `siga em frente${where("por", labels)}`;
       return `mantenha-se${toSide(side)}${where(maneuver.staysOnRoad ? "em" : "para", labels)}`;
-    case "exit":
-      return `pegue a saída${labels.exitRef ? ` ${labels.exitRef}` : ""}${toSide(side)}${where("para", labels)}`;
+    case "exit": {
+      const exit = `pegue a saída${labels.exitRef ? ` ${labels.exitRef}` : ""}${toSide(side)}`;
+      return exit + (maneuver.staysOnRoad ? onward(maneuver, labels) : where("para", labels));
+    }
     case "merge":
       return `entre${where("em", { ...labels, street: labels.street ?? "via principal" })}`;
     case "uturn":
@@ -88,7 +90,12 @@ export const PORTUGUESE: Phrasebook = {
     const one = skipped > 0 ? `a ${ordinalWords(skipped + 1, true)} faixa` : "a faixa";
     const lanes = count === 1 ? one : `as ${cardinalWords(count, true)} faixas`;
     const place = position === "middle" ? "do meio" : `da ${SIDES[position]}`;
-    return `use ${lanes} ${place} para ${instruction.replace(/^\S+/, (verb) => INFINITIVES[verb])}`;
+    // The lanes already say the side.
+    const side = position === "middle" || skipped > 0 ? undefined : toSide(position);
+    if (side && instruction.startsWith(`mantenha-se${side}`))
+      return instruction.replace(side, ` n${lanes} ${place}`);
+    const goal = instruction.replace(/^\S+/, (verb) => INFINITIVES[verb]);
+    return `use ${lanes} ${place} para ${side && goal.startsWith("pegar") ? goal.replace(side, "") : goal}`;
   },
   inDistance: (distance, rest) => `em ${distance}, ${rest}`,
   andThen: (first, second) => `${first} e depois${second.startsWith("na ") ? "," : ""} ${second}`,
