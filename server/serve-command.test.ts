@@ -68,7 +68,8 @@ it.runIf(databaseUrl)(
     expect([(await atTwo.get("/maps/BR/changes")).body, await cameraCount()]).toEqual([[], 1]);
     await turnbyturn(["reports", "accept", id, "--name", "Rua Certa"], databaseUrl);
     await turnbyturn(["import", "cameras", fileWith("lat,lon\n-25.5,-49.5\n")], databaseUrl);
-    expect([(await atTwo.get("/maps/BR/changes")).body.length, await cameraCount()]).toEqual([1, 2]);
+    await expect.poll(cameraCount, { timeout: 10_000 }).toBe(2);
+    expect((await atTwo.get("/maps/BR/changes")).body).toHaveLength(1);
 
     await atOne.post("/auth/sign-out");
     expect((await atTwo.get("/reports")).status).toBe(401);

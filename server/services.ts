@@ -28,7 +28,7 @@ export async function createServices(
     return [];
   });
   const engines = openMapEngines(shelf);
-  const keepCurrent = watchDataSets(database);
+  const { keepCurrent, recheck } = watchDataSets(database);
   return {
     accounts: createAccounts(database),
     reports: createReportInbox(database),
@@ -37,7 +37,7 @@ export async function createServices(
     bindReceipt: (userId: string, receipt: Receipt) => bindReceipt(database, userId, receipt),
     findIncidents: createIncidentFinder(database, keepCurrent, engines, withSamples),
     findCameras: createCameraFinder(database, keepCurrent, mappedCameras),
-    operate: (call: OperationCall) => callOperation(database, call),
+    operate: (call: OperationCall) => callOperation(database, call).finally(recheck),
   };
 }
 

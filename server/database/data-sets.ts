@@ -1,6 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "drizzle-orm";
-import { batched } from "./batched";
 import type { Database } from "./database";
 import { upsertSql } from "./json-sql";
 import { cameras, incidents, places, revisions } from "./schema";
@@ -9,6 +8,8 @@ type DataSet = typeof revisions.$inferSelect.dataSet;
 
 const IMPORTED_TABLES = { places, cameras, incidents };
 const ROWS_PER_INSERT = 1_000;
+/** How long another process's edit may go unseen. */
+const RECHECK_MS = 1_000;
 
 export type ImportedSet = keyof typeof IMPORTED_TABLES;
 export type ImportedRow<Name extends ImportedSet> = (typeof IMPORTED_TABLES)[Name]["$inferInsert"];
@@ -44,13 +45,17 @@ export async function importRows<Name extends ImportedSet>(
 /** Keeps something built from a data set in memory, and builds it again after each edit by any instance. */
 export type KeepCurrent = <Copy>(dataSet: DataSet, build: () => Promise<Copy>) => () => Promise<Copy>;
 
-export function watchDataSets(database: Database): KeepCurrent {
-  const revisionOf = batched(async (dataSets: DataSet[]) => {
-    const rows = await database.select().from(revisions);
-    return dataSets.map((name) => rows.find(({ dataSet }) => dataSet === name)?.revision ?? 0);
-  });
+export function watchDataSets(database: Database): { keepCurrent: KeepCurrent; recheck(): void } {
+  let lastCheck: { atMs: number; rows: Promise<(typeof revisions.$inferSelect)[]> } | undefined;
 
-  return <Copy>(dataSet: DataSet, build: () => Promise<Copy>) => {
+  async function revisionOf(name: DataSet): Promise<number> {
+    if (!lastCheck || performance.now() - lastCheck.atMs > RECHECK_MS) {
+      lastCheck = { atMs: performance.now(), rows: database.select().from(revisions).execute() };
+    }
+    return (await lastCheck.rows).find(({ dataSet }) => dataSet === name)?.revision ?? 0;
+  }
+
+  function keepCurrent<Copy>(dataSet: DataSet, build: () => Promise<Copy>): () => Promise<Copy> {
     let kept: { revision: number; copy: Promise<Copy> } | undefined;
     return async () => {
       const revision = await revisionOf(dataSet);
@@ -60,5 +65,7 @@ export function watchDataSets(database: Database): KeepCurrent {
       }
       return kept.copy;
     };
-  };
+  }
+
+  return { keepCurrent, recheck: () => void (lastCheck = undefined) };
 }

@@ -1,5 +1,6 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import { compileAsciiMap, temporaryFolder } from "../../mapmaker/testing";
 import { createServer } from "../create-server";
 import { runOperation } from "../operator/run-operation";
@@ -46,5 +47,11 @@ export async function startTestServer(options) {
     logStream: { write: (line) => log.push(line) },
   });
   await server.ready;
-  return { ...server, ...location, log, operate: (name, ...args) => runOperation(location, name, ...args) };
+  async function operate(name, ...args) {
+    const result = await runOperation(location, name, ...args);
+    // An instance on PostgreSQL looks for the operator's edits once a second.
+    if (location.databaseUrl) await sleep(1_100);
+    return result;
+  }
+  return { ...server, ...location, log, operate };
 }

@@ -9,6 +9,25 @@ import { pointsOf } from "./incident-geometry";
 const LONGEST_DELAY_S = 24 * 60 * 60;
 const idSchema = z.union([storableText(200).min(1), z.number()]).nullish();
 
+/** Databases and GIS tools write "2027-01-06 18:00:00-03" and "…-0300" too. */
+const zonedTimeSchema = z
+  .string()
+  .transform((text) =>
+    text
+      .trim()
+      .replace(
+        /^(\S+)[ T](\d\d:\d\d)(:[\d.]+)? ?/,
+        (_, day, time, seconds = ":00") => `${day}T${time}${seconds}`,
+      )
+      .replace(/(T.*[+-]\d\d)(\d\d)?$/, (_, head, minutes = "00") => `${head}:${minutes}`),
+  )
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error: "expected an ISO time with its zone, such as 2027-01-06T18:00:00-03:00",
+    }),
+  );
+
 const featureSchema = z.object({
   id: idSchema,
   geometry: lineOrPointSchema.refine(
@@ -18,10 +37,7 @@ const featureSchema = z.object({
   properties: z.object({
     id: idSchema,
     delayS: z.number().min(1).max(LONGEST_DELAY_S),
-    validUntil: z.iso.datetime({
-      offset: true,
-      error: "expected an ISO time with its zone, such as 2027-01-06T18:00:00-03:00",
-    }),
+    validUntil: zonedTimeSchema,
     description: storableText(200).nullish(),
   }),
 });

@@ -30,7 +30,7 @@ export const storeMessages = defineMessages({
     title: "Loja",
     products: { traffic: "Trânsito (1 mês)", speedCameras: "Radares (1 mês)" },
     pitches: {
-      traffic: "Rotas que desviam da lentidão e previsão de chegada que conta com ela.",
+      traffic: "Desvie dos congestionamentos e veja o atraso na hora de chegada.",
       speedCameras: "Aviso por voz 500 m antes de cada radar. Com a rota traçada, funciona sem internet.",
     },
     states: { none: "Sem assinatura", active: "Ativa", expired: "Expirada", pending: "Pendente" },

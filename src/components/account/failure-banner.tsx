@@ -11,7 +11,7 @@ export function FailureBanner({
   onRetry,
 }: {
   error: unknown;
-  onRetry: () => void;
+  onRetry?: () => void;
 }): ReactElement | null {
   const messages: Record<string, string | undefined> & { noAnswer: string } = useMessages(failureMessages);
   const { tryAgain } = useMessages(commonMessages);
@@ -23,7 +23,7 @@ export function FailureBanner({
       tone="error"
       icon="cloud-offline"
       text={messages.noAnswer}
-      action={{ label: tryAgain, onPress: onRetry }}
+      action={onRetry && { label: tryAgain, onPress: onRetry }}
     />
   );
 }

@@ -7,6 +7,7 @@ import { useDayText } from "@/components/account/use-day-text";
 import { AppText, Button, Card, IconDisc, type IconName } from "@/components/ui";
 import { useBuy } from "@/hooks/mutations/use-purchases";
 import { useMessages } from "@/i18n";
+import { commonMessages } from "@/i18n/common";
 import { storeMessages } from "@/i18n/store";
 import type { Subscription } from "@/store/online/subscriptions-store";
 import type { Product } from "@/types/api";
@@ -29,6 +30,7 @@ interface Props extends Subscription {
 
 export function ProductCard({ product, state, expiresAtMs = 0, isSignedIn, remark }: Props): ReactElement {
   const messages = useMessages(storeMessages);
+  const { tryAgain } = useMessages(commonMessages);
   const endDay = useDayText()(expiresAtMs);
   const purchase = useBuy();
   const buy = (): void => purchase.mutate(product);
@@ -61,10 +63,10 @@ export function ProductCard({ product, state, expiresAtMs = 0, isSignedIn, remar
           {remark}
         </AppText>
       )}
-      {!!action && isSignedIn && <FailureBanner error={purchase.error} onRetry={buy} />}
+      {!!action && isSignedIn && <FailureBanner error={purchase.error} />}
       {!!action && (
         <Button
-          label={isSignedIn ? action : messages.signInToBuy}
+          label={!isSignedIn ? messages.signInToBuy : purchase.isError ? tryAgain : action}
           isBusy={purchase.isPending}
           onPress={isSignedIn ? buy : openSignIn}
         />
