@@ -7,7 +7,7 @@ import { labelOf } from "./road-names";
 import { speedKmhOf } from "./road-standing";
 import type { Maneuver, ManeuverType } from "./route";
 import { nameAhead, signFor } from "./signs";
-import { sideOfAngle, type Step } from "./step";
+import { isSingle, sideOfAngle, type Step } from "./step";
 import { ANGLES_DEG, LENGTHS_M } from "./thresholds";
 
 /** A maneuver at one spot, with no words yet. */
@@ -82,7 +82,7 @@ export function describeStep(path: RoadPath, steps: Step[], index: number): Mane
     text: "",
     spoken: "",
     atDistanceM: endM(approach),
-    endDistanceM: to === from + 1 ? endM(approach) : segments[to].startM,
+    endDistanceM: isSingle(step) ? endM(approach) : segments[to].startM,
     streetName,
     staysOnRoad: (isOwnName && streetName === name) || undefined,
     sign,

@@ -29,3 +29,8 @@ export function isTurn({ type }: Step): boolean {
 export function isChoice(step: Step): boolean {
   return isTurn(step) || step.type === "keep" || step.type === "exit";
 }
+
+/** A step at a single junction, and not one joined from several. */
+export function isSingle({ from, to }: Step): boolean {
+  return to === from + 1;
+}

@@ -20,7 +20,7 @@ export const ANGLES_DEG = {
 };
 
 /** How much straighter than another road the route must be to go unmentioned, by that road's standing. */
-export const OBVIOUS_MARGINS_DEG = { minor: -25, lesser: -8, lookalike: 12, equal: 22, main: 50 };
+export const OBVIOUS_MARGINS_DEG = { minor: -40, lesser: -8, lookalike: 12, equal: 22, main: 50 };
 
 export const LENGTHS_M = {
   /** Less of a road than this, at either end of a route, is an accident of snapping. */

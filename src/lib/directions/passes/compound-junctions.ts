@@ -3,7 +3,7 @@ import { bearingAlongDeg } from "../../geo/measured-line";
 import type { PathSegment, RoadPath } from "../../routing/road-path";
 import { branchAngleDeg, endM, gapM, sweptAngleDeg } from "../path-geometry";
 import { isSameRoad, streetNameOf } from "../road-names";
-import { isChoice, isTurn, sideOfAngle, type Step, turnStep } from "../step";
+import { isChoice, isSingle, isTurn, sideOfAngle, type Step, turnStep } from "../step";
 import { ANGLES_DEG, LENGTHS_M } from "../thresholds";
 import { rewriting } from "./rewrite";
 
@@ -65,10 +65,9 @@ function clearRunM(path: RoadPath, step: Step, next: Step | undefined): number {
 export const straightenJogs = rewriting((steps, index, path) => {
   const step = steps[index];
   const next: Step | undefined = steps[index + 1];
-  if (!isChoice(step) || Math.abs(step.turnAngleDeg) <= ANGLES_DEG.veer) return undefined;
+  if (!isChoice(step) || !isSingle(step) || Math.abs(step.turnAngleDeg) <= ANGLES_DEG.veer) return undefined;
   const isPair = clearRunM(path, step, next) <= LENGTHS_M.jog;
-  if (isPair && !(next && isTurn(next) && next.side !== step.side && next.to === next.from + 1))
-    return undefined;
+  if (isPair && !(next && isTurn(next) && next.side !== step.side && isSingle(next))) return undefined;
   const angleDeg = isPair
     ? sweptAngleDeg(path, step.from, next.to)
     : angleBeyondDeg(path, step, LENGTHS_M.jog);
@@ -107,7 +106,7 @@ export const joinSplitTurns = rewriting((steps, index, path) => {
 export const sharpenRoundedCorners = rewriting((steps, index, path) => {
   const step = steps[index];
   const isGentle = isChoice(step) && (!isTurn(step) || step.sharpness === "slight");
-  if (!isGentle || step.to > step.from + 1 || path.segments[step.to].road.isLink) return undefined;
+  if (!isGentle || !isSingle(step) || path.segments[step.to].road.isLink) return undefined;
   if (clearRunM(path, step, steps[index + 1]) < LENGTHS_M.corner) return undefined;
   const angleDeg = angleBeyondDeg(path, step, LENGTHS_M.corner);
   const size = Math.abs(angleDeg);
