@@ -26,3 +26,7 @@ export interface TripProgress {
   speedLimitKmh?: number;
   cameraAhead?: { distanceM: number; limitKmh?: number };
 }
+
+export function isTripActive(state: TripState): boolean {
+  return state === "guiding" || state === "rerouting";
+}

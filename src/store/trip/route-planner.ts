@@ -27,7 +27,7 @@ export class RoutePlanner {
     const engine = currentEngine();
     if (!destination) return;
     if (!engine) return this.fail("noMap");
-    this.store.setState({ isRouting: true, routingError: undefined });
+    this.store.setState({ isRouting: true, routingError: undefined, plannedAt: positionOnMap(engine) });
     try {
       const plan = await this.findFastest(engine, { lat: destination.lat, lon: destination.lon }, signal);
       if (signal.aborted) return;

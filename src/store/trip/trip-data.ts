@@ -16,6 +16,8 @@ export interface TripData {
   state: TripState;
   destination?: Place;
   origin?: TripOrigin;
+  /** The position that there was when the preview was planned, whether or not a route starts there. */
+  plannedAt?: LatLon;
   /** The fastest comes first, and the alternatives are added when they are found. */
   routes: Route[];
   routeIndex: number;
@@ -40,6 +42,7 @@ export const NO_TRIP: TripData = {
   state: "ended",
   destination: undefined,
   origin: undefined,
+  plannedAt: undefined,
   routes: [],
   routeIndex: 0,
   route: undefined,
@@ -52,7 +55,3 @@ export const NO_TRIP: TripData = {
   banner: undefined,
   simulation: undefined,
 };
-
-export function isTripActive(state: TripState): boolean {
-  return state === "guiding" || state === "rerouting";
-}

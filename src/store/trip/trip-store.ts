@@ -1,18 +1,23 @@
 import { create } from "zustand";
+import type { SpeedCamera } from "@/lib/map-package/map-change";
 import type { Place } from "@/types/place";
+import { currentEngine } from "../map-package/map-package-store";
 import { holdMap } from "../map-package/open-map";
+import { recordRecent } from "../places/places-store";
 import { isGranted, usePositionStore } from "../position-store";
 import { RoutePlanner } from "./route-planner";
 import { NO_TRIP, type TripData } from "./trip-data";
+import { TripSession } from "./trip-session";
 
-export { isTripActive } from "./trip-data";
+export { isTripActive } from "@/lib/guidance/trip-progress";
 
 export const SIMULATION_SPEEDS = [1, 2, 4, 8] as const;
 
 export interface TripStore extends TripData {
   preview(place: Place): void;
-  /** Plans again with the position, settings and traffic of now. */
+  /** Plans again with the position, settings and traffic of now, in the preview or on the road. */
   replan(): void;
+  setCameras(cameras: readonly SpeedCamera[]): void;
   chooseRoute(routeIndex: number): void;
   setDeparture(departAtMs: number | undefined): void;
   start(): void;
@@ -25,12 +30,19 @@ export interface TripStore extends TripData {
 
 export const useTripStore = create<TripStore>((set, get, store) => {
   const planner = new RoutePlanner(store);
+  let session: TripSession | undefined;
   let releaseMap: (() => void) | undefined;
 
   function begin(simulation?: TripData["simulation"]): void {
-    if (get().state !== "preview" || !get().route) return;
+    const { state, route, destination, isRouting } = get();
+    const engine = currentEngine();
+    if (state !== "preview" || !route || !destination || !engine) return;
     planner.cancel();
-    set({ state: "guiding", simulation });
+    recordRecent(destination);
+    set({ simulation, isRouting: false });
+    session = new TripSession(store, engine, route, destination);
+    session.begin();
+    if (isRouting) get().replan();
   }
 
   return {
@@ -45,7 +57,10 @@ export const useTripStore = create<TripStore>((set, get, store) => {
 
     replan() {
       if (get().state === "preview") void planner.plan();
+      else session?.runner.send({ type: "roadsChanged" });
     },
+
+    setCameras: (cameras) => session?.runner.setCameras(cameras),
 
     chooseRoute(routeIndex) {
       const { state, routes } = get();
@@ -57,18 +72,27 @@ export const useTripStore = create<TripStore>((set, get, store) => {
       get().replan();
     },
 
-    start: () => begin(),
+    start() {
+      if (isGranted(usePositionStore.getState().permission) && !get().origin?.label) begin();
+    },
+
     simulate: () => begin({ speedFactor: SIMULATION_SPEEDS[0] }),
 
     setSimulationSpeed(speedFactor) {
       if (get().simulation) set({ simulation: { speedFactor } });
     },
 
-    missNextTurn() {},
-    setMuted: (isMuted) => set({ isMuted }),
+    missNextTurn: () => void session?.simulation?.missNextTurn(),
+
+    setMuted(isMuted) {
+      set({ isMuted });
+      session?.syncVoice();
+    },
 
     end() {
       planner.cancel();
+      session?.runner.send({ type: "end" });
+      session = undefined;
       releaseMap?.();
       releaseMap = undefined;
       set(NO_TRIP);

@@ -1,0 +1,137 @@
+import { maneuverPrompt, noticePrompt, roundaboutExitPrompt, speakingTimeS } from "../directions/prompts";
+import type { Route } from "../directions/route";
+import { doneMarkM, LAST_MARK_M, marksOf, reachedMarkM, roomToSpeakS, type Spot } from "./prompt-marks";
+import { chainedManeuverIndex, maneuverIndexAt, segmentIndexAt } from "./route-lookup";
+import { isVoiceBusy, speak } from "./speak";
+import { MOTION, PROMPTS } from "./thresholds";
+import type { Step } from "./trip";
+
+/** Told this little before a mark, a maneuver would be heard twice in a row. */
+const REPEAT_RATIO = 1.5;
+const STRAY_M = 10;
+
+interface Announcement {
+  index: number;
+  leftM: number;
+  /** The mark that this prompt settles. */
+  markM: number;
+  spokenM?: number;
+}
+
+/** "Turn right" with no distance must not be heard while there is an earlier street to turn into. */
+function isImminent(route: Route, atM: number, { alongM, speedMps }: Spot): boolean {
+  if (atM - alongM <= PROMPTS.nowM) return true;
+  if (atM - alongM > PROMPTS.nowS * speedMps) return false;
+  return route.segments
+    .slice(segmentIndexAt(route, alongM), segmentIndexAt(route, atM - STRAY_M))
+    .every(({ branches }) => branches.every(({ canEnter, road }) => !canEnter || road.isLocalAccess));
+}
+
+/** The ways to say it, fullest first. */
+function wordings({ trip }: Step, spot: Spot, { index, markM, spokenM }: Announcement) {
+  const { route } = trip.course;
+  const maneuver = route.maneuvers[index];
+  const isLast = markM === LAST_MARK_M;
+  const chains = isLast || (markM < PROMPTS.fastMarksM[0] && maneuver.approachKmh > PROMPTS.fastRoadKmh);
+  const thenIndex = chains ? chainedManeuverIndex(route, index, spot.speedMps) : undefined;
+  const then = thenIndex === undefined ? undefined : route.maneuvers[thenIndex];
+  const distanceM = isLast && isImminent(route, maneuver.atDistanceM, spot) ? undefined : spokenM;
+  const fullest = { text: maneuverPrompt({ maneuver, distanceM, then }, trip.wording), thenIndex };
+  if (isLast) return [fullest];
+  const plain = [{ maneuver }, { maneuver: { ...maneuver, lanes: undefined } }, { maneuver, isBrief: true }];
+  return [
+    fullest,
+    ...plain.map((each) => ({
+      text: maneuverPrompt({ ...each, distanceM }, trip.wording),
+      thenIndex: undefined,
+    })),
+  ];
+}
+
+function say(step: Step, { index, leftM, markM }: Announcement, text: string, chainedIndex?: number): void {
+  const distanceToManeuverM = Math.max(0, leftM);
+  speak(step, text, { maneuverIndex: index, distanceToManeuverM, interrupts: isVoiceBusy(step) });
+  step.trip.speech = { ...step.trip.speech, maneuverIndex: index, markM, chainedIndex, owes: undefined };
+}
+
+/** A prompt waits while it can. Then it cuts off a notice, or talk of a maneuver that is behind the car. */
+function mayCutIn({ trip }: Step, { speedMps }: Spot, { index, leftM, markM }: Announcement): boolean {
+  const { busyWithIndex, chainedIndex } = trip.speech;
+  if (leftM - speedMps >= markM) return false;
+  if (busyWithIndex === undefined) return leftM >= markM || (markM === LAST_MARK_M && leftM < 2 * speedMps);
+  return (
+    markM === LAST_MARK_M && busyWithIndex !== index && chainedIndex !== index && leftM < markM - speedMps
+  );
+}
+
+function announceMark(step: Step, spot: Spot, announcement: Announcement): void {
+  if (isVoiceBusy(step) && !mayCutIn(step, spot, announcement)) return;
+  const choices = wordings(step, spot, announcement);
+  const roomS = roomToSpeakS(step.trip, spot);
+  const { text, thenIndex } =
+    choices.find((each) => speakingTimeS(each.text) <= roomS) ?? choices[choices.length - 1];
+  say(step, announcement, text, thenIndex);
+}
+
+/** Between marks, with the true distance. It gives way when the next mark's prompt is about to come. */
+function announceBetweenMarks(step: Step, spot: Spot, announcement: Announcement): void {
+  const { trip } = step;
+  const { index, leftM, markM } = announcement;
+  if (isVoiceBusy(step)) return;
+  const nextMarkM = marksOf(trip.course.route.maneuvers[index]).find((each) => each < markM) ?? 0;
+  const isOwed = trip.speech.owes === "instruction";
+  if (!isOwed && (trip.speech.chainedIndex === index || leftM < nextMarkM * REPEAT_RATIO)) return;
+  const roomS = isOwed && spot.speedMps < MOTION.standingMps ? Infinity : roomToSpeakS(trip, spot);
+  const [{ text, thenIndex }] = wordings(step, spot, announcement);
+  if (speakingTimeS(text) <= roomS) say(step, announcement, text, thenIndex);
+}
+
+function announceDeparture(step: Step, spot: Spot): boolean {
+  const { trip } = step;
+  trip.speech = { ...trip.speech, owes: undefined };
+  const maneuver = trip.course.route.maneuvers[0];
+  const [full, brief] = [false, true].map((isBrief) => maneuverPrompt({ maneuver, isBrief }, trip.wording));
+  const roomS = roomToSpeakS(trip, spot);
+  const text = speakingTimeS(full) <= roomS ? full : brief;
+  if (speakingTimeS(text) > roomS && spot.speedMps >= MOTION.movingMps) return false;
+  speak(step, text, { maneuverIndex: 0, distanceToManeuverM: 0 });
+  return true;
+}
+
+function announceLongStretch(step: Step, index: number, leftM: number): void {
+  const { trip } = step;
+  if (leftM < PROMPTS.longStretchM || trip.speech.maneuverIndex >= index || isVoiceBusy(step)) return;
+  const streetName = index > 1 ? trip.course.route.maneuvers[index - 1].streetName : undefined;
+  speak(step, noticePrompt({ kind: "longStretch", distanceM: leftM, streetName }, trip.wording));
+  trip.speech = { ...trip.speech, maneuverIndex: index, markM: Infinity };
+}
+
+function announceRoundaboutExit(step: Step, { alongM, speedMps }: Spot, index: number): void {
+  const { trip } = step;
+  const maneuver = trip.course.route.maneuvers[index];
+  const isLarge = maneuver.endDistanceM - maneuver.atDistanceM >= PROMPTS.largeRoundaboutM;
+  const isDue = maneuver.endDistanceM - alongM <= PROMPTS.nowM + PROMPTS.leadS * speedMps;
+  if (maneuver.type !== "roundabout" || !isLarge || !isDue || doneMarkM(trip, index) === 0) return;
+  if (!isVoiceBusy(step))
+    say(step, { index, leftM: 0, markM: 0 }, roundaboutExitPrompt(maneuver, trip.wording));
+}
+
+/** Says what is due about the next maneuver, if anything. */
+export function announceManeuvers(step: Step, spot: Spot): void {
+  const { trip } = step;
+  const index = maneuverIndexAt(trip.course.route, spot.alongM);
+  const maneuver = trip.course.route.maneuvers[index];
+  const leftM = maneuver.atDistanceM - spot.alongM;
+  if (leftM < -PROMPTS.passedM) return announceRoundaboutExit(step, spot, index);
+
+  const markM = reachedMarkM(maneuver, spot) ?? Infinity;
+  const isNew = markM < doneMarkM(trip, index);
+  const isAtMark = isNew && leftM >= markM - STRAY_M / 2;
+  const isOwed = trip.speech.owes === "instruction";
+  if (isAtMark || (markM === LAST_MARK_M && (isNew || isOwed))) {
+    return announceMark(step, spot, { index, leftM, markM, spokenM: isAtMark ? markM : leftM });
+  }
+  if (trip.speech.owes === "departure" && announceDeparture(step, spot)) return;
+  if (isNew || isOwed) announceBetweenMarks(step, spot, { index, leftM, markM, spokenM: leftM });
+  else announceLongStretch(step, index, leftM);
+}

@@ -1,0 +1,102 @@
+import type { RoadPath } from "../routing/road-path";
+import { angleBetweenDeg, type Motion } from "./motion";
+import { headingCostM, type RoadFit } from "./road-under-car";
+import { onwardBearingDeg, segmentAt } from "./route-lookup";
+import { type Match, offRouteM } from "./route-matching";
+import { DEVIATION, MATCHING, MOTION } from "./thresholds";
+
+/** The evidence that the car has left its route. A timer is undefined while its condition does not hold. */
+export interface Deviation {
+  /** False from the first doubt on: the route's prompts stop well before a reroute is sure. */
+  isOnRoute: boolean;
+  hasDeparted: boolean;
+  /** False until the car has been on the route on a public road, as when it starts in a car park. */
+  hasJoined: boolean;
+  firstOffsetM?: number;
+  furthestM: number;
+  offS?: number;
+  offMovingS: number;
+  farOffS?: number;
+  backwardsS?: number;
+}
+
+export const NO_DEVIATION: Deviation = {
+  isOnRoute: true,
+  hasDeparted: false,
+  hasJoined: false,
+  furthestM: -Infinity,
+  offMovingS: 0,
+};
+
+interface Observation {
+  path: RoadPath;
+  match: Match;
+  motion: Motion;
+  road?: RoadFit;
+  elapsedS: number;
+}
+
+function timed(isHolding: boolean, soFarS: number | undefined, elapsedS: number): number | undefined {
+  if (!isHolding) return undefined;
+  return soFarS === undefined ? 0 : soFarS + elapsedS;
+}
+
+/** A fix's timestamp may be a few milliseconds short of the whole second. */
+function hasLasted(timerS: number | undefined, limitS: number): boolean {
+  return timerS !== undefined && timerS >= limitS - 0.1;
+}
+
+function isOnOtherRoad({ match, motion, road }: Observation): boolean {
+  if (!road) return false;
+  const routeMisfitM = match.offsetM + headingCostM(motion.headingDeg, match.bearingDeg);
+  return routeMisfitM - road.misfitM > Math.max(MATCHING.otherRoadMarginM, motion.fix.accuracyM ?? 0);
+}
+
+function breaksRule(deviation: Deviation, { path, match, motion }: Observation): boolean {
+  const { headingDeg, fix } = motion;
+  const headsAway =
+    headingDeg !== undefined &&
+    Math.max(
+      angleBetweenDeg(headingDeg, match.bearingDeg),
+      angleBetweenDeg(headingDeg, onwardBearingDeg(path, match.alongM)),
+    ) > DEVIATION.headingDeg;
+  const mayBeDrift =
+    deviation.offMovingS === 0 &&
+    (fix.speedMps ?? Infinity) < MOTION.standingMps &&
+    match.offsetM < DEVIATION.beyondDriftM;
+  return (
+    (hasLasted(deviation.offS, DEVIATION.offS) && headsAway) ||
+    (hasLasted(deviation.farOffS, DEVIATION.offS) && !mayBeDrift) ||
+    hasLasted(deviation.offMovingS, DEVIATION.parallelMovingS) ||
+    (hasLasted(deviation.backwardsS, DEVIATION.offS) && deviation.furthestM - match.alongM > DEVIATION.offM)
+  );
+}
+
+export function nextDeviation(last: Deviation, observation: Observation): Deviation {
+  const { path, match, motion, road, elapsedS } = observation;
+  const isOff = match.offsetM > offRouteM(motion.fix);
+  const isMoving = motion.speedMps >= MOTION.movingMps;
+  const isBackwards =
+    motion.headingDeg === undefined
+      ? last.backwardsS !== undefined
+      : angleBetweenDeg(motion.headingDeg, match.bearingDeg) > DEVIATION.backwardsDeg;
+  const deviation: Deviation = {
+    isOnRoute: !isOff && !isBackwards && !isOnOtherRoad(observation),
+    hasDeparted: false,
+    hasJoined:
+      last.hasJoined ||
+      (match.offsetM <= MATCHING.onRoadM && !segmentAt(path, match.alongM).road.isLocalAccess),
+    firstOffsetM: last.firstOffsetM ?? match.offsetM,
+    furthestM: isBackwards ? Math.max(last.furthestM, match.alongM) : match.alongM,
+    offS: timed(isOff, last.offS, elapsedS),
+    offMovingS: last.offS !== undefined && isOff ? last.offMovingS + (isMoving ? elapsedS : 0) : 0,
+    farOffS: timed(match.offsetM > DEVIATION.farOffM, last.farOffS, elapsedS),
+    backwardsS: timed(isBackwards, last.backwardsS, elapsedS),
+  };
+  const isOutOfCarPark =
+    deviation.hasJoined ||
+    (road !== undefined && !road.road.isLocalAccess && road.offsetM <= MATCHING.onRoadM) ||
+    match.offsetM > (deviation.firstOffsetM ?? 0) + DEVIATION.carParkM;
+  deviation.hasDeparted = isOutOfCarPark && breaksRule(deviation, observation);
+  return deviation;
+}
