@@ -15,7 +15,7 @@ export interface Backend {
 export async function extractPackage(name: string): Promise<string> {
   const { isSuccess, output } = await runNode([tool("tsx"), "e2e/support/compile-extract.ts", name]);
   if (!isSuccess) throw new Error(output);
-  return output.trim().split("\n").at(-1)!;
+  return output.split("\n").find((line) => line.endsWith(".mbtiles"))!;
 }
 
 /** A real `turnbyturn serve`, on a free port unless `flags` name one. */
