@@ -20,7 +20,7 @@ export function routeText(route: Route, wording: Wording): string {
   const labels = LABELS[wording.language];
   const facts = [
     formatDistance(route.distanceM, wording),
-    formatDuration(route.durationS, wording),
+    formatDuration(route.durationS),
     route.viaName && `via ${route.viaName}`,
     route.hasTolls && labels.tolls,
     route.hasFerry && labels.ferry,
