@@ -12,6 +12,11 @@ const DAY_MS = 86_400_000;
 function findDateOrder(file: string, points: readonly TrackPoint[]): DateOrder {
   let doubtful: TrackPoint | undefined;
   for (const point of points) {
+    const stray = points.find((point) => !isOnEarth(point));
+    if (stray)
+      throw new Error(
+        `${file}, line ${stray.line}: ${stray.lat},${stray.lon} is not a latitude and a longitude`,
+      );
     const order = dateOrderOf(point.time);
     if (order === "either") doubtful ??= point;
     else if (order) return order;
@@ -28,13 +33,17 @@ export function parseTrack(file: string, text: string, dateOrder?: DateOrder, no
   // Receivers log 0,0 until they have a fix.
   const points = parse(file, text).filter(({ lat, lon }) => lat !== 0 || lon !== 0);
   if (points.length === 0) throw new Error(`${file} has no track points`);
+  const stray = points.find((point) => !isOnEarth(point));
+  if (stray)
+    throw new Error(
+      `${file}, line ${stray.line}: ${stray.lat},${stray.lon} is not a latitude and a longitude`,
+    );
   const order = dateOrder ?? findDateOrder(file, points);
   const localOffsetMin = utcOffsetMinAt(points[0].lat, points[0].lon);
   let relativeStartMs: number | undefined;
 
   const fixes = points.map(({ line, time, ...fix }): Fix => {
     const where = `${file}, line ${line}`;
-    if (!isOnEarth(fix)) throw new Error(`${where}: ${fix.lat},${fix.lon} is not a latitude and a longitude`);
     const read = parseTrackTime(time, order);
     if (!time) throw new Error(`${where}: the point has no time, so the track cannot be replayed`);
     if (!read)

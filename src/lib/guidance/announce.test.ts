@@ -1,0 +1,194 @@
+import { describe, expect, it } from "vitest";
+import { speakingTimeS } from "../directions/prompts";
+import { at, drawnRoute, PT_BR, rightTurnRoute } from "./testing/drawn-route";
+import { TestDrive } from "./testing/test-drive";
+
+const distancesM = (drive, index) => drive.promptsFor(index).map((prompt) => prompt.distanceToManeuverM);
+const silence = (drive, isSilent) => drive.send({ type: "voice", wording: PT_BR, isSilent });
+
+describe("the marks", () => {
+  it.each([
+    [110, 30, [800, 300, 50]],
+    [80, 6, [800, 300, 50]],
+    [60, 16, [300, 50]],
+    [40, 2, [300, 50]],
+  ])("on a %i km/h road at %i m/s are %j, each once, up to 4 s early", (speedLimitKmh, speedMps, marksM) => {
+    const heardM = distancesM(new TestDrive(rightTurnRoute({ speedLimitKmh })).to([0, 1000], speedMps), 1);
+    expect(heardM).toHaveLength(marksM.length);
+    marksM.forEach((markM, index) => {
+      expect(heardM[index]).toBeGreaterThanOrEqual(markM);
+      expect(heardM[index]).toBeLessThanOrEqual(markM + 4 * speedMps);
+    });
+  });
+
+  it("read as a whole drive", () => {
+    expect(new TestDrive(rightTurnRoute()).to([0, 1000], 8).to([1000, 1000], 8).texts).toEqual([
+      "Siga para o norte pela Rua das Flores.",
+      "Em 300 metros, vire à direita na Avenida Brasil.",
+      "Em 50 metros, vire à direita na Avenida Brasil.",
+      "Em 300 metros, você chegará ao destino.",
+      "Em 50 metros, você chegará ao destino.",
+      "Você chegou ao seu destino.",
+    ]);
+  });
+
+  it("give only the nearest prompt, with the true distance, to a start inside one", () => {
+    const drive = new TestDrive(rightTurnRoute({ speedLimitKmh: 80 }, { from: [0, 780] }), {
+      from: [0, 780],
+    }).stand(10);
+    expect(drive.promptsFor(1).map(({ text }) => text)).toEqual([
+      "Em 220 metros, vire à direita na Avenida Brasil.",
+    ]);
+  });
+
+  it("are not repeated by a car that waits on one", () => {
+    const drive = new TestDrive(rightTurnRoute()).to([0, 950]);
+    for (let second = 0; second < 40; second++) drive.fix([0, 950 + 12 * Math.sin(second)], { speedMps: 0 });
+    expect(drive.promptsFor(1)).toHaveLength(2);
+  });
+
+  it("chain two maneuvers within 100 m, and cut nothing off", () => {
+    const route = drawnRoute([
+      { to: [0, 500] },
+      { to: [70, 500], name: "Rua Curta" },
+      { to: [70, 1200], name: "Rua Longa" },
+    ]);
+    const drive = new TestDrive(route).to([0, 480]);
+    expect(drive.trip.progress.thenManeuverIndex).toBe(2);
+    drive.to([0, 500]).to([70, 500]).to([70, 600]);
+    expect(drive.promptsFor(1).at(-1).text).toMatch(/na Rua Curta e depois vire à esquerda\.$/);
+    expect(drive.promptsFor(2)).toHaveLength(1);
+    drive.prompts.slice(1).forEach(({ startsAtMs }, index) => {
+      const before = drive.prompts[index];
+      expect(startsAtMs).toBeGreaterThanOrEqual(before.startsAtMs + 1000 * speakingTimeS(before.text));
+    });
+  });
+
+  it("are silent through bends and a change of name", () => {
+    const route = drawnRoute([
+      { to: [0, 500], isBend: true },
+      { to: [500, 500], name: "Rua A" },
+      { to: [1400, 500], name: "Rua B" },
+    ]);
+    expect(new TestDrive(route).forget().to([0, 500]).to([900, 500]).texts).toEqual([]);
+  });
+
+  it("tell how long a long stretch is", () => {
+    const route = drawnRoute([{ to: [0, 400] }, { to: [12_000, 400], name: "Avenida Brasil" }]);
+    expect(new TestDrive(route).to([0, 400]).to([300, 400]).texts.at(-1)).toBe(
+      "Continue na Avenida Brasil por 12 quilômetros.",
+    );
+  });
+
+  it("follow the settings in the middle of a trip", () => {
+    const drive = new TestDrive(rightTurnRoute()).to([0, 750]).forget();
+    drive.send({
+      type: "voice",
+      wording: { language: "en", units: "km", streetNamesOn: false },
+      isSilent: false,
+    });
+    expect(drive.to([0, 990], 6).texts).toEqual(["In 50 meters, turn right."]);
+  });
+});
+
+describe("searching for GPS", () => {
+  it("starts after 10 s with no fix, is told once, and ends with the current instruction", () => {
+    const drive = new TestDrive(rightTurnRoute()).to([0, 200]).forget().loseSignal(9);
+    expect(drive.trip.isSearching).toBe(false);
+    expect(drive.loseSignal(20).trip.isSearching).toBe(true);
+    drive.fix([0, 480], { speedMps: 10, headingDeg: 0 }).to([0, 600]);
+    expect(drive.texts).toEqual([
+      "Sinal de GPS perdido.",
+      "Sinal de GPS recuperado.",
+      "Em 500 metros, vire à direita na Avenida Brasil.",
+    ]);
+  });
+
+  it("pauses prompts, deviation and arrival while accuracy is worse than 50 m", () => {
+    const rough = { accuracyM: 51 };
+    const drive = new TestDrive(rightTurnRoute())
+      .to([0, 200])
+      .forget()
+      .to([0, 1300], 10, rough)
+      .to([1000, 1000], 10, rough);
+    expect(drive.trip).toMatchObject({ state: "guiding", isSearching: true, rerouteCount: 0 });
+    expect(drive.texts).toEqual(["Sinal de GPS perdido."]);
+  });
+
+  it("moves the marker on through a tunnel as an estimate, and holds it elsewhere", () => {
+    const route = (isTunnel) => drawnRoute([{ to: [0, 300] }, { to: [0, 900], isTunnel }, { to: [0, 3000] }]);
+    const alongAfter = (isTunnel, seconds) =>
+      new TestDrive(route(isTunnel)).to([0, 290]).loseSignal(seconds).trip.progress;
+    expect(alongAfter(true, 30)).toMatchObject({ isEstimate: true, alongM: expect.closeTo(590, 0) });
+    expect(alongAfter(true, 300).alongM).toBeCloseTo(1000, 0);
+    expect(alongAfter(false, 30)).toMatchObject({ isEstimate: true, alongM: expect.closeTo(290, 0) });
+  });
+
+  it("keeps a mark on time across a gap of a few seconds", () => {
+    expect(distancesM(new TestDrive(rightTurnRoute()).to([0, 650]).loseSignal(4), 1)).toEqual([
+      expect.closeTo(325, -1.1),
+    ]);
+  });
+});
+
+describe("a call", () => {
+  it("has no sound while tracking and rerouting go on", () => {
+    const drive = silence(new TestDrive(rightTurnRoute()).forget(), true).to([0, 1100]);
+    expect(drive.effects.map(({ type }) => type)).toEqual(["stopSpeaking", "findRoute"]);
+  });
+
+  it("is followed by the current instruction, once", () => {
+    const drive = silence(new TestDrive(rightTurnRoute()), true).to([0, 790]).forget();
+    expect(silence(drive, false).to([0, 900]).texts).toEqual([
+      "Em 200 metros, vire à direita na Avenida Brasil.",
+    ]);
+  });
+});
+
+describe("late and repeated fixes", () => {
+  it("are dropped when older than the last", () => {
+    const drive = new TestDrive(rightTurnRoute()).to([0, 400]);
+    const { progress } = drive.trip;
+    for (const timeMs of [drive.nowMs, drive.nowMs - 5000])
+      drive.send({ type: "fix", fix: { ...at(0, 410), timeMs } });
+    expect(drive.trip.progress).toBe(progress);
+  });
+
+  it("move the trip on, but only the fresh one of a batch is spoken for", () => {
+    const drive = new TestDrive(rightTurnRoute()).to([0, 650]).forget();
+    const startMs = drive.nowMs;
+    drive.nowMs += 15_000;
+    for (let second = 1; second <= 15; second++) {
+      const fix = {
+        ...at(0, 650 + 10 * second),
+        timeMs: startMs + second * 1000,
+        speedMps: 10,
+        headingDeg: 0,
+      };
+      drive.send({ type: "fix", fix });
+    }
+    expect(drive.texts).toEqual(["Em 200 metros, vire à direita na Avenida Brasil."]);
+  });
+});
+
+describe("toll booths and lombadas", () => {
+  const driveBy = (features, speedMps) =>
+    new TestDrive(rightTurnRoute({}, { features })).forget().to([0, 1000], speedMps).texts;
+  const bumps = (...placesM) => placesM.map((atDistanceM) => ({ kind: "speedBump", atDistanceM }));
+
+  it("tells of a toll booth once, 500 m before", () => {
+    const booths = [620, 640].map((atDistanceM) => ({ kind: "tollBooth", atDistanceM }));
+    expect(driveBy(booths, 15).filter((text) => /Pedágio/.test(text))).toEqual(["Pedágio em 500 metros."]);
+  });
+
+  it("tells of a run of lombadas once, and only to a fast car", () => {
+    expect(driveBy(bumps(400, 480), 15).filter((text) => /Lombada/.test(text))).toHaveLength(1);
+    expect(driveBy(bumps(400, 480), 8).join()).not.toMatch(/Lombada/);
+  });
+
+  it("lets a maneuver's prompt win", () => {
+    const drive = new TestDrive(rightTurnRoute({}, { features: bumps(800) })).to([0, 1000], 15);
+    expect(distancesM(drive, 1)[0]).toBeGreaterThanOrEqual(300);
+    expect(drive.prompts.some(({ interrupts }) => interrupts)).toBe(false);
+  });
+});
