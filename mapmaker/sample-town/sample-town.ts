@@ -44,7 +44,7 @@ function drawBlock(plan: TownPlan, column: number, row: number): void {
     const side = lot % 2;
     const left = west + (lot >> 1) * lotM;
     // Irregular, but the same in every run.
-    const variation = Math.abs(Math.sin(column * 12.9 + row * 78.2 + lot * 37.7));
+    const variation = Math.abs(Math.sin(column * 12.9 + row * 78.2 + lot * 2.1));
     const depthM = 16 + 18 * variation;
     const bottom = side ? south + sideM - depthM : south;
     plan.rectangle([left + 2, bottom], [left + lotM - 2, bottom + depthM], {
