@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -14,7 +15,7 @@ import { ArrivalCard } from "./arrival-card";
 import { DrivingChips, RecenterButton, SimulationControls } from "./driving-controls";
 import { GuidanceMap } from "./guidance-map";
 import { ManeuverCard } from "./maneuver-card";
-import { CameraWarning, ThenChip } from "./road-notes";
+import { CameraWarning, CurrentStreet, ThenChip } from "./road-notes";
 import { SpeedPanel } from "./speed-panel";
 import { GpsBanner, ReroutingCard } from "./trip-banners";
 import { TripBar } from "./trip-bar";
@@ -30,6 +31,7 @@ interface Props {
 
 /** Lays the cards around the map: above and below it in portrait, and in a column at its left in landscape. */
 export function GuidanceScreen({ route, destination, onEnd }: Props): ReactElement {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { width, height, margin, columnWidth, onLayout } = useMapFrame();
   const camera = useMapCamera({ recentersItself: true });
   const { rig } = camera;
@@ -72,7 +74,11 @@ export function GuidanceScreen({ route, destination, onEnd }: Props): ReactEleme
           <MapCredit scheme={scheme} />
         </View>
         <View style={styles.middle}>
-          {mode !== "follow" && <RecenterButton onPress={() => rig.setMode("follow")} />}
+          {mode === "follow" ? (
+            isDriving && <CurrentStreet route={route} />
+          ) : (
+            <RecenterButton onPress={() => rig.setMode("follow")} />
+          )}
         </View>
         {isDriving && (
           <DrivingChips
@@ -133,9 +139,9 @@ const styles = StyleSheet.create({
   side: { alignItems: "flex-start", gap: SPACE.xs, pointerEvents: "none" },
   middle: {
     position: "absolute",
-    left: 0,
-    right: 0,
-    bottom: 18,
+    left: 70,
+    right: 70,
+    bottom: 20,
     alignItems: "center",
     pointerEvents: "box-none",
   },

@@ -9,6 +9,7 @@ import { guidanceMessages } from "@/i18n/route-view";
 import { formatDistance, speedInUnits } from "@/lib/directions/formats";
 import { maneuverText } from "@/lib/directions/prompts";
 import type { Route } from "@/lib/directions/route";
+import { segmentAt } from "@/lib/guidance/route-lookup";
 import { useWording } from "@/store/settings-store";
 import { ManeuverArt } from "./arrow-art";
 import { LimitSign } from "./speed-panel";
@@ -63,7 +64,23 @@ export function CameraWarning(): ReactElement | null {
   );
 }
 
+export function CurrentStreet({ route }: { route: Route }): ReactElement | null {
+  const road = useProgress(({ isOnRoute, alongM }) =>
+    isOnRoute ? segmentAt(route, alongM).road : undefined,
+  );
+  const name = road?.name ?? road?.ref?.split(";")[0];
+  if (!name) return null;
+  return (
+    <MapCard testID="current-street" style={styles.street}>
+      <MapText variant="label" isCentered numberOfLines={2} maxFontSizeMultiplier={1.15}>
+        {name}
+      </MapText>
+    </MapCard>
+  );
+}
+
 const styles = StyleSheet.create({
+  street: { paddingHorizontal: 12, paddingVertical: 5, borderRadius: 16, pointerEvents: "none" },
   chip: {
     flexDirection: "row",
     alignItems: "center",

@@ -51,7 +51,6 @@ export function createCarFollower(rig: CameraRig): CarFollower {
     if (fromM !== undefined && placed.alongM !== undefined)
       store.setState({ fadedToM: (fromM + placed.alongM) / 2 });
     else if (isNewRoute) store.setState({ fadedToM: progress.alongM });
-    rig.setState({ marker: placed });
     return placed;
   }
 
@@ -67,13 +66,14 @@ export function createCarFollower(rig: CameraRig): CarFollower {
     last = { route, progress, view, mode };
 
     if (mode === "overview") {
-      if (previous?.mode === mode && previous.route === route && previous.view === view) return;
-      rig.swingTo(
-        fitBounds(
-          boundsAround([route.line], [car.position, route.destination], progress.alongM),
-          view.viewport,
-        ),
-      );
+      const isShown = previous?.mode === mode && previous.route === route && previous.view === view;
+      if (!isShown)
+        rig.swingTo(
+          fitBounds(
+            boundsAround([route.line], [car.position, route.destination], progress.alongM),
+            view.viewport,
+          ),
+        );
     } else if (mode === "follow") {
       const maneuver = maneuverAhead(route, progress, car);
       const current = rig.pose();
@@ -87,6 +87,8 @@ export function createCarFollower(rig: CameraRig): CarFollower {
       if (isNewView || !current || !isSameFraming(current, pose)) rig.swingTo(followCar(car, maneuver, view));
       else if (car !== before) rig.glideTo(pose, glideMs);
     }
+    // After the camera, because the marker is turned by the difference between the two.
+    if (car !== before) rig.setState({ marker: car });
   }
 
   return { ...store, update };
