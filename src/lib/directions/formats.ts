@@ -38,7 +38,7 @@ export function formatDistance(distanceM: number, wording: Pick<Wording, "langua
 }
 
 /** "12 min", "1 h 05 min", "2 h". Never less than a minute. The symbols are the same in both languages. */
-export function formatDuration(durationS: number, _wording?: Pick<Wording, "language">): string {
+export function formatDuration(durationS: number): string {
   const totalMin = Math.max(1, Math.round(durationS / 60));
   const hours = Math.floor(totalMin / 60);
   const minutes = totalMin % 60;

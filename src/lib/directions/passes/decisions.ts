@@ -18,7 +18,7 @@ export function findDecisions(path: RoadPath, first: number, last: number): Step
     const approach = segments[from];
     const onward = segments[from + 1];
     const to = from + 1;
-    if (onward.road.roadClass === "ferry") {
+    if (onward.road.roadClass === "ferry" && !onward.road.isRoundabout) {
       return approach.road.roadClass === "ferry" ? undefined : { type: "ferry", from, to, turnAngleDeg: 0 };
     }
     if (approach.road.isRoundabout) {

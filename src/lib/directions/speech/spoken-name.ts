@@ -9,7 +9,7 @@ import { romanValue } from "./roman-numerals";
 const KINGS =
   /^(pedro|jo[aã]o|paulo|pio|le[aã]o|bento|lu[ií][sz]|man[uo]el|afonso|henrique|carlos|felipe|jos[eé]|humberto|alberto|napole[aã]o|greg[oó]rio|clemente|urbano)$/i;
 const QUEENS = /^(maria|isabel|eli[sz]abeth)$/i;
-const LETTERED_PARTS = /^(blocos?|quadra|conjunto|lote)$/i;
+const TAKES_LETTERS = /^(rua|avenida|travessa|beco|acesso|alameda|via|blocos?|quadra|conjunto|lote)$/i;
 const MONTHS =
   /^(janeiro|fevereiro|março|abril|maio|junho|julho|agosto|setembro|outubro|novembro|dezembro)$/i;
 
@@ -57,13 +57,8 @@ function countedWords(words: string[], index: number): string | undefined {
   if (isDigits) return undefined;
   const isQueen = QUEENS.test(previous);
   if (value <= 10 && (isQueen || KINGS.test(previous))) return ordinalWords(value, isQueen);
-  const followsName = previous.length > 2 && !/\d/.test(previous) && !LETTERED_PARTS.test(previous);
-  const isNumeral =
-    word.length > 1 ||
-    (index === words.length - 1 &&
-      followsName &&
-      !/^(rua|avenida|travessa|beco|acesso|alameda)$/i.test(previous));
-  return isNumeral ? cardinalWords(value) : undefined;
+  const endsName = index === words.length - 1 && /^\D{3}/.test(previous) && !TAKES_LETTERS.test(previous);
+  return word.length > 1 || endsName ? cardinalWords(value) : undefined;
 }
 
 /** Road numbers keep their leading zeros, "BR zero cinquenta", but "Rua 09" does not. */
@@ -83,7 +78,7 @@ function spokenWord(words: string[], index: number, language: Language): string 
   const isCode = isCapitals ? !readsAsWord(word) : /^[^aeiouy]{1,3}$/i.test(word) && /^[a-z]+$/i.test(word);
   if (!isCode) return isCapitals ? word[0] + word.slice(1).toLowerCase() : word;
   if (isEnglish) return [...word.toUpperCase()].join(" ");
-  // Every Brazilian voice spells this one.
+  // No word or unit is written this way, so it is safe as it stands.
   return word === "BR" ? word : letterNames(word);
 }
 
