@@ -4,6 +4,7 @@ import { DownloadButtons } from "@/components/map-package/download-buttons";
 import { DownloadNotice } from "@/components/map-package/download-notice";
 import { PackageCard } from "@/components/map-package/package-card";
 import { EmptyState, goBack, Screen } from "@/components/ui";
+import { useScreenAwake } from "@/hooks/use-screen-awake";
 import { useMessages } from "@/i18n";
 import { downloadMessages } from "@/i18n/download";
 import { checkForMap } from "@/store/map-package/download-actions";
@@ -19,6 +20,8 @@ export default function DownloadScreen(): ReactElement {
   const texts = useMessages(downloadMessages);
   const isFirstRun = !useSettingsStore((settings) => settings.hasFinishedFirstRun);
   const hasMap = useMapPackageStore((store) => store.engine !== undefined);
+  // A locked phone suspends the download.
+  useScreenAwake(useMapPackageStore((store) => store.state === "downloading"));
 
   useEffect(() => {
     void checkForMap();
@@ -37,8 +40,8 @@ export default function DownloadScreen(): ReactElement {
       footer={<DownloadButtons isFirstRun={isFirstRun} onLeave={isFirstRun ? goToPermission : goBack} />}
     >
       {isFirstRun && <EmptyState icon="cloud-download-outline" title={texts.title} body={texts.pitch} />}
-      <PackageCard />
       <DownloadNotice />
+      <PackageCard />
     </Screen>
   );
 }
