@@ -24,6 +24,13 @@ export function runNode(
   options: Pick<SpawnOptions, "stdio"> & { env?: object } = {},
 ): Promise<Outcome> {
   const child = spawn(process.execPath, args, { ...options, env: { ...process.env, ...options.env } });
+  // Ctrl-C reaches the child by itself, but a plain kill would leave it running.
+  const stop = (): never => {
+    child.kill();
+    process.exit(1);
+  };
+  process.once("SIGTERM", stop);
+  child.on("close", () => process.off("SIGTERM", stop));
   const pieces: Buffer[] = [];
   for (const stream of [child.stdout, child.stderr])
     stream?.on("data", (piece: Buffer) => pieces.push(piece));
