@@ -4,3 +4,5 @@ onlyBuiltDependencies:
 patchedDependencies:
   expo-speech: patches/expo-speech.patch
 verifyDepsBeforeRun: install
+ignoredBuiltDependencies:
+  - exifreader
