@@ -11,11 +11,13 @@ export { expect };
 interface WorkerFixtures {
   /** The name of an extract in ../shared/osm, or the path of a package. Set it with `test.use`. */
   map: string;
-  /** Shared by the tests of one worker. */
-  backend: Backend;
+  /** Undefined when the map needs ../shared and it is not there. */
+  workerBackend: Backend | undefined;
 }
 
 interface TestFixtures {
+  /** Shared by the tests of one worker. */
+  backend: Backend;
   /** On the test's `page`, with nothing installed or opened yet. */
   driver: Driver;
   /** Another driver, on the same backend unless one is given. */
@@ -30,16 +32,22 @@ function expectCleanRun(driver: Driver): void {
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   map: ["curitiba-centro", { scope: "worker", option: true }],
 
-  backend: [
+  workerBackend: [
     async ({ map }, provide) => {
       const isPackage = map.endsWith(".mbtiles");
-      base.skip(!isPackage && !process.env.CI && !existsSync(resolve("../shared/osm")), "needs ../shared");
+      if (!isPackage && !process.env.CI && !existsSync(resolve("../shared/osm"))) return provide(undefined);
       const backend = await startBackend(isPackage ? map : await extractPackage(map));
       await provide(backend);
       await backend.stop();
     },
     { scope: "worker", timeout: 600_000 },
   ],
+
+  // A skip in a worker's fixture would mark one test, and let the later ones pass without running.
+  backend: async ({ workerBackend }, provide) => {
+    base.skip(!workerBackend, "needs ../shared");
+    await provide(workerBackend!);
+  },
 
   driver: async ({ backend, page }, provide) => {
     const driver = await Driver.create(page, backend.url);
