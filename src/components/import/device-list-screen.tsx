@@ -77,7 +77,7 @@ export function DeviceListScreen({ source, read }: Props): ReactElement {
           icon="phone-portrait-outline"
           title={own.needsPhone}
           body={texts.needsPhoneHint}
-          action={{ label: texts.paste, onPress: () => router.replace("/import/paste") }}
+          action={{ label: texts.paste, onPress: () => router.replace("/import-paste") }}
         />
       )}
       {Array.isArray(data) && !hasEntries && (

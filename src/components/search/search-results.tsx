@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { GroupedList } from "@/components/places/grouped-list";
-import { Banner, Button, EmptyState } from "@/components/ui";
+import { Banner, EmptyState } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { commonMessages } from "@/i18n/common";
-import { savedMessages, searchMessages } from "@/i18n/places";
-import { clearRecents, usePlacesStore } from "@/store/places/places-store";
+import { searchMessages } from "@/i18n/places";
+import { usePlacesStore } from "@/store/places/places-store";
+import { ClearRecentsButton } from "./clear-recents-button";
 import { SearchShortcuts } from "./search-shortcuts";
 import { useSearchGroups } from "./use-search-groups";
 
@@ -18,13 +19,11 @@ interface Props {
 export function SearchResults({ text, areaName, onSearch }: Props): ReactElement {
   const texts = useMessages(searchMessages);
   const { tryAgain } = useMessages(commonMessages);
-  const savedTexts = useMessages(savedMessages);
+
   const hasRecents = usePlacesStore(({ recents }) => recents.length > 0);
   const { groups, isOnlineGroupMissing, isSettled, retry } = useSearchGroups(text);
   if (!text.trim()) {
-    const clear = hasRecents ? (
-      <Button variant="quiet" label={savedTexts.clearRecents} onPress={clearRecents} />
-    ) : undefined;
+    const clear = hasRecents ? <ClearRecentsButton /> : undefined;
     return <GroupedList groups={groups} header={<SearchShortcuts onSearch={onSearch} />} footer={clear} />;
   }
   const nothingFound = (

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import {
   deviceEntryRow,
   placeRow,
@@ -45,6 +45,11 @@ export function useSearchGroups(typed: string): SearchGroups {
     { placeholderData: (previous) => previous },
   );
   const online = useOnlinePlaces(text, near);
+  // Each keystroke asks again; until that is answered the note stays as it was, or it would flicker.
+  const [isOnlineGroupMissing, setIsOnlineGroupMissing] = useState(false);
+  if (online.status !== "loading" && isOnlineGroupMissing !== (online.status === "unavailable")) {
+    setIsOnlineGroupMissing(!isOnlineGroupMissing);
+  }
   const { data: contacts } = useQuery({
     queryKey: ["contacts", "unasked"],
     queryFn: () => listContactAddresses({ mayAsk: false }),
@@ -116,7 +121,7 @@ export function useSearchGroups(typed: string): SearchGroups {
       ...fromMap,
       { title: titles.online, rows: onlineRows },
     ],
-    isOnlineGroupMissing: online.status === "unavailable",
+    isOnlineGroupMissing,
     isSettled: !offline.isFetching,
     retry: offline.isError ? () => void offline.refetch() : undefined,
   };

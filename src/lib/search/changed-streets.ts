@@ -48,6 +48,9 @@ export class ChangedStreets {
     const byId = new Map(candidates.map((entry) => [entry.id, this.renamed(entry)]));
     this.streets.forEach((street, i) => {
       if (!starts.some((start) => matchName(query, start, rememberedName(street.name)))) return;
+      // A later change may have renamed it again.
+      const names = street.isRename ? this.namesAt(street.middle) : [];
+      if (names.length > 0 && !names.includes(street.name)) return;
       street.entry ??= this.entryOf(street, -1 - i);
       byId.set(street.entry.id, street.entry);
     });
@@ -55,18 +58,23 @@ export class ChangedStreets {
   }
 
   /** The old name still finds the street, since people go on using it. */
-  private renamed(entry: Entry): Entry {
+  renamed(entry: Entry): Entry {
     if (entry.kind !== "street") return entry;
     const covering = this.streets.filter(
       ({ isRename, line, middle }) =>
         isRename && Math.abs(middle.lat - entry.lat) < 0.5 && projectOnLine(line, entry).offsetM < ON_LINE_M,
     );
     if (covering.length === 0) return entry;
-    // The graph tells a renamed street from one that only crosses it here.
-    const name = this.roadsNear(entry, ON_LINE_M)[0]?.road.name;
-    return name && covering.some((street) => street.name === name)
-      ? { ...entry, names: [name, ...entry.names] }
-      : entry;
+    // A street that only crosses the renamed one here still has its own name in the graph.
+    const names = this.namesAt(entry);
+    const rename = names.includes(entry.names[0])
+      ? undefined
+      : covering.find(({ name }) => names.includes(name));
+    return rename ? { ...entry, names: [rename.name, ...entry.names] } : entry;
+  }
+
+  private namesAt(point: LatLon): (string | undefined)[] {
+    return this.roadsNear(point, ON_LINE_M).map(({ road }) => road.name);
   }
 
   /** A renamed street keeps its entry, and so its house numbers. */

@@ -30,8 +30,11 @@ export function openPlaceIndex(database: PackageDatabase, roadsNear: RoadsNear =
   const changedStreets = new ChangedStreets(reader, roadsNear);
   const { center } = readPackageInfo(database);
 
+  const nearestAddress = (point: LatLon): SearchResult | undefined =>
+    findNearestAddress({ reader, roadsNear, changedStreets }, point);
+
   function describePoint(point: LatLon): SearchResult {
-    const nearest = findNearestAddress(reader, roadsNear, point);
+    const nearest = nearestAddress(point);
     const address = [nearest?.name, nearest?.address].filter(Boolean).join(" - ");
     return { kind: "coordinates", name: formatCoordinates(point), address, ...point };
   }
@@ -59,7 +62,7 @@ export function openPlaceIndex(database: PackageDatabase, roadsNear: RoadsNear =
       const matches = candidates.flatMap((entry) => matchEntry(search, entry) ?? []);
       return rankResults(search, matches, limit, roadsNear);
     },
-    nearestAddress: (point) => findNearestAddress(reader, roadsNear, point),
+    nearestAddress,
     setChanges: (changes) => changedStreets.set(changes),
   };
 }

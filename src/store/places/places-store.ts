@@ -10,7 +10,7 @@ export const MAX_LABEL_LENGTH = 60;
 export const SAVED_KINDS = ["home", "work", "favorite"] as const;
 export const PLACE_SOURCES = ["provider", "online", "contact", "photo", "calendar", "link", "pin"] as const;
 
-const placeSchema = z.object({
+export const placeSchema = z.object({
   id: z.string(),
   name: z.string(),
   address: z.string(),

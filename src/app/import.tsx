@@ -15,7 +15,7 @@ export default function ImportScreen(): ReactElement {
           title={contacts.title}
           subtitle={contacts.hint}
           hasChevron
-          onPress={() => router.push("/import/contacts")}
+          onPress={() => router.push("/import-contacts")}
         />
         <PhotoRow />
         <ListRow
@@ -23,14 +23,14 @@ export default function ImportScreen(): ReactElement {
           title={calendar.title}
           subtitle={calendar.hint}
           hasChevron
-          onPress={() => router.push("/import/calendar")}
+          onPress={() => router.push("/import-calendar")}
         />
         <ListRow
           icon="link"
           title={paste}
           subtitle={pasteHint}
           hasChevron
-          onPress={() => router.push("/import/paste")}
+          onPress={() => router.push("/import-paste")}
         />
       </Card>
     </Screen>
