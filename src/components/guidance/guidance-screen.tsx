@@ -1,5 +1,5 @@
 import { useKeepAwake } from "expo-keep-awake";
-import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useIs3d } from "@/components/map/map-controls";
@@ -59,6 +59,10 @@ export function GuidanceScreen({ route, destination, onEnd }: Props): ReactEleme
     () => rig.setMode(rig.getState().mode === "overview" ? "follow" : "overview"),
     [rig],
   );
+  // On arrival the map shows the last stretch on foot.
+  useEffect(() => {
+    if (!isDriving) rig.setMode("overview");
+  }, [isDriving, rig]);
   const mapFoot = {
     left: columnWidth ? left + SPACE.sm : margin.left,
     right: margin.right,
@@ -74,11 +78,8 @@ export function GuidanceScreen({ route, destination, onEnd }: Props): ReactEleme
           <MapCredit scheme={scheme} />
         </View>
         <View style={styles.middle}>
-          {mode === "follow" ? (
-            isDriving && <CurrentStreet route={route} />
-          ) : (
-            <RecenterButton onPress={() => rig.setMode("follow")} />
-          )}
+          {isDriving && mode === "follow" && <CurrentStreet route={route} />}
+          {isDriving && mode !== "follow" && <RecenterButton onPress={() => rig.setMode("follow")} />}
         </View>
         {isDriving && (
           <DrivingChips

@@ -90,7 +90,7 @@ export const MapCanvas = memo(function MapCanvas(props: Props) {
           {marker && <LooseMarker camera={camera}>{marker}</LooseMarker>}
         </MapView>
       )}
-      <Horizon tilt={tilt} scheme={scheme} height={coveredTop + height * 0.18} />
+      <Horizon tilt={tilt} scheme={scheme} height={coveredTop + height * 0.14} />
       {marker && <PinnedMarker camera={camera}>{marker}</PinnedMarker>}
     </View>
   );

@@ -9,7 +9,7 @@ export const SIGNAL = {
   red: "#d21f26",
   signGreen: "#0b6b3a",
   cameraBlue: "#173a7a",
-  dimArrow: "#6f6760",
+  dimArrow: "#7d756e",
   /** Secondary text on the driving cards, brighter than on a page because it is read in sunlight. */
   softText: "#d6d3d1",
 } as const;

@@ -49,7 +49,7 @@ export function createCarFollower(rig: CameraRig): CarFollower {
     // A pinned car is, on average, halfway through its glide, and its disc covers the difference.
     const fromM = rig.getState().pinnedAt ? (before?.alongM ?? placed.alongM) : placed.alongM;
     if (fromM !== undefined && placed.alongM !== undefined)
-      store.setState({ fadedToM: (fromM + placed.alongM) / 2 });
+      store.setState({ fadedToM: Math.max((fromM + placed.alongM) / 2, placed.alongM - placed.speedMps) });
     else if (isNewRoute) store.setState({ fadedToM: progress.alongM });
     return placed;
   }

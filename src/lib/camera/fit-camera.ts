@@ -2,10 +2,10 @@ import { type Bounds, type LatLon, RADIANS_PER_DEGREE } from "../geo/coordinates
 import { type MeasuredLine, pointIndexAt } from "../geo/measured-line";
 import { type CameraPose, clamp, clearCenter, type Viewport, WORLD_POINTS } from "./pose";
 
-const CLOSEST_ZOOM = 16.5;
+const CLOSEST_ZOOM = 17;
 /** Room for the pin above its point, and for the labels of the start and the alternatives. */
-const MARGIN_X_POINTS = 44;
-const MARGIN_Y_POINTS = 48;
+const MARGIN_X_POINTS = 56;
+const MARGIN_Y_POINTS = 54;
 
 /** The box around lines, each from `fromM` on, and loose points. */
 export function boundsAround(lines: readonly MeasuredLine[], points: readonly LatLon[], fromM = 0): Bounds {

@@ -3,10 +3,13 @@ import { metresPerPoint } from "../camera/pose";
 import type { Maneuver } from "../directions/route";
 import { bearingDeg, movePoint } from "../geo/coordinates";
 import { lineLengthM, type MeasuredLine, pointAlong, pointsBetween } from "../geo/measured-line";
-import { areaShape, collect, lineShape, NO_SHAPES } from "./geojson";
+import { areaShape, collect, lineShape, NO_SHAPES, pointShape } from "./geojson";
 import { routeWidthPoints } from "./route-width";
 
 export const ARROW_MIN_ZOOM = 13.5;
+/** Clearings are points that keep labels off the arrow and the road just before it. */
+const CLEAR_RUN_UP_WIDTHS = 12;
+const MOST_CLEARINGS = 40;
 
 /** The arrow on the road through a maneuver. Its size follows the route's width, so it depends on the zoom. */
 export function roadArrowShapes(line: MeasuredLine, maneuver: Maneuver, zoom: number): FeatureCollection {
@@ -25,5 +28,14 @@ export function roadArrowShapes(line: MeasuredLine, maneuver: Maneuver, zoom: nu
     movePoint(neck, towardsDeg, headM),
     movePoint(neck, towardsDeg + 90, 1.25 * widthM),
   ];
-  return collect([lineShape(shaft, { part: "shaft" }), areaShape(head, { part: "head" })]);
+  const shapes = [lineShape(shaft, { part: "shaft" }), areaShape(head, { part: "head" })];
+  const stepM = Math.max(1.5 * widthM, (neckAtM - maneuver.atDistanceM) / MOST_CLEARINGS);
+  for (
+    let atM = neckAtM + headM / 2;
+    atM > maneuver.atDistanceM - CLEAR_RUN_UP_WIDTHS * widthM;
+    atM -= stepM
+  ) {
+    shapes.push(pointShape(pointAlong(line, atM), { part: "clearing" }));
+  }
+  return collect(shapes);
 }

@@ -1,5 +1,5 @@
 import type { ExpressionSpecification, LineLayerSpecification } from "@maplibre/maplibre-gl-style-spec";
-import type { MapScheme } from "../map-style/map-style";
+import { MAP_FONTS, type MapScheme } from "../map-style/map-style";
 import type { OverlayLayer, OverlaySlot } from "./overlay-slots";
 import { ARROW_MIN_ZOOM } from "./road-arrow";
 import { routeWidth } from "./route-width";
@@ -116,6 +116,24 @@ export function roadArrowLayers(source: string): OverlayLayer[] {
     {
       slot,
       spec: { ...head, id: `${source}-head`, type: "fill", source, paint: { "fill-color": ARROW_FILL } },
+    },
+    {
+      slot,
+      spec: {
+        ...head,
+        id: `${source}-clearing`,
+        type: "symbol",
+        source,
+        filter: part("clearing").filter,
+        // An invisible letter: it is placed first, so the labels under it are left out.
+        layout: {
+          "text-field": "O",
+          "text-font": [MAP_FONTS.regular],
+          "text-size": 14,
+          "text-allow-overlap": true,
+        },
+        paint: { "text-opacity": 0 },
+      },
     },
   ];
 }

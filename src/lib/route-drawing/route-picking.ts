@@ -1,9 +1,9 @@
 import { metresPerPoint } from "../camera/pose";
-import type { LatLon } from "../geo/coordinates";
+import { distanceM, type LatLon } from "../geo/coordinates";
 import { lineLengthM, type MeasuredLine, pointAlong, projectOnLine } from "../geo/measured-line";
 
 const FINGER_REACH_POINTS = 28;
-const LABEL_CANDIDATES = 12;
+const LABEL_CANDIDATES = 9;
 
 /** The line under a tap. Where several share the road, the chosen one stays chosen. */
 export function tappedLineIndex(
@@ -18,18 +18,21 @@ export function tappedLineIndex(
   return offsetsM[chosen] - nearestM < 1 ? chosen : offsetsM.indexOf(nearestM);
 }
 
-/** For each line, the spot farthest from the others, where its label can't be mistaken for theirs. */
+/** For each line, a spot far from the other lines and their labels, where its own can't be mistaken. */
 export function labelSpots(lines: readonly MeasuredLine[]): LatLon[] {
-  return lines.map((line) => {
-    let best = pointAlong(line, lineLengthM(line) / 2);
-    let bestM = 0;
-    for (let i = 2; i < LABEL_CANDIDATES - 1; i++) {
-      const spot = pointAlong(line, (lineLengthM(line) * i) / LABEL_CANDIDATES);
-      const apartM = Math.min(
-        ...lines.map((other) => (other === line ? Infinity : projectOnLine(other, spot).offsetM)),
-      );
-      if (apartM > bestM && apartM < Infinity) [best, bestM] = [spot, apartM];
-    }
-    return best;
-  });
+  const spots: LatLon[] = [];
+  for (const line of lines) {
+    const lengthM = lineLengthM(line);
+    const others = lines.filter((other) => other !== line);
+    const candidates = Array.from({ length: LABEL_CANDIDATES }, (_, i) =>
+      pointAlong(line, lengthM * (0.15 + (0.7 * i) / (LABEL_CANDIDATES - 1))),
+    );
+    const scores = candidates.map((spot) => {
+      const apartM = Math.min(lengthM, ...others.map((other) => projectOnLine(other, spot).offsetM));
+      const room = Math.min(1, ...spots.map((taken) => distanceM(taken, spot) / (lengthM / 4)));
+      return (apartM + lengthM / 100) * room ** 3;
+    });
+    spots.push(candidates[scores.indexOf(Math.max(...scores))]);
+  }
+  return spots;
 }
