@@ -18,24 +18,25 @@ interface ClassSpeeds {
   rushSlowdown: number;
 }
 
+/** Set so that a metropolis's midday speeds, delays included, are near Brazil's measured means: see docs/speeds.md. */
 const CLASS_SPEEDS: Record<RoadClass, ClassSpeeds> = {
-  motorway: { countryKmh: 100, townKmh: 80, rushSlowdown: 0.8 },
-  trunk: { countryKmh: 82, townKmh: 56, rushSlowdown: 0.8 },
-  primary: { countryKmh: 72, townKmh: 45, rushSlowdown: 0.75 },
-  secondary: { countryKmh: 62, townKmh: 40, rushSlowdown: 0.7 },
-  tertiary: { countryKmh: 50, townKmh: 34, rushSlowdown: 0.6 },
-  unclassified: { countryKmh: 38, townKmh: 26, rushSlowdown: 0.45 },
-  residential: { countryKmh: 28, townKmh: 23, rushSlowdown: 0.45 },
-  livingStreet: { countryKmh: 12, townKmh: 12, rushSlowdown: 0.3 },
-  service: { countryKmh: 16, townKmh: 13, rushSlowdown: 0.3 },
+  motorway: { countryKmh: 100, townKmh: 78, rushSlowdown: 0.8 },
+  trunk: { countryKmh: 82, townKmh: 52, rushSlowdown: 1 },
+  primary: { countryKmh: 72, townKmh: 41, rushSlowdown: 1.1 },
+  secondary: { countryKmh: 62, townKmh: 35, rushSlowdown: 1.1 },
+  tertiary: { countryKmh: 50, townKmh: 30, rushSlowdown: 1 },
+  unclassified: { countryKmh: 38, townKmh: 24, rushSlowdown: 0.8 },
+  residential: { countryKmh: 28, townKmh: 22, rushSlowdown: 0.8 },
+  livingStreet: { countryKmh: 12, townKmh: 12, rushSlowdown: 0.5 },
+  service: { countryKmh: 16, townKmh: 13, rushSlowdown: 0.5 },
   track: { countryKmh: 14, townKmh: 10, rushSlowdown: 0 },
   ferry: { countryKmh: 10, townKmh: 10, rushSlowdown: 0 },
 };
 
 /** The share of the limit that traffic averages. */
 const LIMIT_SHARE = { country: 0.9, town: 0.8 };
-/** How far a limit above the class's usual speed raises it. */
-const HIGH_LIMIT_WEIGHT = 0.4;
+/** How far a limit above the class's usual speed raises it. In town, junctions set the pace. */
+const HIGH_LIMIT_WEIGHT = { country: 0.4, town: 0.2 };
 const LINK = { share: 0.75, topKmh: 55 };
 const ROUNDABOUT_KMH = 28;
 /** Dirt slows even a street that is already below its surface's cap. */
@@ -52,7 +53,8 @@ export function modelSpeed(rules: WayRules, road: Road, { builtUp, citySize }: S
   if (road.isLink) kmh = Math.min(kmh * LINK.share, LINK.topKmh);
   if (road.speedLimitKmh) {
     const byLimitKmh = road.speedLimitKmh * blend(LIMIT_SHARE.country, LIMIT_SHARE.town, builtUp);
-    kmh = Math.min(byLimitKmh, blend(kmh, byLimitKmh, HIGH_LIMIT_WEIGHT));
+    const weight = blend(HIGH_LIMIT_WEIGHT.country, HIGH_LIMIT_WEIGHT.town, builtUp);
+    kmh = Math.min(byLimitKmh, blend(kmh, byLimitKmh, weight));
   }
   if (road.isRoundabout) kmh = Math.min(kmh, ROUNDABOUT_KMH);
   if (rules.surfaceCapKmh) kmh = Math.min(kmh * ROUGH_SURFACE_SHARE, rules.surfaceCapKmh);

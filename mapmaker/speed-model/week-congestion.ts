@@ -5,9 +5,12 @@ type DayShape = [hour: number, congestion: number][];
 
 const DAY_START_H = 4;
 
-/** A morning shoulder, a long midday plateau and a higher evening peak, as São Paulo's traffic has. */
+/**
+ * A morning shoulder, a midday plateau and an evening peak twice as high, as in São Paulo. Both peaks come
+ * about an hour before São Paulo's, to fit smaller cities too.
+ */
 // prettier-ignore
-const WORKDAY: DayShape = [[4, 0], [5.5, 0], [7, 0.35], [8.5, 0.6], [10.5, 0.48], [15, 0.52], [18, 0.97], [19, 1], [21, 0.3], [23, 0], [28, 0]];
+const WORKDAY: DayShape = [[4, 0], [5.25, 0], [8, 0.65], [10.5, 0.48], [15, 0.52], [17.5, 1], [18.25, 1], [20.5, 0.25], [23, 0], [28, 0]];
 // prettier-ignore
 const SATURDAY: DayShape = [[4, 0], [6.5, 0], [11.5, 0.45], [15, 0.3], [19, 0.35], [24, 0], [28, 0]];
 // prettier-ignore
