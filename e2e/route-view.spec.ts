@@ -31,7 +31,7 @@ async function layersAt(page, screen, point) {
       ({ map }, at) => map.queryRenderedFeatures(map.project(at)).map(({ layer }) => layer.id),
       point,
     );
-  return layers.filter((id) => /^(route|arrow|alternatives)/.test(id));
+  return layers.filter((id) => /^(route|arrow-shaft)/.test(id));
 }
 
 async function drag(page) {

@@ -55,7 +55,7 @@ export const SCENES: Record<string, Scene[]> = {
     { name: "exit-night", at: hasSign, isNight: true, views: ["phone-3D", "small-2D", "landscape-3D"] },
   ],
   fortaleza: [
-    { name: "long-name-day", at: hasLongName, views: ["small-3D", "landscape-2D"], isTour: true },
+    { name: "long-name-day", at: hasLongName, views: ["small-3D", "landscape-2D"] },
     { name: "roundabout-night", at: isRoundabout, isNight: true, views: ["phone-3D", "phone-2D"] },
     {
       name: "reroute-night",

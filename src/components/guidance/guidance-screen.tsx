@@ -63,6 +63,8 @@ export function GuidanceScreen({ route, destination, onEnd }: Props): ReactEleme
   useEffect(() => {
     if (!isDriving) rig.setMode("overview");
   }, [isDriving, rig]);
+  // On a small upright phone a two-line name would reach the car.
+  const hasRoomForStreet = height >= SHORT_SCREEN_HEIGHT || columnWidth !== undefined;
   const mapFoot = {
     left: columnWidth ? left + SPACE.sm : margin.left,
     right: margin.right,
@@ -78,14 +80,14 @@ export function GuidanceScreen({ route, destination, onEnd }: Props): ReactEleme
           <MapCredit scheme={scheme} />
         </View>
         <View style={styles.middle}>
-          {isDriving && mode === "follow" && <CurrentStreet route={route} />}
+          {isDriving && mode === "follow" && hasRoomForStreet && <CurrentStreet route={route} />}
           {isDriving && mode !== "follow" && <RecenterButton onPress={() => rig.setMode("follow")} />}
         </View>
         {isDriving && (
           <DrivingChips
             camera={camera}
             isNorthUp={isNorthUp}
-            onCompass={is3d ? undefined : () => setWantsNorthUp(!wantsNorthUp)}
+            onCompass={is3d || mode === "overview" ? undefined : () => setWantsNorthUp(!wantsNorthUp)}
           />
         )}
       </View>

@@ -40,7 +40,7 @@ function carFocus({ viewport, isNorthUp }: CameraView): ScreenPoint {
   const middle = clearCenter(viewport);
   const bottom = viewport.height - viewport.covered.bottom;
   if (isNorthUp) return { x: middle.x, y: Math.round(bottom * 0.6) };
-  return { x: middle.x, y: Math.round(bottom - clamp(viewport.height * 0.16, 76, 170)) };
+  return { x: middle.x, y: Math.round(bottom - clamp(viewport.height * 0.16, 88, 170)) };
 }
 
 /** Out with speed, and in over the last 14 s before a maneuver. */
