@@ -92,6 +92,7 @@ describe("two towns with streets of one name", () => {
   it.each([
     ["rua quin", XV],
     ["rua x", XV],
+    ["av", "Avenida Doutor Luiz de Souza"],
     ["av dr luis sousa", "Avenida Doutor Luiz de Souza"],
     ["av luiz de souza", "Avenida Doutor Luiz de Souza"],
     ["tv luiz de souza", "Travessa Luiz de Souza"],

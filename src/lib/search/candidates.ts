@@ -113,6 +113,8 @@ export function findCandidates(search: Search): Entry[] {
       near,
     ),
   );
+  if (query.loneStreetType !== undefined)
+    found.push(...reader.nearest(streetTypeTerm(query.loneStreetType), near, 20, 5));
   const townWords = query.words.slice(0, query.state?.start);
   if (townWords.length > 0) found.push(...reader.townEntries(joinKeys(townWords), near));
   for (const { start, end, category } of query.categories) {

@@ -27,6 +27,7 @@ const COST = {
   otherName: 0.8,
   idleWord: 0.7,
   byPostcodeOnly: 0.5,
+  byStreetTypeOnly: 0.5,
   otherState: 2,
   otherPostcode: 2,
   perDoubledDistance: 0.35,
@@ -171,6 +172,8 @@ export function matchEntry(search: Search, entry: Entry): Match | undefined {
       if (match) readings.push({ ...match, cost: match.cost + (i > 0 ? COST.otherName : 0) });
     }
   });
+  if (rememberedName(entry.names[0]).streetType === query.loneStreetType)
+    readings.push({ start: 0, end: 1, cost: COST.byStreetTypeOnly });
   const kind = query.categories.find(({ start, category }) => start === 0 && category === entry.kind);
   // For "posto" the nearest one is wanted, whatever it is called.
   if (kind) readings.push({ start: 0, end: kind.end, cost: 0 });

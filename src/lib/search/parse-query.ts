@@ -24,6 +24,8 @@ export interface ParsedQuery {
   cep?: number;
   categories: (Span & { category: Category })[];
   state?: Span & { code: string };
+  /** Set when the query is only "rua" or "av": the nearest streets of that type will do. */
+  loneStreetType?: number;
 }
 
 /** Longer than any address; the rest of a pasted page is not read. */
@@ -97,6 +99,7 @@ export function parseQuery(text: string): ParsedQuery {
 
   const { categories, states } = knownPhrases();
   const query: ParsedQuery = { words, categories: [], cep: cep ? Number(cep.slice(1).join("")) : undefined };
+  if (words.length === 1 && streetTypeOf(words[0]) >= 0) query.loneStreetType = streetTypeOf(words[0]);
   for (const { start, end, key } of phraseSpans(words)) {
     const category = categories.get(key) ?? categories.get(key.replace(/s$/, ""));
     if (category) query.categories.push({ start, end, category });
