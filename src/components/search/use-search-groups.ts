@@ -56,7 +56,7 @@ export function useSearchGroups(typed: string): SearchGroups {
   });
   const filters = {
     contacts: useMemo(
-      () => listFilter(Array.isArray(contacts) ? contacts : [], (entry) => `${entry.name} ${entry.text}`),
+      () => listFilter(Array.isArray(contacts) ? contacts : [], (entry) => entry.name),
       [contacts],
     ),
     recents: useMemo(() => listFilter(recents, ({ place }) => `${place.name} ${place.address}`), [recents]),
