@@ -67,6 +67,11 @@ async function createApp(options: ServerOptions): Promise<FastifyInstance> {
     log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) });
     done();
   });
+  // Private unless a route says otherwise, as the map's routes and the web build's do.
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.header("cache-control", "no-store");
+    done();
+  });
   // Tokens travel in a header and never in a cookie, so any origin may call.
   await app.register(fastifyCors, { exposedHeaders: ["content-range"] });
   await addWebApp(app, options.webDir);

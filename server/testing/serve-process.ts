@@ -29,7 +29,7 @@ export async function spawnServer(args: string[], databaseUrl?: string) {
   const [line] = await Promise.race([once(createInterface(child.stdout), "line"), exit]);
   if (typeof line !== "string") throw new Error("the server did not start");
   return {
-    url: line.replace("Listening on ", "").replace("0.0.0.0", "127.0.0.1"),
+    url: line.replace("Listening on ", ""),
     pid: child.pid,
     /** Returns the exit status. */
     async stop(signal: NodeJS.Signals = "SIGTERM"): Promise<unknown> {
