@@ -71,7 +71,8 @@ export function changeLayers(source: string, scheme: MapScheme): OverlayLayer[] 
       "text-field": ["get", "name"],
       "text-font": [MAP_FONTS.medium],
       "text-size": 13,
-      "text-padding": 12,
+      "text-padding": placement === "point" ? 12 : 2,
+      "symbol-spacing": 120,
     },
     paint: { "text-color": text, "text-halo-color": halo, "text-halo-width": 2 },
   });

@@ -49,6 +49,8 @@ export function createWebMap(container: HTMLElement, props: () => MapViewProps):
     touchPitch: false,
     pitchWithRotate: false,
     renderWorldCopies: false,
+    // Tiles come from the device, so keeping many behind the car saves little.
+    maxTileCacheSize: 16,
     validateStyle: __DEV__,
     locale: { "Map.Title": accessibilityLabel },
   });

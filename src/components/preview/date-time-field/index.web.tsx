@@ -17,6 +17,8 @@ export function DateTimeField({ label, timeMs, onChange }: DateTimeFieldProps): 
       defaultValue={firstValue}
       onChange={({ target }) => onChange(new Date(target.value).getTime())}
       style={{
+        // Positioned like the views around it, or the card's backdrop would lie over it.
+        position: "relative",
         minHeight: SIZE.button,
         padding: `0 ${SPACE.md}px`,
         font: `18px ${FONT.medium}`,
