@@ -1,7 +1,7 @@
 import { maneuverPrompt, noticePrompt, roundaboutExitPrompt, speakingTimeS } from "../directions/prompts";
 import type { Route } from "../directions/route";
 import { doneMarkM, LAST_MARK_M, marksOf, reachedMarkM, roomToSpeakS, type Spot } from "./prompt-marks";
-import { chainedManeuverIndex, maneuverIndexAt, segmentIndexAt } from "./route-lookup";
+import { chainedManeuverIndex, maneuverIndexAt, segmentAt, segmentIndexAt } from "./route-lookup";
 import { isVoiceBusy, speak } from "./speak";
 import { MOTION, PROMPTS } from "./thresholds";
 import type { Step } from "./trip";
@@ -37,7 +37,16 @@ function wordings({ trip }: Step, spot: Spot, { index, markM, spokenM }: Announc
   const then = thenIndex === undefined ? undefined : route.maneuvers[thenIndex];
   const distanceM = isLast && isImminent(route, maneuver.atDistanceM, spot) ? undefined : spokenM;
   const fullest = { text: maneuverPrompt({ maneuver, distanceM, then }, trip.wording), thenIndex };
-  if (isLast) return [fullest];
+  if (isLast) {
+    // In a run of close maneuvers, whole sentences would fall further behind the car with each one.
+    const isInRun = then !== undefined && trip.speech.chainedIndex === index;
+    return isInRun
+      ? [
+          fullest,
+          { text: maneuverPrompt({ maneuver, distanceM, then, isBrief: true }, trip.wording), thenIndex },
+        ]
+      : [fullest];
+  }
   const plain = [{ maneuver }, { maneuver: { ...maneuver, lanes: undefined } }, { maneuver, isBrief: true }];
   return [
     fullest,
@@ -50,11 +59,12 @@ function wordings({ trip }: Step, spot: Spot, { index, markM, spokenM }: Announc
 
 function say(step: Step, { index, leftM, markM }: Announcement, text: string, chainedIndex?: number): void {
   const distanceToManeuverM = Math.max(0, leftM);
-  speak(step, text, { maneuverIndex: index, distanceToManeuverM, interrupts: isVoiceBusy(step) });
+  const interrupts = step.trip.speech.busyUntilMs - step.nowMs > PROMPTS.longestWaitS * 1000;
+  speak(step, text, { maneuverIndex: index, distanceToManeuverM, interrupts });
   step.trip.speech = { ...step.trip.speech, maneuverIndex: index, markM, chainedIndex, owes: undefined };
 }
 
-/** A prompt waits while it can. Then it cuts off a notice, or talk of a maneuver that is behind the car. */
+/** A prompt waits while it can. Then it queues behind, or cuts off, a notice or talk of a passed maneuver. */
 function mayCutIn({ trip }: Step, { speedMps }: Spot, { index, leftM, markM }: Announcement): boolean {
   const { busyWithIndex, chainedIndex } = trip.speech;
   if (leftM - speedMps >= markM) return false;
@@ -83,7 +93,7 @@ function announceBetweenMarks(step: Step, spot: Spot, announcement: Announcement
   if (!isOwed && (trip.speech.chainedIndex === index || leftM < nextMarkM * REPEAT_RATIO)) return;
   const roomS = isOwed && spot.speedMps < MOTION.standingMps ? Infinity : roomToSpeakS(trip, spot);
   const [{ text, thenIndex }] = wordings(step, spot, announcement);
-  if (speakingTimeS(text) <= roomS) say(step, announcement, text, thenIndex);
+  if (speakingTimeS(text) + PROMPTS.pauseS <= roomS) say(step, announcement, text, thenIndex);
 }
 
 function announceDeparture(step: Step, spot: Spot): boolean {
@@ -101,7 +111,11 @@ function announceDeparture(step: Step, spot: Spot): boolean {
 function announceLongStretch(step: Step, index: number, leftM: number): void {
   const { trip } = step;
   if (leftM < PROMPTS.longStretchM || trip.speech.maneuverIndex >= index || isVoiceBusy(step)) return;
-  const streetName = index > 1 ? trip.course.route.maneuvers[index - 1].streetName : undefined;
+  const { route } = trip.course;
+  // A street often changes its name on the way, and the departure has just given the first one.
+  const { name, ref } = segmentAt(route, route.maneuvers[index].atDistanceM - leftM / 4).road;
+  const taken = index > 1 ? route.maneuvers[index - 1].streetName : undefined;
+  const streetName = taken && (taken === name || ref?.includes(taken)) ? taken : undefined;
   speak(step, noticePrompt({ kind: "longStretch", distanceM: leftM, streetName }, trip.wording));
   trip.speech = { ...trip.speech, maneuverIndex: index, markM: Infinity };
 }

@@ -32,8 +32,10 @@ function announceSignalBack(step: Step, spot: Spot): void {
   const { trip } = step;
   const { route } = trip.course;
   const text = noticePrompt({ kind: "gpsBack" }, trip.wording);
-  const markM = reachedMarkM(route.maneuvers[maneuverIndexAt(route, spot.alongM)], spot);
-  const hasTime = markM !== LAST_MARK_M && speakingTimeS(text) <= roomToSpeakS(trip, spot);
+  const maneuver = route.maneuvers[maneuverIndexAt(route, spot.alongM)];
+  const markM = reachedMarkM(maneuver, spot) ?? Infinity;
+  const isPromptDue = markM === LAST_MARK_M || maneuver.atDistanceM - spot.alongM >= markM;
+  const hasTime = !isPromptDue && speakingTimeS(text) <= roomToSpeakS(trip, spot);
   trip.speech = { ...trip.speech, hasToldLoss: false };
   oweInstruction(step);
   if (hasTime && !isVoiceBusy(step)) speak(step, text);

@@ -7,7 +7,7 @@ import { LAST_MARK_M } from "./prompt-marks";
 import { maneuverIndexAt, segmentAt } from "./route-lookup";
 import { AT_ROUTE_START, matchToRoute } from "./route-matching";
 import { speakNotice } from "./speak";
-import { MOTION, PROMPTS, REROUTE } from "./thresholds";
+import { DEVIATION, MOTION, PROMPTS, REROUTE } from "./thresholds";
 import { freshCourse, trackCar } from "./tracking";
 import type { Replanning, Step, Trip } from "./trip";
 
@@ -83,15 +83,18 @@ function leadInTo(route: Route, { motion, replanning }: Trip): number {
   return motion && replanning?.skippedTurns ? distanceM(motion.fix, pointAlong(route.line, 0)) : 0;
 }
 
-/** Where the car will be if the route's first turn comes too soon to take and there is a way straight on. */
+/** Where the car will be if it is past the route's first turn, or cannot take it and can go straight on. */
 function beyondFirstTurn(route: Route, trip: Trip): Origin | undefined {
   const { motion } = trip;
   const turn = route.maneuvers[1];
-  if (!motion || motion.speedMps < REROUTE.reactionFromMps || turn.type === "arrive") return undefined;
-  const { alongM } = matchToRoute(route, AT_ROUTE_START, motion, leadInTo(route, trip));
+  if (!motion || turn.type === "arrive") return undefined;
+  const { alongM, offsetM, bearingDeg } = matchToRoute(route, AT_ROUTE_START, motion, leadInTo(route, trip));
+  const hasTakenIt = alongM > turn.endDistanceM + PROMPTS.passedM && offsetM <= DEVIATION.offM;
+  if (hasTakenIt) return { from: pointAlong(route.line, alongM), headingDeg: bearingDeg };
+  if (motion.speedMps < REROUTE.reactionFromMps) return undefined;
   if (turn.atDistanceM - alongM > REROUTE.reactionS * motion.speedMps) return undefined;
   const wayIn = segmentAt(route, turn.atDistanceM - 0.01);
-  const bend = (bearingDeg: number): number => angleBetweenDeg(wayIn.endBearingDeg, bearingDeg);
+  const bend = (towardsDeg: number): number => angleBetweenDeg(wayIn.endBearingDeg, towardsDeg);
   const straightOn = wayIn.branches
     .filter(
       ({ canEnter, road, bearingDeg }) =>

@@ -76,6 +76,10 @@ export const PROMPTS = {
   slowMarksM: [300, 50],
   /** With a fix each second, a prompt starts 2 to 3 s before its mark, inside the 4 s allowed. */
   leadS: 3,
+  /** A prompt that cannot wait for the next fix still lets this much of a sentence finish. */
+  longestWaitS: 2.5,
+  /** Between a prompt that no mark asks for and the next one. */
+  pauseS: 2,
   chainM: 100,
   chainS: 10,
   /** This close, the distance is left out. */

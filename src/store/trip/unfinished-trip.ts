@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { create } from "zustand";
-import { isOnEarth } from "@/lib/geo/coordinates";
+
 import { isTripActive } from "@/lib/guidance/trip-progress";
 import type { Place } from "@/types/place";
 import { storedValue } from "../persistence";
+import { placeSchema } from "../places/places-store";
 import { useTripStore } from "./trip-store";
 
 /** A trip that should have ended longer ago than this is not offered. */
@@ -14,7 +15,7 @@ const stored = storedValue({
   version: 1,
   schema: z
     .object({
-      destination: z.custom<Place>((place) => isOnEarth(Object(place) as Place)),
+      destination: placeSchema,
       arrivalAtMs: z.number(),
     })
     .nullable(),

@@ -21,7 +21,8 @@ const SAMPLE_STEP_M = 20;
 const AWAY_FOR_M = 200;
 const AWAY_WITHIN_M = 200;
 
-function getsAway({ line }: Route, atM: number, detour: RoadPath): boolean {
+function getsAway({ line, distanceM }: Route, atM: number, detour: RoadPath): boolean {
+  if (projectOnLine(detour.line, pointAlong(line, distanceM)).offsetM <= DEVIATION.farOffM) return false;
   if (detour.distanceM < AWAY_WITHIN_M + AWAY_FOR_M) return false;
   const [first, last] = [pointIndexAt(line, atM - 1000), pointIndexAt(line, atM + 2000) + 1];
   for (let alongM = AWAY_WITHIN_M; alongM <= AWAY_WITHIN_M + AWAY_FOR_M; alongM += SAMPLE_STEP_M) {
@@ -44,7 +45,11 @@ async function detourBy(
     const detour = await map.findRoute({ from, to, headingDeg: bearingDeg, departAtMs: route.departAtMs });
     const takesBranch =
       detour && angleBetweenDeg(onwardBearingDeg(detour, 0), bearingDeg) < DEVIATION.headingDeg;
-    if (takesBranch && getsAway(route, atM, detour)) return detour;
+    if (!takesBranch || !getsAway(route, atM, detour)) continue;
+    // At the edge of a map, a one-way street can have no way back.
+    const end = pointAlong(detour.line, detour.distanceM);
+    if (await map.findRoute({ from: end, to: route.destination, departAtMs: route.departAtMs }))
+      return detour;
   }
   return undefined;
 }
