@@ -75,7 +75,12 @@ function beforeStart(path: RoadPath, { fix }: Motion, leadInM: number): Match | 
 
 /** Progress does not slip back with noise, and a standing or crawling car does not leap ahead with it. */
 function steadied(found: Match, { anchor }: Match, { fix, speedMps, headingDeg }: Motion): number {
-  if (!anchor || Math.abs(found.alongM - anchor.alongM) > DRIFT_M) return found.alongM;
+  // A car that has not moved yet is at the start, and must not lose a first turn to noise.
+  if (!anchor)
+    return speedMps < MOTION.standingMps && found.alongM <= DRIFT_M
+      ? Math.min(0, found.alongM)
+      : found.alongM;
+  if (Math.abs(found.alongM - anchor.alongM) > DRIFT_M) return found.alongM;
   if (headingDeg !== undefined && angleBetweenDeg(headingDeg, found.bearingDeg) > 90) return found.alongM;
   if (speedMps < MOTION.standingMps || found.alongM < anchor.alongM) return anchor.alongM;
   if (speedMps >= CRAWL_MPS) return found.alongM;

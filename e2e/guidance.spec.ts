@@ -1,0 +1,173 @@
+import type { Page } from "@playwright/test";
+import { openEngineFile } from "../cli/support/open-engine";
+import { type LatLon, movePoint } from "../src/lib/geo/coordinates";
+import { pointAlong } from "../src/lib/geo/measured-line";
+import { planDrive, sendFixes, stepClockWithFixes } from "./guidance/planned-drive";
+import { CURITIBA_START, type Driver, expect, type Position, test } from "./support";
+
+const ADDRESS = "Avenida Vicente Machado 160";
+const LANE_TRIP = { from: { lat: -25.437078, lon: -49.269535 }, to: { lat: -25.437919, lon: -49.268535 } };
+const ACROSS_TOWN = { lat: -25.424, lon: -49.261 };
+
+// The map is drawn in software here, and a small one leaves the time for the drive.
+test.use({
+  viewport: { width: 360, height: 640 },
+  deviceScaleFactor: 1,
+  contextOptions: { reducedMotion: "reduce" },
+});
+
+const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+
+async function preview(driver: Driver, position: Position | null, { lat, lon }: LatLon, settings = {}) {
+  await driver.install({ position, settings, path: `/destination?lat=${lat}&lon=${lon}&name=Mercado` });
+  await button(driver.page, "Drive").click();
+  await expect(driver.page.getByTestId("route-time").first()).toBeVisible();
+}
+
+async function start(page: Page) {
+  await button(page, "Start").click();
+  await expect(page.getByTestId("maneuver-card")).toBeVisible();
+}
+
+const drawnRoute = (page: Page) =>
+  page
+    .getByTestId("guidance-map")
+    .evaluate(async (element) => JSON.stringify(await element.map?.getSource("route")?.getData()));
+
+test("offline, from a searched address through a missed turn to arrival", async ({
+  driver,
+  page,
+  backend,
+}) => {
+  test.slow();
+  const [address] = (await openEngineFile(backend.mapFile)).search({ text: ADDRESS, near: CURITIBA_START });
+  const { fixes, rerouteIndex } = await planDrive(backend.mapFile, CURITIBA_START, address, {
+    missesTurn: true,
+  });
+  await driver.context.grantPermissions(["geolocation"]);
+  await driver.sendFix(CURITIBA_START);
+  await driver.open();
+  await button(page, "Download").click();
+  await page.getByTestId("search-bar").waitFor();
+  await driver.goOffline();
+
+  await page.getByTestId("search-bar").click();
+  await page.getByRole("textbox", { name: "Search" }).fill(ADDRESS);
+  await page.getByTestId("search-result").filter({ hasText: "Vicente Machado" }).first().click();
+  await button(page, "Drive").click();
+  await expect(page.getByTestId("route-distance").first()).toContainText(/\d+ k?m/);
+  await stepClockWithFixes(page);
+  await start(page);
+
+  await sendFixes(driver, fixes.slice(1, rerouteIndex + 1));
+  await expect(page.getByText("Rerouting…")).toBeVisible();
+  await sendFixes(driver, fixes.slice(rerouteIndex + 1));
+  await expect(page.getByTestId("arrival-card")).toBeVisible();
+
+  expect(driver.spoken[0]).toMatch(/^Head /);
+  expect(driver.spoken.filter((text) => /^Rerouting/.test(text))).toHaveLength(1);
+  expect(driver.spoken).toContainEqual(
+    expect.stringMatching(/turn (left|right) onto (Rua|Avenida|Alameda) /i),
+  );
+  expect(driver.spoken.at(-1)).toMatch(/arrived/);
+});
+
+test("check 3: 100 m off the route shows Rerouting…, and one new route within 3 s", async ({
+  driver,
+  page,
+  backend,
+}) => {
+  const { fixes } = await planDrive(backend.mapFile, CURITIBA_START, ACROSS_TOWN);
+  await preview(driver, fixes[0], ACROSS_TOWN);
+  await start(page);
+  await expect.poll(() => drawnRoute(page)).toContain("LineString");
+  const firstLine = await drawnRoute(page);
+
+  const bannerShown = page.waitForFunction(() => document.body.innerText.includes("Rerouting…"), null, {
+    polling: 50,
+  });
+  const awayDeg = (fixes[0].headingDeg! + 180) % 360;
+  for (let second = 0; !driver.spoken.some((text) => /^Rerouting/.test(text)); second++) {
+    expect(second).toBeLessThan(8);
+    await driver.sendFix({
+      ...movePoint(fixes[0], awayDeg, 100 + 3 * second),
+      headingDeg: awayDeg,
+      speedMps: 3,
+    });
+    await page.waitForTimeout(1000);
+  }
+  await bannerShown;
+  await expect.poll(() => drawnRoute(page), { timeout: 3000 }).not.toBe(firstLine);
+  await expect(page.getByText("Rerouting…")).toBeHidden();
+  expect(driver.spoken.filter((text) => /^Rerouting/.test(text))).toHaveLength(1);
+});
+
+for (const streetNamesOn of [true, false]) {
+  test(`check 4: with street names ${streetNamesOn ? "on, a turn's prompt has" : "off, it omits"} the name`, async ({
+    driver,
+    page,
+    backend,
+  }) => {
+    const { route, fixes } = await planDrive(backend.mapFile, CURITIBA_START, ACROSS_TOWN);
+    const turn = route.maneuvers.find(
+      ({ type, streetName, atDistanceM }) => type.startsWith("turn") && streetName && atDistanceM > 130,
+    )!;
+    const approach = fixes.filter(
+      ({ alongM }) => alongM! > turn.atDistanceM - 110 && alongM! < turn.atDistanceM - 10,
+    );
+    await preview(driver, approach[0], ACROSS_TOWN, { streetNamesOn });
+    await stepClockWithFixes(page);
+    await start(page);
+    await sendFixes(driver, approach.slice(1));
+
+    const lastWord = turn.streetName!.split(" ").at(-1)!;
+    expect(driver.spoken.at(-1)).toMatch(/turn (left|right)/i);
+    expect(driver.spoken.at(-1)!.includes(lastWord)).toBe(streetNamesOn);
+    await expect(page.getByTestId("maneuver-street")).toContainText(lastWord);
+  });
+}
+
+test("check 5: at a junction with lane data, the diagram shows one recommended lane", async ({
+  driver,
+  page,
+  backend,
+}) => {
+  const { route } = await planDrive(backend.mapFile, LANE_TRIP.from, LANE_TRIP.to);
+  const junction = route.maneuvers.find(
+    ({ lanes }) => lanes?.filter((lane) => lane.recommended).length === 1,
+  )!;
+  await preview(driver, pointAlong(route.line, junction.atDistanceM - 60), LANE_TRIP.to);
+  await start(page);
+  await expect(page.getByTestId("lanes")).toBeVisible();
+  await expect(page.getByTestId("lane-recommended")).toHaveCount(1);
+});
+
+test("with no position, a simulated drive misses a turn, reroutes and arrives", async ({ driver, page }) => {
+  test.slow();
+  await preview(driver, null, { lat: -25.4345, lon: -49.2755 });
+  await expect(page.getByTestId("start-point")).toBeVisible();
+  await expect(button(page, "Start")).toBeDisabled();
+  await button(page, "Simulate drive").click();
+  await page.getByTestId("miss-turn").click();
+  for (let tap = 0; tap < 3; tap++) await page.getByTestId("simulation-speed").click();
+  await expect(page.getByTestId("arrival-card")).toBeVisible({ timeout: 120_000 });
+  expect(driver.spoken.filter((text) => /^Rerouting/.test(text))).toHaveLength(1);
+});
+
+test("a trip that the app was closed in is offered again, and an ended one is not", async ({
+  driver,
+  page,
+}) => {
+  await preview(driver, CURITIBA_START, ACROSS_TOWN);
+  await start(page);
+  await driver.open();
+  await expect(page.getByText("You were driving to Mercado")).toBeVisible();
+  await button(page, "Resume").click();
+  await expect(page.getByTestId("maneuver-card")).toBeVisible();
+
+  await page.getByTestId("end").click();
+  await expect(page.getByTestId("search-bar")).toBeVisible();
+  await driver.open();
+  await expect(page.getByTestId("search-bar")).toBeVisible();
+  await expect(page.getByText("Resume your trip?")).toBeHidden();
+});
