@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
 import { MapCanvas } from "@/components/map/map-canvas";
-import { CarArt, DestinationPin } from "@/components/map/marker-art";
+import { CarArt, DestinationPin, PositionArt } from "@/components/map/marker-art";
 import { FadingRouteLine } from "@/components/map/route-line";
 import type { MapCamera } from "@/components/map/use-map-camera";
 import type { CameraRig } from "@/lib/camera/camera-rig";
@@ -27,7 +27,10 @@ function RoadArrow({ route, rig }: { route: Route; rig: CameraRig }): ReactEleme
 }
 
 function Car(): ReactElement {
-  return <CarArt isEstimate={useProgress(({ isEstimate }) => isEstimate) ?? false} />;
+  const isEstimate = useProgress((progress) => progress.isEstimate) ?? false;
+  const hasArrived = useTripStore(({ state }) => state === "arrived");
+  // The car's disc would hide the pin.
+  return hasArrived ? <PositionArt hasHeading isStale={false} /> : <CarArt isEstimate={isEstimate} />;
 }
 
 interface Props {

@@ -18,7 +18,7 @@ export function tappedLineIndex(
   return offsetsM[chosen] - nearestM < 1 ? chosen : offsetsM.indexOf(nearestM);
 }
 
-/** For each line, a spot far from the other lines and their labels, where its own can't be mistaken. */
+/** For each line, a spot far from the other lines, their labels and the pin, where its own can't be mistaken. */
 export function labelSpots(lines: readonly MeasuredLine[]): LatLon[] {
   const spots: LatLon[] = [];
   for (const line of lines) {
@@ -27,9 +27,10 @@ export function labelSpots(lines: readonly MeasuredLine[]): LatLon[] {
     const candidates = Array.from({ length: LABEL_CANDIDATES }, (_, i) =>
       pointAlong(line, lengthM * (0.15 + (0.7 * i) / (LABEL_CANDIDATES - 1))),
     );
+    const taken = [pointAlong(line, lengthM), ...spots];
     const scores = candidates.map((spot) => {
       const apartM = Math.min(lengthM, ...others.map((other) => projectOnLine(other, spot).offsetM));
-      const room = Math.min(1, ...spots.map((taken) => distanceM(taken, spot) / (lengthM / 4)));
+      const room = Math.min(1, ...taken.map((other) => distanceM(other, spot) / (lengthM / 4)));
       return (apartM + lengthM / 100) * room ** 3;
     });
     spots.push(candidates[scores.indexOf(Math.max(...scores))]);

@@ -22,6 +22,7 @@ import {
   type MapViewProps,
   MAX_ZOOM,
   MIN_ZOOM,
+  SHAPE_TILE_ZOOM,
   SHAPE_TOLERANCE,
 } from "./map-view-api";
 
@@ -105,7 +106,7 @@ export const MapShapes = memo(function MapShapes({ id, data, layers }: MapShapes
   // As text, or a new filter would serialize the whole route again.
   const text = useMemo(() => JSON.stringify(data), [data]);
   return (
-    <GeoJSONSource id={id} data={text} tolerance={SHAPE_TOLERANCE}>
+    <GeoJSONSource id={id} data={text} tolerance={SHAPE_TOLERANCE} maxzoom={SHAPE_TILE_ZOOM}>
       {layers.map((layer) => (
         <MapLayer key={layer.spec.id} layer={layer} />
       ))}

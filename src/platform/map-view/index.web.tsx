@@ -19,6 +19,7 @@ import {
   type MapMarkerProps,
   type MapShapesProps,
   type MapViewProps,
+  SHAPE_TILE_ZOOM,
   SHAPE_TOLERANCE,
 } from "./map-view-api";
 
@@ -72,7 +73,12 @@ export const MapLayer = memo(function MapLayer({ layer: { spec, slot } }: MapLay
 function Source({ id, data }: Omit<MapShapesProps, "layers">): null {
   const map = useLoadedMap();
   useEffect(() => {
-    map.addSource(id, { type: "geojson", data: NO_SHAPES, tolerance: SHAPE_TOLERANCE });
+    map.addSource(id, {
+      type: "geojson",
+      data: NO_SHAPES,
+      tolerance: SHAPE_TOLERANCE,
+      maxzoom: SHAPE_TILE_ZOOM,
+    });
     return () => {
       for (const layerId of map.getLayersOrder()) {
         if (map.getLayer(layerId)?.source === id) map.removeLayer(layerId);

@@ -46,5 +46,7 @@ export interface MapMarkerProps {
 
 /** In points. The default would drop a long route's pieces in an overview. */
 export const SHAPE_TOLERANCE = 0.15;
+/** Exact to 15 cm, and each fix rebuilds one or two tiles in place of a screenful. */
+export const SHAPE_TILE_ZOOM = 15;
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 19;
