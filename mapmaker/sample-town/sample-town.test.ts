@@ -4,6 +4,7 @@ import { readOsm } from "../osm/read-osm";
 import { readWayRules } from "../road-rules/way-rules";
 import { temporaryFolder } from "../testing";
 import { writeSampleTown } from "./sample-town";
+import { EAST_WEST_STREETS } from "./town-roads";
 
 it("lets a car drive from any road of the town to any other", async () => {
   const scratchDir = temporaryFolder();
@@ -25,7 +26,7 @@ it("lets a car drive from any road of the town to any other", async () => {
   await readOsm([{ path, name: "town" }], [roads], { scratchDir, skip() {}, progress() {} });
 
   const nodeCount = new Set(steps.flat()).size;
-  expect(nodeCount).toBeGreaterThan(200);
+  expect(nodeCount).toBeGreaterThan(EAST_WEST_STREETS.length ** 2);
   for (const [from, to] of [
     [0, 1],
     [1, 0],
