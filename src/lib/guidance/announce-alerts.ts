@@ -33,8 +33,13 @@ export function announceAlerts(step: Step, spot: Spot): void {
     isDue(each, spot, trip.speech),
   );
   if (!alert) return;
-  const text = noticePrompt(noticeOf(alert, spot.alongM), trip.wording);
-  if (speakingTimeS(text) > roomToSpeakS(trip, spot)) return;
+  const [full, brief] = [alert, { ...alert, limitKmh: undefined }].map((each) =>
+    noticePrompt(noticeOf(each, spot.alongM), trip.wording),
+  );
+  const roomS = roomToSpeakS(trip, spot);
+  const text = speakingTimeS(full) <= roomS ? full : brief;
+  const isLastChance = alert.kind === "camera" && alert.atM - spot.alongM <= ALERTS.cameraLastChanceM;
+  if (speakingTimeS(text) > roomS && !isLastChance) return;
   speak(step, text);
   trip.speech = {
     ...trip.speech,

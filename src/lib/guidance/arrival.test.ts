@@ -64,6 +64,15 @@ describe("cameras", () => {
     expect(warnings([camera([0, 1000], { heading })])).toHaveLength(count);
   });
 
+  it("are told even on a trip too short for a long silence", () => {
+    const route = drawnRoute([{ to: [0, 150] }]);
+    const drive = new TestDrive(route).send({
+      type: "cameras",
+      cameras: camerasBeside(route, [camera([0, 140], { limitKmh: 60 })]),
+    });
+    expect(drive.to([0, 130], 10).texts).toContainEqual(expect.stringMatching(/^Radar/));
+  });
+
   it("on another road are left out", () => {
     expect(warnings([camera([60, 1000])])).toEqual([]);
     const crossStreet = [{ ...at(18, 1000), offsetM: 0, bearingDeg: 90, segmentId: 2, road: road() }];

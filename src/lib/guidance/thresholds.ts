@@ -97,6 +97,8 @@ export const PROMPTS = {
 
 export const ALERTS = {
   cameraM: 500,
+  /** From here on, a camera takes the first silence, however short. */
+  cameraLastChanceM: 150,
   cameraHeadingDeg: 30,
   cameraOffsetM: 25,
   /** Positions are this rough, so another road must be nearer by more to own the camera. */
