@@ -17,6 +17,8 @@ import { useSubscriptionsStore } from "./subscriptions-store";
 const SYNC_EVERY_MS = 30_000;
 const SUBSCRIPTION_CHECK_EVERY_MS = 3_600_000;
 
+let nextSync: ReturnType<typeof setTimeout> | undefined;
+let failedCount = 0;
 let syncedAtMs = 0;
 let subscriptionsCheckedAtMs = 0;
 
@@ -30,16 +32,22 @@ async function checkSubscriptionsWhenDue(): Promise<void> {
 }
 
 /** Each job asks the backend only when it has something due. One that fails is due again at the next sync. */
+async function runDueJobs(): Promise<boolean> {
+  dropExpiredAlerts();
+  if (!signedInUserId()) return true;
+  const jobs = [sendQueuedReports(), checkSubscriptionsWhenDue(), fetchDailyChanges(), fetchAlertsAhead()];
+  return (await Promise.allSettled(jobs)).every(({ status }) => status === "fulfilled");
+}
+
+/** A connection often comes back with no word from the system, so a failure is retried soon, then ever later. */
 function sync(): void {
   syncedAtMs = Date.now();
-  dropExpiredAlerts();
-  if (!signedInUserId()) return;
-  void Promise.allSettled([
-    sendQueuedReports(),
-    checkSubscriptionsWhenDue(),
-    fetchDailyChanges(),
-    fetchAlertsAhead(),
-  ]);
+  void runDueJobs().then((hasSucceeded) => {
+    failedCount = hasSucceeded ? 0 : failedCount + 1;
+    const waitMs = hasSucceeded ? SYNC_EVERY_MS : Math.min(SYNC_EVERY_MS, 1_000 * 2 ** failedCount);
+    clearTimeout(nextSync);
+    nextSync = setTimeout(() => AppState.currentState !== "background" && sync(), waitMs);
+  });
 }
 
 function fetchAlerts(): void {
@@ -80,9 +88,11 @@ export async function startOnlineFeatures(): Promise<void> {
   await Promise.all([loadOnlineState(), cameraCache.load(), trafficCache.load()]);
   publishAlerts();
   followStores();
-  onReconnect(sync);
+  onReconnect(() => {
+    failedCount = 0;
+    sync();
+  });
   AppState.addEventListener("change", (state) => state === "active" && sync());
-  setInterval(() => AppState.currentState !== "background" && sync(), SYNC_EVERY_MS);
   sync();
   scheduleDailyTask().catch(console.error);
 }
