@@ -1,19 +1,9 @@
 import { LRUCache } from "lru-cache";
 import type { MapEngine } from "@/lib/engine/engine-api";
-import type { PackageDatabase } from "@/lib/map-package/package-database";
-import { readPackageInfo } from "@/lib/map-package/package-info";
-import { openPlaceIndex } from "@/lib/search/place-index";
+import { openMapEngine } from "@/lib/engine/map-engine";
 import type { MapShelf } from "./map-shelf";
 
 const MOST_OPEN_OLDER_MAPS = 8;
-
-function openMapEngine(database: PackageDatabase): MapEngine {
-  return {
-    info: readPackageInfo(database),
-    ...openPlaceIndex(database),
-    roadsNear: () => [],
-  } as unknown as MapEngine;
-}
 
 export interface MapEngines {
   current: MapEngine;

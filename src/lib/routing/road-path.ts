@@ -1,5 +1,6 @@
 import type { LatLon } from "../geo/coordinates";
 import type { MeasuredLine } from "../geo/measured-line";
+import type { FeatureKind } from "../map-package/arc-kind";
 import type { Road } from "../map-package/road";
 import { driveTimeS, type SpeedProfile } from "../map-package/speed-profile";
 
@@ -27,7 +28,7 @@ export interface Branch {
 
 /** Something on the road that a driver is told of or slowed by. */
 export interface RoadFeature {
-  kind: "trafficSignal" | "speedBump" | "tollBooth" | "gate" | "miniRoundabout";
+  kind: FeatureKind;
   /** From the start of the path. */
   atDistanceM: number;
 }

@@ -1,6 +1,6 @@
 import { File, type Directory } from "expo-file-system";
 import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from "expo-sqlite";
-import { openMapEngine } from "@/platform/engine/info-only-engine";
+import { openMapEngine } from "@/lib/engine/map-engine";
 import type { PackageDatabase, SqlValue } from "@/lib/map-package/package-database";
 import { packageFolder } from "../files/map-files";
 import { PACKAGE_FILE_NAME } from "../files/map-files-api";

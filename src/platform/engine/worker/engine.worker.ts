@@ -1,5 +1,5 @@
 import { expose, transfer } from "comlink";
-import { openMapEngine } from "@/platform/engine/info-only-engine";
+import { openMapEngine } from "@/lib/engine/map-engine";
 import type { PackageInfo } from "@/lib/map-package/package-info";
 import type { EngineClient } from "../engine-client";
 import { sliceEngine, type SlicedEngine } from "../sliced-engine";

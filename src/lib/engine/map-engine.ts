@@ -1,0 +1,50 @@
+import { buildRoute } from "../directions/build-route";
+import type { Route } from "../directions/route";
+import type { PackageDatabase } from "../map-package/package-database";
+import { readPackageInfo } from "../map-package/package-info";
+import type { RoadPath } from "../routing/road-path";
+import { Router } from "../routing/router";
+import { RoutingError } from "../routing/routing-error";
+import { openPlaceIndex } from "../search/place-index";
+import type { MapEngine, RouteRequest } from "./engine-api";
+
+function routeOver(path: RoadPath, { to, wording, headingDeg }: RouteRequest, isAlternative: boolean): Route {
+  return buildRoute(path, { destination: to, wording, headingDeg, isAlternative });
+}
+
+/** Reads only the package's description; routing and search each open their tables when first used. */
+export function openMapEngine(database: PackageDatabase): MapEngine {
+  const info = readPackageInfo(database);
+  let openRouter: Router | undefined;
+  let openPlaces: ReturnType<typeof openPlaceIndex> | undefined;
+  const router = () => (openRouter ??= new Router(database));
+  const roadsNear: MapEngine["roadsNear"] = (point, radiusM) => router().roadsNear(point, radiusM);
+  const places = () => (openPlaces ??= openPlaceIndex(database, roadsNear));
+
+  return {
+    info,
+    *route(request) {
+      try {
+        const path = yield* router().fastest(request);
+        yield;
+        return { route: routeOver(path, request, false) };
+      } catch (error) {
+        if (error instanceof RoutingError) return { error: { code: error.code, message: error.message } };
+        throw error;
+      }
+    },
+    *alternatives(request, fastest) {
+      const paths = yield* router().alternatives(request, fastest);
+      return paths.map((path) => routeOver(path, request, true));
+    },
+    roadsNear,
+    segmentsAlong: (line) => router().segmentsAlong(line),
+    search: (query) => places().search(query),
+    nearestAddress: (point) => places().nearestAddress(point),
+    *setOverlays(overlays) {
+      yield* router().setOverlays(overlays);
+      const namesStreets = overlays.changes.some(({ type }) => type === "name" || type === "newRoad");
+      if (namesStreets || openPlaces) places().setChanges(overlays.changes);
+    },
+  };
+}
