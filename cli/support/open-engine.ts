@@ -1,10 +1,7 @@
 import type { MapEngine } from "@/lib/engine/engine-api";
+import { openMapEngine } from "@/lib/engine/map-engine";
 import { finishWork } from "@/lib/map-package/work";
 import { openPackageFile } from "../../mapmaker/package-file";
-
-function openMapEngine(_database: unknown): MapEngine {
-  throw new Error("this build has no routing engine");
-}
 
 /** Opens a package for the life of the process, with the map changes of `changesFile` laid over it. */
 export async function openEngineFile(mapFile: string, changesFile?: string): Promise<MapEngine> {
