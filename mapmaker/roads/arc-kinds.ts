@@ -58,7 +58,8 @@ export function assignArcKinds(
     if (!road.isLocalAccess) touches[node] |= TOUCHES_PUBLIC_ROAD;
     if (road.roadClass !== "ferry") touches[node] |= TOUCHES_LAND;
   });
-  const rulesAtTail = (half: number): NodeRules | undefined => roads.nodeRules.get(pointNodes[tailPoints[half]]);
+  const rulesAtTail = (half: number): NodeRules | undefined =>
+    roads.nodeRules.get(pointNodes[tailPoints[half]]);
 
   /** A gate node is crossed once, by the arc that arrives; private road, at each end that meets a public one. */
   const countGates = (half: number, end: NodeRules | undefined): number => {

@@ -14,7 +14,7 @@ function createWalker(topology: Topology, mayFollow: (half: number) => boolean) 
     if (isSeen[root]) return;
     isSeen[root] = 1;
     stack[0] = root;
-    for (let depth = 0; depth >= 0; ) {
+    for (let depth = 0; depth >= 0;) {
       const node = stack[depth];
       if (nextHalves[node] === firstHalves[node + 1]) {
         finish(stack[depth--]);

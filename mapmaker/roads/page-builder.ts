@@ -55,7 +55,10 @@ export class PageBuilder {
     const nodes =
       upperIndex >= 0
         ? [...hierarchy.upperNodes.subarray(upperIndex, upperIndex + NODES_PER_PAGE)]
-        : Array.from({ length: Math.min(NODES_PER_PAGE, topology.nodeCount - firstId) }, (_, i) => firstId + i);
+        : Array.from(
+            { length: Math.min(NODES_PER_PAGE, topology.nodeCount - firstId) },
+            (_, i) => firstId + i,
+          );
     const cornerLat = Math.min(...nodes.map((node) => topology.nodeLats[node]));
     const cornerLon = Math.min(...nodes.map((node) => topology.nodeLons[node]));
     if (upperIndex >= 0) columns.roadNodes = nodes;
@@ -64,12 +67,22 @@ export class PageBuilder {
     const riseUnitS = fillRiseColumns(hierarchy, firstId, nodes, columns, (id) => this.relativeNode(id));
     columns.foreignNodes = this.foreignNodes.values;
     const middle = nodes[nodes.length >> 1];
-    const utcOffsetMin = utcOffsetMinAt(unitsToLat(topology.nodeLats[middle]), unitsToLon(topology.nodeLons[middle]));
-    return storePage({ cornerLat, cornerLon, utcOffsetMin, riseUnitS }, columns, this.texts.values, this.bans);
+    const utcOffsetMin = utcOffsetMinAt(
+      unitsToLat(topology.nodeLats[middle]),
+      unitsToLon(topology.nodeLons[middle]),
+    );
+    return storePage(
+      { cornerLat, cornerLon, utcOffsetMin, riseUnitS },
+      columns,
+      this.texts.values,
+      this.bans,
+    );
   }
 
   private relativeNode(id: number): number {
-    return id >> NODE_BITS === this.pageId ? id & NODE_MASK : NODES_PER_PAGE + this.foreignNodes.numberOf(id, () => id);
+    return id >> NODE_BITS === this.pageId
+      ? id & NODE_MASK
+      : NODES_PER_PAGE + this.foreignNodes.numberOf(id, () => id);
   }
 
   private addNode(node: number, cornerLat: number, cornerLon: number): void {
@@ -90,7 +103,8 @@ export class PageBuilder {
     const [lats, lons] = [roads.pointLats.view(), roads.pointLons.view()].map((all) => {
       const points: number[] = [];
       const step = half & 1 ? -1 : 1;
-      for (let i = topology.tailPoints[half]; i !== topology.tailPoints[half ^ 1] + step; i += step) points.push(all[i]);
+      for (let i = topology.tailPoints[half]; i !== topology.tailPoints[half ^ 1] + step; i += step)
+        points.push(all[i]);
       return points;
     });
     let flags = 0;

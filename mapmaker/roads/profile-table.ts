@@ -47,6 +47,9 @@ export class ProfileTable {
       congestion < MIN_TELLING_CONGESTION ? Infinity : Math.max(0, factors[bin] - 1) / congestion,
     );
     const key = Buffer.from(bins.buffer).toString("latin1");
-    return { freeFlowKmh, profileId: this.numbering.numberOf(key, () => ({ bins, rushSlowdown: Math.min(...slowdowns) })) };
+    return {
+      freeFlowKmh,
+      profileId: this.numbering.numberOf(key, () => ({ bins, rushSlowdown: Math.min(...slowdowns) })),
+    };
   }
 }

@@ -12,7 +12,14 @@ import { IntList } from "./int-list";
 import { Numbering } from "./numbering";
 
 function withoutTexts(direction: DirectionRules): DirectionRules {
-  const { name: _name, ref: _ref, turnLanes: _lanes, destination: _to, destinationRef: _toRef, ...road } = direction.road;
+  const {
+    name: _name,
+    ref: _ref,
+    turnLanes: _lanes,
+    destination: _to,
+    destinationRef: _toRef,
+    ...road
+  } = direction.road;
   return { ...direction, road };
 }
 

@@ -31,11 +31,19 @@ export function writeRoadTables(compiled: CompiledRoads, { output, progress }: B
 
   const insertKinds = output.prepare("INSERT INTO road_kinds VALUES (?, ?)");
   for (let first = 0; first < arcs.kinds.length; first += KINDS_PER_ROW) {
-    insertKinds.run(first / KINDS_PER_ROW, JSON.stringify(arcs.kinds.slice(first, first + KINDS_PER_ROW).map(storeArcKind)));
+    insertKinds.run(
+      first / KINDS_PER_ROW,
+      JSON.stringify(arcs.kinds.slice(first, first + KINDS_PER_ROW).map(storeArcKind)),
+    );
   }
   const insertProfile = output.prepare("INSERT INTO road_profiles VALUES (?, ?)");
   arcs.profileTable.profiles.forEach(({ bins }, id) => insertProfile.run(id, Buffer.from(bins.buffer)));
   output
     .prepare("INSERT INTO road_summary VALUES (0, ?, ?, ?, ?)")
-    .run(pageCount, arcs.kinds.length, Buffer.from(boxes.data), Buffer.from(storeBins(WEEK_CONGESTION).buffer));
+    .run(
+      pageCount,
+      arcs.kinds.length,
+      Buffer.from(boxes.data),
+      Buffer.from(storeBins(WEEK_CONGESTION).buffer),
+    );
 }

@@ -16,7 +16,9 @@ class RoadsPart extends RoadCollector implements PackagePart {
     const bans = compileTurnBans(this, topology, context);
     context.progress("joining roads", 0.3);
     const arcs = assignArcKinds(this, topology, bans, measuredSpeeds);
-    const hierarchy = buildHierarchy(topology, arcs, (doneShare) => context.progress("ranking roads", doneShare));
+    const hierarchy = buildHierarchy(topology, arcs, (doneShare) =>
+      context.progress("ranking roads", doneShare),
+    );
     writeRoadTables({ roads: this, topology, arcs, bans, hierarchy }, context);
   }
 }

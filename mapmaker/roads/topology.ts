@@ -35,7 +35,10 @@ export function halvesLeaving({ firstHalves, halvesByNode }: Topology, node: num
 }
 
 /** Looks up the rules for driving a half. */
-export function directionReader(roads: RoadCollector, { pieces }: Topology): (half: number) => DirectionRules {
+export function directionReader(
+  roads: RoadCollector,
+  { pieces }: Topology,
+): (half: number) => DirectionRules {
   const ruleIds = roads.ruleIds.view();
   return (half) => roads.rules.values[ruleIds[pieces[half >> 1]]][half & 1 ? "backward" : "forward"];
 }
@@ -89,7 +92,12 @@ function cutIntoEdges(roads: RoadCollector, context: BuildContext): Edges {
     }
     start = end;
   });
-  return { tails: tails.view(), tailPoints: tailPoints.view(), pieces: pieces.view(), nodePoints: nodePoints.view() };
+  return {
+    tails: tails.view(),
+    tailPoints: tailPoints.view(),
+    pieces: pieces.view(),
+    nodePoints: nodePoints.view(),
+  };
 }
 
 export function buildTopology(roads: RoadCollector, context: BuildContext): Topology {
@@ -116,7 +124,12 @@ export function buildTopology(roads: RoadCollector, context: BuildContext): Topo
   const lengthsDm = pieces.map((_, edge) => {
     let lengthM = 0;
     for (let i = tailPoints[2 * edge]; i < tailPoints[2 * edge + 1]; i++) {
-      lengthM += spanM(unitsToLat(lats[i]), unitsToLon(lons[i]), unitsToLat(lats[i + 1]), unitsToLon(lons[i + 1]));
+      lengthM += spanM(
+        unitsToLat(lats[i]),
+        unitsToLon(lons[i]),
+        unitsToLat(lats[i + 1]),
+        unitsToLon(lons[i + 1]),
+      );
     }
     return Math.max(1, Math.round(lengthM * 10));
   });

@@ -33,7 +33,9 @@ function createRuleTracer(roads: RoadCollector, topology: Topology): (rule: Turn
     const exits = onward(from).filter((half) => wayOf(half) === rule.toWayId);
     // On one way that runs through the junction, only the rule's word tells going on from turning back.
     const isAmbiguous = rule.fromWayId === rule.toWayId && exits.length > 1;
-    return exits.filter((half) => !isAmbiguous || (half === (from ^ 1)) === rule.isUturn).map((half) => [from, half]);
+    return exits
+      .filter((half) => !isAmbiguous || (half === (from ^ 1)) === rule.isUturn)
+      .map((half) => [from, half]);
   };
 
   return (rule) =>
@@ -47,7 +49,11 @@ function createRuleTracer(roads: RoadCollector, topology: Topology): (rule: Turn
 }
 
 /** Turn rules as banned sequences of arcs, by the half that each starts with. */
-export function compileTurnBans(roads: RoadCollector, topology: Topology, context: BuildContext): Map<number, TurnBan[]> {
+export function compileTurnBans(
+  roads: RoadCollector,
+  topology: Topology,
+  context: BuildContext,
+): Map<number, TurnBan[]> {
   const trace = createRuleTracer(roads, topology);
   const bans = new Map<number, TurnBan[]>();
   const ban = (run: readonly number[], { during }: TurnRule): void => {

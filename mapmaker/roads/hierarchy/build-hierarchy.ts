@@ -22,7 +22,11 @@ export interface Hierarchy {
   firstUpperId: number;
 }
 
-export function buildHierarchy(topology: Topology, arcs: ArcKinds, onProgress: (doneShare: number) => void): Hierarchy {
+export function buildHierarchy(
+  topology: Topology,
+  arcs: ArcKinds,
+  onProgress: (doneShare: number) => void,
+): Hierarchy {
   const { nodeCount, tails, lengthsDm } = topology;
   const graph = new ShortcutGraph(nodeCount, tails.length);
   for (const half of topology.halvesByNode) {

@@ -1,4 +1,13 @@
-import { ALL_METRICS, HEAD, HOPS, NEXT_IN, NEXT_OUT, NO_LINK, type ShortcutGraph, TAIL } from "./shortcut-graph";
+import {
+  ALL_METRICS,
+  HEAD,
+  HOPS,
+  NEXT_IN,
+  NEXT_OUT,
+  NO_LINK,
+  type ShortcutGraph,
+  TAIL,
+} from "./shortcut-graph";
 import { WitnessSearch } from "./witness-search";
 
 /** Ranking a node needs only a rough count of its shortcuts; a missed rival when contracting adds a spare one. */
@@ -77,13 +86,18 @@ export function contract(graph: ShortcutGraph, onProgress: (doneShare: number) =
       isStale[node] = 0;
     }
     const stride = Math.ceil(left.length / SAMPLE_SIZE);
-    const sample = Float32Array.from({ length: Math.ceil(left.length / stride) }, (_, i) => priorities[left[i * stride]]).sort();
+    const sample = Float32Array.from(
+      { length: Math.ceil(left.length / stride) },
+      (_, i) => priorities[left[i * stride]],
+    ).sort();
     const ceiling = sample[Math.floor(sample.length * ROUND_SHARE)];
     let kept = 0;
     for (const node of left) {
       const priority = priorities[node];
       const isNext =
-        !isStale[node] && priority <= ceiling && everyLink(node, (_, neighbour) => priorities[neighbour] >= priority);
+        !isStale[node] &&
+        priority <= ceiling &&
+        everyLink(node, (_, neighbour) => priorities[neighbour] >= priority);
       if (isNext) contractNode(node);
       else left[kept++] = node;
     }

@@ -28,12 +28,18 @@ export function boundReachesS(graph: ShortcutGraph, order: Int32Array): Float32A
     linkReachesS[link / LINK_SIZE] = climbsS[node] + timeS(link);
   };
   for (const node of order) {
-    for (let link = firstOut[node]; link !== NO_LINK; link = links[link + NEXT_OUT]) climb(node, link, links[link + HEAD]);
-    for (let link = firstIn[node]; link !== NO_LINK; link = links[link + NEXT_IN]) climb(node, link, links[link + TAIL]);
+    for (let link = firstOut[node]; link !== NO_LINK; link = links[link + NEXT_OUT])
+      climb(node, link, links[link + HEAD]);
+    for (let link = firstIn[node]; link !== NO_LINK; link = links[link + NEXT_IN])
+      climb(node, link, links[link + TAIL]);
   }
 
   // A shortcut comes after its parts, so going backwards hands each bound down in one pass.
-  for (let link = graph.linksEnd - LINK_SIZE; link >= 0 && links[link + FIRST_PART] !== NO_LINK; link -= LINK_SIZE) {
+  for (
+    let link = graph.linksEnd - LINK_SIZE;
+    link >= 0 && links[link + FIRST_PART] !== NO_LINK;
+    link -= LINK_SIZE
+  ) {
     const reachS = linkReachesS[link / LINK_SIZE];
     const middle = links[links[link + FIRST_PART] + HEAD];
     climbsS[middle] = Math.max(climbsS[middle], reachS);

@@ -1,6 +1,18 @@
 import { type PageColumns, RISE_DOWN, RISE_FLAG_BITS, RISE_UP } from "@/lib/map-package/road-page";
 import type { Hierarchy } from "./build-hierarchy";
-import { BASE, GATE_PENALTY_DS, GATES, HEAD, NEXT_IN, NEXT_OUT, NO_LINK, RUSH, TAIL, TOLL, UNPAVED } from "./shortcut-graph";
+import {
+  BASE,
+  GATE_PENALTY_DS,
+  GATES,
+  HEAD,
+  NEXT_IN,
+  NEXT_OUT,
+  NO_LINK,
+  RUSH,
+  TAIL,
+  TOLL,
+  UNPAVED,
+} from "./shortcut-graph";
 
 interface Rise {
   higher: number;
@@ -31,8 +43,10 @@ function risesOf({ graph, storedIds }: Hierarchy, node: number): Rise[] {
     if (twin) twin.directions |= direction;
     else rises.push({ higher, directions: direction, costsDs, gates });
   };
-  for (let link = graph.firstOut[node]; link !== NO_LINK; link = links[link + NEXT_OUT]) add(link, HEAD, RISE_UP);
-  for (let link = graph.firstIn[node]; link !== NO_LINK; link = links[link + NEXT_IN]) add(link, TAIL, RISE_DOWN);
+  for (let link = graph.firstOut[node]; link !== NO_LINK; link = links[link + NEXT_OUT])
+    add(link, HEAD, RISE_UP);
+  for (let link = graph.firstIn[node]; link !== NO_LINK; link = links[link + NEXT_IN])
+    add(link, TAIL, RISE_DOWN);
   return rises;
 }
 

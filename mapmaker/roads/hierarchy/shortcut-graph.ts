@@ -58,8 +58,29 @@ export class ShortcutGraph {
     this.firstIn = new Int32Array(nodeCount).fill(NO_LINK);
   }
 
-  addArc(tail: number, head: number, timeDs: number, rush: number, toll: number, unpaved: number, gates: number): void {
-    const fields = [tail, head, 0, 0, timeDs + gates * GATE_PENALTY_DS, rush, toll, unpaved, gates, 1, NO_LINK, NO_LINK];
+  addArc(
+    tail: number,
+    head: number,
+    timeDs: number,
+    rush: number,
+    toll: number,
+    unpaved: number,
+    gates: number,
+  ): void {
+    const fields = [
+      tail,
+      head,
+      0,
+      0,
+      timeDs + gates * GATE_PENALTY_DS,
+      rush,
+      toll,
+      unpaved,
+      gates,
+      1,
+      NO_LINK,
+      NO_LINK,
+    ];
     const link = this.reserve();
     this.links.set(fields, link);
     this.keepIfUseful(link);
@@ -70,7 +91,8 @@ export class ShortcutGraph {
     const { links } = this;
     links[link + TAIL] = links[first + TAIL];
     links[link + HEAD] = links[second + HEAD];
-    for (let field = BASE; field <= HOPS; field++) links[link + field] = links[first + field] + links[second + field];
+    for (let field = BASE; field <= HOPS; field++)
+      links[link + field] = links[first + field] + links[second + field];
     links[link + FIRST_PART] = first;
     links[link + SECOND_PART] = second;
     this.keepIfUseful(link);

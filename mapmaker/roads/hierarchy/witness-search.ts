@@ -60,13 +60,20 @@ export class WitnessSearch {
     const { links } = this.graph;
     let most = -1;
     for (let i = 0; i < this.exitCount; i++) {
-      if (this.unmatched[i] & (1 << metric)) most = Math.max(most, this.linkCost(links, this.exits[i], metric));
+      if (this.unmatched[i] & (1 << metric))
+        most = Math.max(most, this.linkCost(links, this.exits[i], metric));
     }
     return most < 0 ? most : most + this.linkCost(links, entry, metric);
   }
 
   private linkCost(links: Int32Array, link: number, metric: number): number {
-    return costUnder(metric, links[link + BASE], links[link + RUSH], links[link + TOLL], links[link + UNPAVED]);
+    return costUnder(
+      metric,
+      links[link + BASE],
+      links[link + RUSH],
+      links[link + TOLL],
+      links[link + UNPAVED],
+    );
   }
 
   private search(entry: number, metric: number, settleLimit: number): void {
@@ -77,13 +84,14 @@ export class WitnessSearch {
     const searchNumber = ++this.searchNumber;
     const skipped = links[entry + HEAD];
     const start = links[entry + TAIL];
-    for (let i = 0; i < this.exitCount; i++) reached[NODE_SIZE * links[this.exits[i] + HEAD] + IS_TARGET_IN] = searchNumber;
+    for (let i = 0; i < this.exitCount; i++)
+      reached[NODE_SIZE * links[this.exits[i] + HEAD] + IS_TARGET_IN] = searchNumber;
     for (let field = COST; field < NODE_SIZE; field++) reached[NODE_SIZE * start + field] = 0;
     reached[NODE_SIZE * start + SEARCH_NUMBER] = searchNumber;
     queue.clear();
     queue.push(start, 0);
 
-    for (let settled = 0; settled < settleLimit && queue.length > 0; ) {
+    for (let settled = 0; settled < settleLimit && queue.length > 0;) {
       const node = queue.pop() as number;
       const from = NODE_SIZE * node;
       if (reached[from + IS_SETTLED]) continue;
@@ -99,7 +107,8 @@ export class WitnessSearch {
         reached[to + SEARCH_NUMBER] = searchNumber;
         reached[to + COST] = cost;
         reached[to + IS_SETTLED] = 0;
-        for (let field = BASE; field <= UNPAVED; field++) reached[to + field] = reached[from + field] + links[link + field];
+        for (let field = BASE; field <= UNPAVED; field++)
+          reached[to + field] = reached[from + field] + links[link + field];
         queue.push(head, cost);
         if (reached[to + IS_TARGET_IN] !== searchNumber) continue;
         this.matchExitsTo(head, entry);

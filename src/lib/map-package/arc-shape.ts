@@ -36,7 +36,9 @@ export function storeShape(bytes: number[], lats: ArrayLike<number>, lons: Array
 /** The direction in which a line leaves its first point, in 256 steps. */
 export function storeBearing(line: MeasuredLine): number {
   const ahead = pointAlong(line, BEARING_SPAN_M);
-  return Math.round(spanBearingDeg(line.lats[0], line.lons[0], ahead.lat, ahead.lon) / BEARING_STEP_DEG) & 255;
+  return (
+    Math.round(spanBearingDeg(line.lats[0], line.lons[0], ahead.lat, ahead.lon) / BEARING_STEP_DEG) & 255
+  );
 }
 
 let position = 0;

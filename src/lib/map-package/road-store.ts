@@ -59,7 +59,9 @@ export class RoadStore {
     let profile = this.profiles.get(id);
     if (!profile) {
       if (this.profiles.size >= MAX_CACHED_PROFILES) this.profiles.clear();
-      profile = readBins(this.one<{ bins: Uint8Array }>("SELECT bins FROM road_profiles WHERE id = ?", id).bins);
+      profile = readBins(
+        this.one<{ bins: Uint8Array }>("SELECT bins FROM road_profiles WHERE id = ?", id).bins,
+      );
       this.profiles.set(id, profile);
     }
     return profile;

@@ -24,11 +24,18 @@ interface Detour {
 }
 
 /** Follows the estimates downhill from a node until the fastest route is met. Arcs point away from the node. */
-function* walk(costs: TripCosts, estimates: CostEstimates, isBackward: boolean, from: number, goals: ReadonlyMap<number, number>, epochS: number): Work<number[] | undefined> {
+function* walk(
+  costs: TripCosts,
+  estimates: CostEstimates,
+  isBackward: boolean,
+  from: number,
+  goals: ReadonlyMap<number, number>,
+  epochS: number,
+): Work<number[] | undefined> {
   const { graph } = costs;
   const arcs: number[] = [];
   const seen = new Set([from]);
-  for (let node = from; !goals.has(node); ) {
+  for (let node = from; !goals.has(node);) {
     let [best, bestS] = [-1, Infinity];
     const clockS = epochS + (isBackward ? 1 : -1) * estimates.timeS(node);
     for (const arc of graph.arcsLeaving(node)) {
@@ -76,15 +83,22 @@ function* findDetours(costs: TripCosts, fastest: ArcPath, departS: number): Work
     if (!before || !after) continue;
     const arcs = [...before.map((arc) => graph.twin(arc)).reverse(), ...after];
     const viaS = throughS(via);
-    const plateau = arcs.filter((arc) => [arc >> SLOT_BITS, graph.head(arc)].every((node) => throughS(node) > viaS - PLATEAU_TOLERANCE * bestS));
+    const plateau = arcs.filter((arc) =>
+      [arc >> SLOT_BITS, graph.head(arc)].every((node) => throughS(node) > viaS - PLATEAU_TOLERANCE * bestS),
+    );
     for (const arc of plateau) judged.add(graph.head(arc));
     const sumM = (list: number[]): number => list.reduce((sum, arc) => sum + graph.lengthM(arc), 0);
-    const bypassedM = (alongM.get(graph.head(arcs[arcs.length - 1])) ?? 0) - (alongM.get(arcs[0] >> SLOT_BITS) ?? 0);
+    const bypassedM =
+      (alongM.get(graph.head(arcs[arcs.length - 1])) ?? 0) - (alongM.get(arcs[0] >> SLOT_BITS) ?? 0);
     const sharedShare = 1 - bypassedM / totalM;
     const plateauShare = sumM(plateau) / sumM(arcs);
     const doublesBack = before[0] === after[0];
     if (!doublesBack && sharedShare <= MAX_SHARED_SHARE && plateauShare >= MIN_PLATEAU_SHARE) {
-      detours.push({ viaArc: plateau[plateau.length >> 1], arcs, score: (3 * viaS) / bestS + sharedShare - plateauShare / 2 });
+      detours.push({
+        viaArc: plateau[plateau.length >> 1],
+        arcs,
+        score: (3 * viaS) / bestS + sharedShare - plateauShare / 2,
+      });
     }
     if ((walkedArcs += arcs.length) > MAX_WALKED_ARCS) break;
     yield;
@@ -104,12 +118,18 @@ function isSound({ graph }: TripCosts, arcs: readonly number[], departS: number)
   return new Set(arcs.slice(1).map((arc) => arc >> SLOT_BITS)).size === arcs.length - 1;
 }
 
-function* pathVia(costs: TripCosts, fastest: ArcPath, viaArc: number, departS: number): Work<ArcPath | undefined> {
+function* pathVia(
+  costs: TripCosts,
+  fastest: ArcPath,
+  viaArc: number,
+  departS: number,
+): Work<ArcPath | undefined> {
   const start = { arc: fastest.arcs[0], share: fastest.startShare, penaltyS: 0 };
   const end = { arc: fastest.arcs[fastest.arcs.length - 1], share: fastest.endShare };
   const via = { arc: viaArc, share: 0, penaltyS: 0 };
   const there = (yield* searchLeg(costs, { starts: [start], ends: [via], departS })).path;
-  const onward = there && (yield* searchLeg(costs, { starts: [via], ends: [end], departS: departS + there.timeS })).path;
+  const onward =
+    there && (yield* searchLeg(costs, { starts: [via], ends: [end], departS: departS + there.timeS })).path;
   if (!there || !onward) return undefined;
   const arcs = [...there.arcs, ...onward.arcs.slice(1)];
   const path = { ...fastest, arcs, timeS: there.timeS + onward.timeS, costS: there.costS + onward.costS };
@@ -120,11 +140,14 @@ function* pathVia(costs: TripCosts, fastest: ArcPath, viaArc: number, departS: n
 export function* findAlternatives(costs: TripCosts, fastest: ArcPath, departS: number): Work<ArcPath[]> {
   if (fastest.arcs.length < 3) return [];
   const drivenM = (arc: number, { arcs, startShare, endShare }: ArcPath): number =>
-    costs.graph.lengthM(arc) * (arc === arcs[0] ? 1 - startShare : arc === arcs[arcs.length - 1] ? endShare : 1);
+    costs.graph.lengthM(arc) *
+    (arc === arcs[0] ? 1 - startShare : arc === arcs[arcs.length - 1] ? endShare : 1);
   const sumM = (arcs: readonly number[]): number => arcs.reduce((sum, arc) => sum + drivenM(arc, fastest), 0);
   const overlaps = (arcs: readonly number[], other: ArcPath): boolean => {
     const taken = new Set(other.arcs);
-    return sumM(arcs.filter((arc) => taken.has(arc))) > MAX_SHARED_SHARE * Math.min(sumM(arcs), sumM(other.arcs));
+    return (
+      sumM(arcs.filter((arc) => taken.has(arc))) > MAX_SHARED_SHARE * Math.min(sumM(arcs), sumM(other.arcs))
+    );
   };
 
   const found: ArcPath[] = [];

@@ -98,7 +98,11 @@ export class CostEstimates {
       for (let i = firstRises[node & NODE_MASK], end = firstRises[(node & NODE_MASK) + 1]; i < end; i++) {
         if (!(rises[i] & flag)) continue;
         const riseS = this.riseTimeS(page, i, timeS);
-        offer(absoluteNode(page, rises[i] >> RISE_FLAG_BITS), costS + riseS + this.risePenaltyS(page, i), timeS + riseS);
+        offer(
+          absoluteNode(page, rises[i] >> RISE_FLAG_BITS),
+          costS + riseS + this.risePenaltyS(page, i),
+          timeS + riseS,
+        );
       }
     }
   }
@@ -134,9 +138,11 @@ export class CostEstimates {
     if (rushS === 0) return freeFlowS;
     const { congestion } = this.graph.store;
     const { clockDirection } = this;
-    const weekS = secondOfWeek(this.anchorEpochS + clockDirection * fromAnchorS, page.utcOffsetMin) + 4 * WEEK_S;
+    const weekS =
+      secondOfWeek(this.anchorEpochS + clockDirection * fromAnchorS, page.utcOffsetMin) + 4 * WEEK_S;
     const spanS = clockDirection * (freeFlowS + rushS / 2);
-    if (freeFlowS < BIN_S) return freeFlowS + rushS * congestion[(((weekS + spanS / 2) / BIN_S) | 0) % BINS_PER_WEEK];
+    if (freeFlowS < BIN_S)
+      return freeFlowS + rushS * congestion[(((weekS + spanS / 2) / BIN_S) | 0) % BINS_PER_WEEK];
     const samples = Math.min(MAX_RUSH_SAMPLES, Math.ceil(freeFlowS / BIN_S));
     let sum = 0;
     for (let sample = 0.5; sample < samples; sample++) {

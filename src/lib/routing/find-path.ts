@@ -27,17 +27,34 @@ function snapOrRefuse(graph: RoadGraph, request: SnapRequest, role: "start" | "d
   if (!isOnEarth(request.point)) throw new RoutingError("badCoordinates", `${where} is not a place on Earth`);
   const found = snap(graph, request);
   if (found) return found;
-  throw new RoutingError(`${role}FarFromRoad`, `${where} is more than ${MAX_SNAP_M / 1000} km from any road of this map`);
+  throw new RoutingError(
+    `${role}FarFromRoad`,
+    `${where} is more than ${MAX_SNAP_M / 1000} km from any road of this map`,
+  );
 }
 
 /** Moves the ends of a trip that lie on cut-off roads to the nearest network that serves both. */
-function snapToOneNetwork(graph: RoadGraph, requests: readonly SnapRequest[], snaps: readonly Snap[]): Snap[] | undefined {
-  const onNetworks = requests.map((request) => snap(graph, { ...request, accepts: (_, kind) => kind.network !== SCRAP_NETWORK }));
+function snapToOneNetwork(
+  graph: RoadGraph,
+  requests: readonly SnapRequest[],
+  snaps: readonly Snap[],
+): Snap[] | undefined {
+  const onNetworks = requests.map((request) =>
+    snap(graph, { ...request, accepts: (_, kind) => kind.network !== SCRAP_NETWORK }),
+  );
   const networks = new Set([0, ...onNetworks.flatMap((found) => (found ? [found.network] : []))]);
-  const extraM = (pair: readonly Snap[]): number => pair[0].offsetM + pair[1].offsetM - snaps[0].offsetM - snaps[1].offsetM;
+  const extraM = (pair: readonly Snap[]): number =>
+    pair[0].offsetM + pair[1].offsetM - snaps[0].offsetM - snaps[1].offsetM;
   return [...networks]
-    .map((network) => requests.flatMap((request) => snap(graph, { ...request, accepts: (_, kind) => kind.network === network }) ?? []))
-    .filter((pair) => pair.length === 2 && extraM(pair) < MAX_MOVED_SHARE * distanceM(requests[0].point, requests[1].point))
+    .map((network) =>
+      requests.flatMap(
+        (request) => snap(graph, { ...request, accepts: (_, kind) => kind.network === network }) ?? [],
+      ),
+    )
+    .filter(
+      (pair) =>
+        pair.length === 2 && extraM(pair) < MAX_MOVED_SHARE * distanceM(requests[0].point, requests[1].point),
+    )
     .sort((a, b) => extraM(a) - extraM(b))[0];
 }
 
@@ -48,13 +65,20 @@ export function* searchLeg(costs: TripCosts, leg: Leg): Work<SearchOutcome> {
 /** The fastest path for a request, from and to the nearest roads that lead there. */
 export function* findPath(costs: TripCosts, request: PathRequest): Work<ArcPath> {
   const { graph } = costs;
-  const requests: SnapRequest[] = [{ point: request.from, headingDeg: request.headingDeg }, { point: request.to }];
+  const requests: SnapRequest[] = [
+    { point: request.from, headingDeg: request.headingDeg },
+    { point: request.to },
+  ];
   let snaps = [snapOrRefuse(graph, requests[0], "start"), snapOrRefuse(graph, requests[1], "destination")];
   let nearest = snaps;
   const cutOff = [new Set<number>(), new Set<number>()];
 
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
-    const outcome = yield* searchLeg(costs, { starts: snaps[0].spots, ends: snaps[1].spots, departS: request.departAtMs / 1000 });
+    const outcome = yield* searchLeg(costs, {
+      starts: snaps[0].spots,
+      ends: snaps[1].spots,
+      departS: request.departAtMs / 1000,
+    });
     if (outcome.path) return outcome.path;
     yield;
 
@@ -67,7 +91,10 @@ export function* findPath(costs: TripCosts, request: PathRequest): Work<ArcPath>
     const end = outcome.cutOff === "start" ? 0 : 1;
     const { network } = snaps[end];
     outcome.arcs.forEach((arc) => cutOff[end].add(arc));
-    const moved = snap(graph, { ...requests[end], accepts: (arc, kind) => kind.network === network && !cutOff[end].has(arc) });
+    const moved = snap(graph, {
+      ...requests[end],
+      accepts: (arc, kind) => kind.network === network && !cutOff[end].has(arc),
+    });
     const allowedM = Math.min(WALK_AROUND_M, MAX_MOVED_SHARE * distanceM(request.from, request.to));
     if (!moved || moved.offsetM - nearest[end].offsetM >= allowedM) break;
     snaps = end === 0 ? [moved, snaps[1]] : [snaps[0], moved];

@@ -35,7 +35,12 @@ function speedUpsNear({ graph }: TripCosts, { starts, ends }: Leg): (readonly nu
 }
 
 /** The nodes that a run of arcs brings nearer to the end than the estimates say. */
-function seedsAlong(costs: TripCosts, estimates: CostEstimates, arcs: readonly number[], arrivalS: number): Seed[] {
+function seedsAlong(
+  costs: TripCosts,
+  estimates: CostEstimates,
+  arcs: readonly number[],
+  arrivalS: number,
+): Seed[] {
   const seeds: Seed[] = [];
   let [costS, timeS] = [Infinity, 0];
   for (const arc of [...arcs].reverse()) {
@@ -57,14 +62,18 @@ export interface Guide {
 /** Estimates of the cost to a leg's end, set to the hour of the trip and aware of roads that overlays added. */
 export function* guideFor(costs: TripCosts, leg: Leg): Work<Guide> {
   const { graph } = costs;
-  const straightM = distanceM(graph.position(graph.head(leg.starts[0].arc)), graph.position(leg.ends[0].arc >> SLOT_BITS));
+  const straightM = distanceM(
+    graph.position(graph.head(leg.starts[0].arc)),
+    graph.position(leg.ends[0].arc >> SLOT_BITS),
+  );
   const townM = Math.min(straightM, GUESS.townM);
   let arrivalS = leg.departS + townM / GUESS.townMps + (straightM - townM) / GUESS.countryMps;
   const seeds = endSeeds(costs, leg, arrivalS);
   let estimates = new CostEstimates(costs, "end", arrivalS, seeds);
   yield;
 
-  const durationS = (1 + TURN_SHARE) * Math.min(...leg.starts.map(({ arc }) => estimates.timeS(graph.head(arc))));
+  const durationS =
+    (1 + TURN_SHARE) * Math.min(...leg.starts.map(({ arc }) => estimates.timeS(graph.head(arc))));
   if (durationS < Infinity && Math.abs(leg.departS + durationS - arrivalS) > GOOD_GUESS_S) {
     yield;
     arrivalS = leg.departS + durationS;

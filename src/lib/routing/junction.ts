@@ -26,7 +26,10 @@ export interface PendingBan {
 }
 
 export function isOpenAt(kind: ArcKind, epochS: number): boolean {
-  return kind.isOpen && !(kind.closedDuring && isDuring(kind.closedDuring, secondOfWeek(epochS, kind.utcOffsetMin)));
+  return (
+    kind.isOpen &&
+    !(kind.closedDuring && isDuring(kind.closedDuring, secondOfWeek(epochS, kind.utcOffsetMin)))
+  );
 }
 
 /** The traffic code forbids turning round on bridges and in tunnels, and highways have their retornos. */
@@ -85,10 +88,13 @@ export class Junction {
       else if (slot === backSlot) delaysS[slot] = UTURN_DELAY_S;
       else {
         isDeadEnd = false;
-        const angleDeg = (((bearings[firstIndex + slot] - bearings[firstIndex + backSlot]) & 255) - 128) * BEARING_STEP_DEG;
+        const angleDeg =
+          (((bearings[firstIndex + slot] - bearings[firstIndex + backSlot]) & 255) - 128) * BEARING_STEP_DEG;
         const crossedClass = slot === topSlot ? secondClass : topClass;
         delaysS[slot] =
-          degree > 2 ? turnDelayS(angleDeg, from.classIndex, to.classIndex, crossedClass, from.isLink !== to.isLink) : 0;
+          degree > 2
+            ? turnDelayS(angleDeg, from.classIndex, to.classIndex, crossedClass, from.isLink !== to.isLink)
+            : 0;
       }
     }
     if (!isDeadEnd && (degree < 3 || !allowsUturn(from))) delaysS[backSlot] = NO_ENTRY;
@@ -101,7 +107,10 @@ export class Junction {
   pendingAfter(slot: number): PendingBan[] | undefined {
     if (!this.pending) return undefined;
     const carried = this.pending
-      .filter(({ ban, nextIndex }) => ban.arcs[nextIndex] === this.firstArc + slot && nextIndex + 1 < ban.arcs.length)
+      .filter(
+        ({ ban, nextIndex }) =>
+          ban.arcs[nextIndex] === this.firstArc + slot && nextIndex + 1 < ban.arcs.length,
+      )
       .map(({ ban, nextIndex }) => ({ ban, nextIndex: nextIndex + 1 }));
     return carried.length > 0 ? carried : undefined;
   }
@@ -111,7 +120,8 @@ export class Junction {
     this.pending = [...(this.pending ?? []), ...started];
     for (const { ban, nextIndex } of this.pending) {
       const isLast = nextIndex === ban.arcs.length - 1;
-      if (isLast && (!ban.during || isDuring(ban.during, weekS))) this.delaysS[ban.arcs[nextIndex] & SLOT_MASK] = NO_ENTRY;
+      if (isLast && (!ban.during || isDuring(ban.during, weekS)))
+        this.delaysS[ban.arcs[nextIndex] & SLOT_MASK] = NO_ENTRY;
     }
   }
 }

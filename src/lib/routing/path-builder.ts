@@ -1,10 +1,22 @@
-import { bearingAlongDeg, lineLengthM, type MeasuredLine, measureLine, pointsBetween } from "../geo/measured-line";
+import {
+  bearingAlongDeg,
+  lineLengthM,
+  type MeasuredLine,
+  measureLine,
+  pointsBetween,
+} from "../geo/measured-line";
 import { arcIndex, BEARING_STEP_DEG, SLOT_MASK } from "../map-package/road-page";
 import type { Work } from "../map-package/work";
 import { Junction, NO_ENTRY, type PendingBan } from "./junction";
 import type { ArcPath } from "./leg";
 import type { RoadGraph } from "./road-graph";
-import { type Branch, type PathSegment, type RoadFeature, type RoadPath, segmentDurationS } from "./road-path";
+import {
+  type Branch,
+  type PathSegment,
+  type RoadFeature,
+  type RoadPath,
+  segmentDurationS,
+} from "./road-path";
 import { jamDelayS } from "./trip-costs";
 
 const ARCS_PER_SLICE = 256;
@@ -13,13 +25,18 @@ const UNDRIVEN_M = 0.5;
 
 function withoutUndrivenEnds(graph: RoadGraph, path: ArcPath): ArcPath {
   let { arcs, startShare, endShare } = path;
-  if (arcs.length > 1 && (1 - startShare) * graph.lengthM(arcs[0]) < UNDRIVEN_M) [arcs, startShare] = [arcs.slice(1), 0];
-  if (arcs.length > 1 && endShare * graph.lengthM(arcs[arcs.length - 1]) < UNDRIVEN_M) [arcs, endShare] = [arcs.slice(0, -1), 1];
+  if (arcs.length > 1 && (1 - startShare) * graph.lengthM(arcs[0]) < UNDRIVEN_M)
+    [arcs, startShare] = [arcs.slice(1), 0];
+  if (arcs.length > 1 && endShare * graph.lengthM(arcs[arcs.length - 1]) < UNDRIVEN_M)
+    [arcs, endShare] = [arcs.slice(0, -1), 1];
   return { ...path, arcs, startShare, endShare };
 }
 
 /** The path's line, and the index of each arc's last point on it. */
-function* traceLine(graph: RoadGraph, { arcs, startShare, endShare }: ArcPath): Work<[MeasuredLine, number[]]> {
+function* traceLine(
+  graph: RoadGraph,
+  { arcs, startShare, endShare }: ArcPath,
+): Work<[MeasuredLine, number[]]> {
   const lats: number[] = [];
   const lons: number[] = [];
   const lastPoints: number[] = [];
@@ -28,7 +45,11 @@ function* traceLine(graph: RoadGraph, { arcs, startShare, endShare }: ArcPath): 
     if (i === 0 || i === last) {
       const line = graph.line(arcs[i]);
       const lengthM = lineLengthM(line);
-      const points = pointsBetween(line, i === 0 ? startShare * lengthM : 0, i === last ? endShare * lengthM : lengthM);
+      const points = pointsBetween(
+        line,
+        i === 0 ? startShare * lengthM : 0,
+        i === last ? endShare * lengthM : lengthM,
+      );
       for (const point of points.slice(i === 0 ? 0 : 1)) {
         lats.push(point.lat);
         lons.push(point.lon);
@@ -105,7 +126,8 @@ export function* buildRoadPath(graph: RoadGraph, found: ArcPath, departAtMs: num
     segments.push(segment);
 
     junction.arriveBy(arc, departS + elapsedS, pending);
-    segment.endBearingDeg = (junction.page.bearings[junction.firstIndex + junction.backSlot] ^ 128) * BEARING_STEP_DEG;
+    segment.endBearingDeg =
+      (junction.page.bearings[junction.firstIndex + junction.backSlot] ^ 128) * BEARING_STEP_DEG;
     if (isLast) break;
     const slot = arcs[i + 1] & SLOT_MASK;
     segment.branches = branchesOf(graph, junction, slot);
@@ -119,5 +141,13 @@ export function* buildRoadPath(graph: RoadGraph, found: ArcPath, departAtMs: num
   // The stored bearings are those at an arc's nodes, which a cut arc does not reach.
   if (first.lengthM > 0) first.startBearingDeg = bearingAlongDeg(line, 0);
   if (last.lengthM > 0) last.endBearingDeg = bearingAlongDeg(line, lineLengthM(line));
-  return { departAtMs, line, segments, features, distanceM: lineLengthM(line), durationS: elapsedS, trafficDelayS };
+  return {
+    departAtMs,
+    line,
+    segments,
+    features,
+    distanceM: lineLengthM(line),
+    durationS: elapsedS,
+    trafficDelayS,
+  };
 }

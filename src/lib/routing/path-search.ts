@@ -21,7 +21,8 @@ const MAX_LABELS = 1_000_000;
 const REACHES_S = Float32Array.from({ length: 256 }, (_, steps) => REACH_BASE ** steps);
 
 /** With no path, the arcs that are cut off together with the leg's start or its end. */
-export type SearchOutcome = { path: ArcPath } | { path?: undefined; cutOff: "start" | "end"; arcs: ReadonlySet<number> };
+export type SearchOutcome =
+  { path: ArcPath } | { path?: undefined; cutOff: "start" | "end"; arcs: ReadonlySet<number> };
 
 /** Time-dependent A* over arcs. Every rule of the road applies here; the guide only orders the queue. */
 export class PathSearch {
@@ -56,7 +57,8 @@ export class PathSearch {
       const last = this.searchSlice();
       if (last !== NO_LABEL) TUNE.labels = labels.arcs.length;
       if (last !== NO_LABEL) return { path: this.pathTo(last) };
-      if (enclosure.provesEnclosed(ENCLOSURE_STEPS_PER_SLICE)) return { cutOff: "end", arcs: enclosure.inside };
+      if (enclosure.provesEnclosed(ENCLOSURE_STEPS_PER_SLICE))
+        return { cutOff: "end", arcs: enclosure.inside };
     }
     return { cutOff: "start", arcs: new Set(labels.arcs.slice(1)) };
   }
@@ -78,7 +80,13 @@ export class PathSearch {
       const lengthM = graph.lengthM(arc);
       const timeS = costs.timeS(kind, lengthM, 1 - share, true, leg.departS);
       const costS = penaltyS + timeS + (1 - share) * costs.penaltyS(kind, lengthM);
-      this.labels.add(arc, NO_LABEL, costS, timeS, costS + TUNE.weight * this.estimates.costS(graph.head(arc)));
+      this.labels.add(
+        arc,
+        NO_LABEL,
+        costS,
+        timeS,
+        costS + TUNE.weight * this.estimates.costS(graph.head(arc)),
+      );
       for (const end of leg.ends) {
         if (end.arc === arc && end.share >= share) this.addEnd(end, end.share - share, NO_LABEL, penaltyS, 0);
       }
@@ -101,7 +109,11 @@ export class PathSearch {
     const { departS } = this.leg;
     const arrivedS = timesS[label];
     const spentS = costsS[label];
-    junction.arriveBy(labels.arcs[label], departS + arrivedS, pendingBans.size > 0 ? pendingBans.get(label) : undefined);
+    junction.arriveBy(
+      labels.arcs[label],
+      departS + arrivedS,
+      pendingBans.size > 0 ? pendingBans.get(label) : undefined,
+    );
     const { page, firstArc, firstIndex, degree, delaysS, kinds, backSlot } = junction;
     const node = firstArc >> SLOT_BITS;
     const firstCell = bestByArc.startOf(page.id, page.links.length) + firstIndex;
@@ -115,10 +127,13 @@ export class PathSearch {
       const enteredS = arrivedS + turnS;
       const enteredCostS = spentS + turnS + (slot === backSlot ? UTURN_PENALTY_S : 0);
       if (isEndJunction) {
-        for (const end of this.leg.ends) if (end.arc === arc) this.addEnd(end, end.share, label, enteredCostS, enteredS);
+        for (const end of this.leg.ends)
+          if (end.arc === arc) this.addEnd(end, end.share, label, enteredCostS, enteredS);
       }
       const pending = junction.pendingAfter(slot);
-      const rival = pending ? (this.bestByBanState.get(banState(pending)) ?? NO_LABEL) : bestByArc.values[firstCell + slot];
+      const rival = pending
+        ? (this.bestByBanState.get(banState(pending)) ?? NO_LABEL)
+        : bestByArc.values[firstCell + slot];
       if (costsS[rival] <= enteredCostS) continue;
 
       const kind = kinds[slot];
@@ -151,7 +166,13 @@ export class PathSearch {
     const end = this.endsByLabel.get(last) as ArcSpot;
     const arcs = labels.trail(last).map((label) => (label === last ? end.arc : labels.arcs[label]));
     const start = this.leg.starts.find(({ arc }) => arc === arcs[0]) as ArcSpot;
-    return { arcs, startShare: start.share, endShare: end.share, timeS: labels.timesS[last], costS: labels.costsS[last] };
+    return {
+      arcs,
+      startShare: start.share,
+      endShare: end.share,
+      timeS: labels.timesS[last],
+      costS: labels.costsS[last],
+    };
   }
 }
 

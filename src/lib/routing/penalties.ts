@@ -19,7 +19,10 @@ export const UTURN_PENALTY_S = 150;
 export const TURN_BACK_PENALTY_S = 600;
 
 export function tollPenaltyS(kind: ArcKind, lengthM: number): number {
-  return (kind.isToll ? lengthM * TOLL_PENALTY_S_PER_M : 0) + (kind.endFeature === "tollBooth" ? TOLL_BOOTH_PENALTY_S : 0);
+  return (
+    (kind.isToll ? lengthM * TOLL_PENALTY_S_PER_M : 0) +
+    (kind.endFeature === "tollBooth" ? TOLL_BOOTH_PENALTY_S : 0)
+  );
 }
 
 export function unpavedPenaltyS(kind: ArcKind, lengthM: number): number {

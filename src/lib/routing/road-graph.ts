@@ -48,7 +48,14 @@ export class RoadGraph {
 
   constructor(
     readonly store: RoadStore,
-    readonly edits: GraphEdits = { byPage: new Map(), addedPages: [], outgrownPages: [], addedKinds: [], shapes: new Map(), speedUps: [] },
+    readonly edits: GraphEdits = {
+      byPage: new Map(),
+      addedPages: [],
+      outgrownPages: [],
+      addedKinds: [],
+      shapes: new Map(),
+      speedUps: [],
+    },
   ) {
     this.pages = new Array<RoadPage | undefined>(store.pageCount).fill(undefined);
     this.kinds = new Array<ArcKind | undefined>(store.kindCount).fill(undefined);
@@ -95,7 +102,10 @@ export class RoadGraph {
   }
 
   roadAt(page: RoadPage, index: number): ArcRoad {
-    return (page.roads[page.styles[index]] ??= readArcRoad(this.kindAt(page, index), this.textsAt(page, index)));
+    return (page.roads[page.styles[index]] ??= readArcRoad(
+      this.kindAt(page, index),
+      this.textsAt(page, index),
+    ));
   }
 
   kind(arc: number): ArcKind {

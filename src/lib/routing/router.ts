@@ -69,7 +69,14 @@ export class Router {
     return edgesNear(graph, point, radiusM).map(({ arc: forward, lat, lon, offsetM, bearingDeg }) => {
       const arc = graph.kind(forward).isOpen ? forward : graph.twin(forward);
       const turnDeg = arc === forward ? 0 : 180;
-      return { lat, lon, offsetM, bearingDeg: (bearingDeg + turnDeg) % 360, segmentId: graph.segmentId(arc), road: graph.road(arc) };
+      return {
+        lat,
+        lon,
+        offsetM,
+        bearingDeg: (bearingDeg + turnDeg) % 360,
+        segmentId: graph.segmentId(arc),
+        road: graph.road(arc),
+      };
     });
   }
 

@@ -43,18 +43,32 @@ interface Candidate extends ArcSpot {
 }
 
 function scoreOf(offsetM: number, kind: ArcKind, offHeadingDeg: number | undefined): number {
-  if (offHeadingDeg !== undefined) return offsetM + (CROSSWISE_M * Math.max(0, offHeadingDeg - HEADING_TOLERANCE_DEG)) / 65;
-  const forbidsStopping = kind.classIndex === MOTORWAY || kind.classIndex === FERRY || kind.isTunnel || kind.isBridge;
+  if (offHeadingDeg !== undefined)
+    return offsetM + (CROSSWISE_M * Math.max(0, offHeadingDeg - HEADING_TOLERANCE_DEG)) / 65;
+  const forbidsStopping =
+    kind.classIndex === MOTORWAY || kind.classIndex === FERRY || kind.isTunnel || kind.isBridge;
   return forbidsStopping && offsetM > ON_ROAD_M ? offsetM * NO_STOPPING.factor + NO_STOPPING.extraM : offsetM;
 }
 
-function candidatesWithin(graph: RoadGraph, { point, headingDeg, accepts }: SnapRequest, radiusM: number): Candidate[] {
+function candidatesWithin(
+  graph: RoadGraph,
+  { point, headingDeg, accepts }: SnapRequest,
+  radiusM: number,
+): Candidate[] {
   const candidates: Candidate[] = [];
   const consider = (hit: EdgeHit, arc: number, share: number, bearingDeg: number): void => {
     const kind = graph.kind(arc);
     if (!kind.isOpen || (accepts && !accepts(arc, kind))) return;
-    const offHeadingDeg = headingDeg === undefined ? undefined : Math.abs(turnAngleDeg(headingDeg, bearingDeg));
-    candidates.push({ hit, arc, share, kind, offHeadingDeg: offHeadingDeg ?? 0, scoreM: scoreOf(hit.offsetM, kind, offHeadingDeg) });
+    const offHeadingDeg =
+      headingDeg === undefined ? undefined : Math.abs(turnAngleDeg(headingDeg, bearingDeg));
+    candidates.push({
+      hit,
+      arc,
+      share,
+      kind,
+      offHeadingDeg: offHeadingDeg ?? 0,
+      scoreM: scoreOf(hit.offsetM, kind, offHeadingDeg),
+    });
   };
   for (const hit of edgesNear(graph, point, radiusM)) {
     consider(hit, hit.arc, hit.share, hit.bearingDeg);
@@ -70,7 +84,9 @@ export function snap(graph: RoadGraph, request: SnapRequest): Snap | undefined {
     // A better score may still lie outside the circle.
     if (!best || (best.scoreM > radiusM && radiusM < MAX_SNAP_M)) continue;
     const isMoving = request.headingDeg !== undefined;
-    const chosen = candidates.filter(({ hit, scoreM }) => hit === best.hit || (!isMoving && scoreM <= best.scoreM + TIE_M));
+    const chosen = candidates.filter(
+      ({ hit, scoreM }) => hit === best.hit || (!isMoving && scoreM <= best.scoreM + TIE_M),
+    );
     return {
       spots: chosen.map(({ arc, share, offHeadingDeg }) => ({
         arc,

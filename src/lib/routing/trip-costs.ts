@@ -22,7 +22,10 @@ export class TripCosts {
   timeS(kind: ArcKind, lengthM: number, share: number, reachesEnd: boolean, epochS: number): number {
     const delayS = (reachesEnd ? kind.delayS : 0) + (kind.jams ? share * jamDelayS(kind, epochS) : 0);
     const profile = this.graph.store.profile(kind.profileId);
-    return delayS + driveTimeS((share * lengthM * 3.6) / kind.freeFlowKmh, profile, epochS + delayS, kind.utcOffsetMin);
+    return (
+      delayS +
+      driveTimeS((share * lengthM * 3.6) / kind.freeFlowKmh, profile, epochS + delayS, kind.utcOffsetMin)
+    );
   }
 
   /** Counts against a route without delaying the car. */

@@ -19,7 +19,10 @@ function changeLimit(graph: RoadGraph, run: readonly number[], limitKmh: number,
   let isFaster = false;
   for (const arc of run) {
     const { speedLimitKmh, freeFlowKmh, isUnpaved, isOpen } = graph.kind(arc);
-    const scaledKmh = speedLimitKmh > 0 && !isUnpaved ? (freeFlowKmh * limitKmh) / speedLimitKmh : Math.min(freeFlowKmh, LIMIT_SHARE * limitKmh);
+    const scaledKmh =
+      speedLimitKmh > 0 && !isUnpaved
+        ? (freeFlowKmh * limitKmh) / speedLimitKmh
+        : Math.min(freeFlowKmh, LIMIT_SHARE * limitKmh);
     isFaster ||= isOpen && scaledKmh > freeFlowKmh;
     restyleArc(graph, arc, { speedLimitKmh: limitKmh, freeFlowKmh: scaledKmh });
   }
@@ -31,15 +34,25 @@ function changeTurn(graph: RoadGraph, run: readonly number[], restriction: "no" 
   const joints = run
     .slice(1)
     .map((to, i) => ({ from: run[i], to, bendDeg: graph.bendDeg(run[i], to) }))
-    .filter(({ from, to }) => graph.head(from) === to >> SLOT_BITS && graph.arcsLeaving(to >> SLOT_BITS).length > 2);
+    .filter(
+      ({ from, to }) => graph.head(from) === to >> SLOT_BITS && graph.arcsLeaving(to >> SLOT_BITS).length > 2,
+    );
   if (joints.length === 0) return;
   const { from, to } = joints.reduce((a, b) => (b.bendDeg > a.bendDeg ? b : a));
   const others = graph.bansStartingWith(from).filter(({ arcs }) => arcs.length > 2 || arcs[1] !== to);
-  const banned = { no: [to], allow: [], only: graph.arcsLeaving(to >> SLOT_BITS).filter((arc) => arc !== to) }[restriction];
+  const banned = {
+    no: [to],
+    allow: [],
+    only: graph.arcsLeaving(to >> SLOT_BITS).filter((arc) => arc !== to),
+  }[restriction];
   setBans(graph, from, [...others, ...banned.map((arc) => ({ arcs: [from, arc] }))]);
 }
 
-function applyChange(graph: RoadGraph, change: MapChange, openHours: Map<number, readonly WeekSpan[] | undefined>): void {
+function applyChange(
+  graph: RoadGraph,
+  change: MapChange,
+  openHours: Map<number, readonly WeekSpan[] | undefined>,
+): void {
   const points = pointsOf(change);
   if (change.type === "newRoad") return addNewRoad(graph, change, points);
   const run = points.length > 1 ? arcsAlong(graph, points) : [arcAtPoint(graph, points[0]) ?? []].flat();
@@ -82,7 +95,9 @@ function isSegmentOf(graph: RoadGraph, segmentId: number): boolean {
 
 export function* applyIncidents(graph: RoadGraph, incidents: readonly TrafficIncident[]): Work<void> {
   for (const { segmentIds, delayS, validUntil } of incidents) {
-    const arcs = [...new Set(segmentIds.map(Number))].filter((id) => isSegmentOf(graph, id)).map((id) => graph.arcOfSegment(id));
+    const arcs = [...new Set(segmentIds.map(Number))]
+      .filter((id) => isSegmentOf(graph, id))
+      .map((id) => graph.arcOfSegment(id));
     const totalM = arcs.reduce((sum, arc) => sum + graph.lengthM(arc), 0);
     for (const arc of arcs) {
       const jam = { delayS: (delayS * graph.lengthM(arc)) / totalM, untilS: Date.parse(validUntil) / 1000 };

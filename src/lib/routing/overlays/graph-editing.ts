@@ -1,6 +1,14 @@
 import { type ArcKind, type ArcTexts, storeArcTexts } from "../../map-package/arc-kind";
 import type { Column } from "../../map-package/columns";
-import { arcIndex, NODE_BITS, pageBans, pageTexts, type RoadPage, SLOT_BITS, type TurnBan } from "../../map-package/road-page";
+import {
+  arcIndex,
+  NODE_BITS,
+  pageBans,
+  pageTexts,
+  type RoadPage,
+  SLOT_BITS,
+  type TurnBan,
+} from "../../map-package/road-page";
 import type { RoadGraph } from "../road-graph";
 
 export const pageIdOfArc = (arc: number): number => arc >> (SLOT_BITS + NODE_BITS);

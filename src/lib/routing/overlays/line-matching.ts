@@ -1,5 +1,11 @@
 import { type LatLon, turnAngleDeg } from "../../geo/coordinates";
-import { bearingAlongDeg, lineLengthM, lineThrough, pointAlong, projectOnLine } from "../../geo/measured-line";
+import {
+  bearingAlongDeg,
+  lineLengthM,
+  lineThrough,
+  pointAlong,
+  projectOnLine,
+} from "../../geo/measured-line";
 import { SLOT_BITS } from "../../map-package/road-page";
 import { edgesNear } from "../nearby-edges";
 import type { RoadGraph } from "../road-graph";
@@ -19,7 +25,13 @@ export function arcAtPoint(graph: RoadGraph, point: LatLon): number | undefined 
 }
 
 /** The arcs between two nodes, if a few that keep to the line join them. */
-function bridge(graph: RoadGraph, from: number, to: number, isOnLine: (node: number) => boolean, depth: number): number[] | undefined {
+function bridge(
+  graph: RoadGraph,
+  from: number,
+  to: number,
+  isOnLine: (node: number) => boolean,
+  depth: number,
+): number[] | undefined {
   if (from === to) return [];
   if (depth === 0) return undefined;
   for (const arc of graph.arcsLeaving(from)) {

@@ -31,7 +31,13 @@ const JOIN_RADIUS_M = 60;
 /** An end this near a junction joins there, and cuts no road. */
 const AT_JUNCTION_M = 12;
 const RISE_UNIT_S = 0.1;
-const NEW_ROAD_KMH: Partial<Record<RoadClass, number>> = { motorway: 90, trunk: 65, primary: 50, secondary: 42, tertiary: 35 };
+const NEW_ROAD_KMH: Partial<Record<RoadClass, number>> = {
+  motorway: 90,
+  trunk: 65,
+  primary: 50,
+  secondary: 42,
+  tertiary: 35,
+};
 const STREET_KMH = 25;
 const UNPAVED_KMH = 35;
 export const LIMIT_SHARE = 0.8;
@@ -39,7 +45,12 @@ export const LIMIT_SHARE = 0.8;
 type NewRoad = Extract<MapChange, { type: "newRoad" }>;
 
 /** Adds a node in a page of its own, below the given neighbours in the hierarchy. */
-function addNode(graph: RoadGraph, at: LatLon, radiusM: number, rises: { node: number; flag: number; timeS: number }[]): number {
+function addNode(
+  graph: RoadGraph,
+  at: LatLon,
+  radiusM: number,
+  rises: { node: number; flag: number; timeS: number }[],
+): number {
   const id = graph.pageCount;
   const columns = emptyPageColumns();
   Object.assign(columns, { nodeLats: [0], nodeLons: [0], reaches: [255], firstRises: [0, rises.length] });
@@ -47,9 +58,15 @@ function addNode(graph: RoadGraph, at: LatLon, radiusM: number, rises: { node: n
     columns.foreignNodes.push(node);
     columns.rises.push(((NODES_PER_PAGE + i) << RISE_FLAG_BITS) | flag);
     columns.riseTimes.push(Math.round(timeS / RISE_UNIT_S));
-    for (const column of [columns.riseRushes, columns.riseTolls, columns.riseUnpaveds, columns.riseGates]) column.push(0);
+    for (const column of [columns.riseRushes, columns.riseTolls, columns.riseUnpaveds, columns.riseGates])
+      column.push(0);
   });
-  const header = { cornerLat: latToUnits(at.lat), cornerLon: lonToUnits(at.lon), utcOffsetMin: 0, riseUnitS: RISE_UNIT_S };
+  const header = {
+    cornerLat: latToUnits(at.lat),
+    cornerLon: lonToUnits(at.lon),
+    utcOffsetMin: 0,
+    riseUnitS: RISE_UNIT_S,
+  };
   const stored = storePage(header, columns, [], []);
   graph.edits.addedPages.push(() => ({ ...readPage(id, stored), firstArcs: new Uint32Array(2) }));
   graph.edits.outgrownPages.push({ id, center: at, radiusM });
@@ -63,7 +80,9 @@ function addSlot(graph: RoadGraph, node: number): number {
     const next = (node & NODE_MASK) + 1;
     const [index, arcCount] = [page.firstArcs[next], page.links.length];
     for (const name of ["links", "bearings", "lengthsDm", "styles"] as const) {
-      page[name] = withValue(page[name], arcCount, arcCount, 0).copyWithin(index + 1, index).fill(0, index, index + 1);
+      page[name] = withValue(page[name], arcCount, arcCount, 0)
+        .copyWithin(index + 1, index)
+        .fill(0, index, index + 1);
     }
     page.firstArcs = Uint32Array.from(page.firstArcs, (first, i) => (i >= next ? first + 1 : first));
   });
@@ -71,7 +90,13 @@ function addSlot(graph: RoadGraph, node: number): number {
 }
 
 /** Makes two arcs each other's twins, along the given points. */
-function joinArcs(graph: RoadGraph, arcs: [number, number], points: readonly LatLon[], kinds: ArcKind[], texts: string[]): void {
+function joinArcs(
+  graph: RoadGraph,
+  arcs: [number, number],
+  points: readonly LatLon[],
+  kinds: ArcKind[],
+  texts: string[],
+): void {
   graph.edits.shapes.set(arcs[0], points.slice(1, -1));
   arcs.forEach((arc, side) => {
     const twin = arcs[1 - side];
@@ -85,7 +110,12 @@ function joinArcs(graph: RoadGraph, arcs: [number, number], points: readonly Lat
       page.foreignNodes = withValue(page.foreignNodes, foreign, foreign, twin >> SLOT_BITS);
       page.links = withValue(page.links, arcCount, index, (link << LINK_FLAG_BITS) | flags);
       page.bearings = withValue(page.bearings, arcCount, index, storeBearing(line));
-      page.lengthsDm = withValue(page.lengthsDm, arcCount, index, Math.max(1, Math.round(10 * lineLengthM(line))));
+      page.lengthsDm = withValue(
+        page.lengthsDm,
+        arcCount,
+        index,
+        Math.max(1, Math.round(10 * lineLengthM(line))),
+      );
       setStyle(page, index, kindId, texts[side]);
     });
   });
@@ -103,19 +133,30 @@ function splitEdge(graph: RoadGraph, forward: number, alongM: number, radiusM: n
   const rises = arcs.flatMap((arc, side) =>
     [RISE_DOWN, RISE_UP].flatMap((flag) => {
       const kind = kinds[flag === RISE_DOWN ? side : 1 - side];
-      return kind.isOpen ? [{ node: arc >> SLOT_BITS, flag, timeS: (3.6 * lengthsM[side]) / kind.freeFlowKmh }] : [];
+      return kind.isOpen
+        ? [{ node: arc >> SLOT_BITS, flag, timeS: (3.6 * lengthsM[side]) / kind.freeFlowKmh }]
+        : [];
     }),
   );
   const node = addNode(graph, halves[1][0], Math.max(radiusM, lengthsM[1]), rises);
   const onward = [addSlot(graph, node), addSlot(graph, node)];
-  const [plainForward, plainBack] = kinds.map((kind) => ({ ...kind, endFeature: undefined, delayS: 0, gateCount: 0 }));
+  const [plainForward, plainBack] = kinds.map((kind) => ({
+    ...kind,
+    endFeature: undefined,
+    delayS: 0,
+    gateCount: 0,
+  }));
   joinArcs(graph, [arcs[0], onward[1]], halves[0], [plainForward, kinds[1]], texts);
   joinArcs(graph, [onward[0], arcs[1]], halves[1], [kinds[0], plainBack], texts);
   // A ban at either junction now starts with the piece that reaches it.
   bans.forEach((list, side) => {
     if (list.length === 0) return;
     setBans(graph, arcs[side], []);
-    setBans(graph, onward[side], list.map((ban) => ({ ...ban, arcs: [onward[side], ...ban.arcs.slice(1)] })));
+    setBans(
+      graph,
+      onward[side],
+      list.map((ban) => ({ ...ban, arcs: [onward[side], ...ban.arcs.slice(1)] })),
+    );
   });
   return node;
 }
@@ -125,7 +166,9 @@ function nodeToJoin(graph: RoadGraph, point: LatLon, radiusM: number): number | 
   if (!hit) return undefined;
   const nearest = hit.share < 0.5 ? hit.arc >> SLOT_BITS : graph.head(hit.arc);
   const hasRoom = graph.arcsLeaving(nearest).length < SLOT_MASK;
-  return hasRoom && distanceM(graph.position(nearest), hit) < AT_JUNCTION_M ? nearest : splitEdge(graph, hit.arc, hit.alongM, radiusM);
+  return hasRoom && distanceM(graph.position(nearest), hit) < AT_JUNCTION_M
+    ? nearest
+    : splitEdge(graph, hit.arc, hit.alongM, radiusM);
 }
 
 function kindsFor({ attrs }: NewRoad, neighbour: ArcKind): ArcKind[] {
@@ -133,8 +176,25 @@ function kindsFor({ attrs }: NewRoad, neighbour: ArcKind): ArcKind[] {
   const usualKmh = attrs.limitKmh ? LIMIT_SHARE * attrs.limitKmh : (NEW_ROAD_KMH[roadClass] ?? STREET_KMH);
   const freeFlowKmh = Math.min(usualKmh, attrs.unpaved ? UNPAVED_KMH : Infinity);
   const { profileId, utcOffsetMin, network } = neighbour;
-  const plain = readArcKind([0, ROAD_CLASSES.indexOf(roadClass), attrs.limitKmh ?? 0, 0, freeFlowKmh, profileId, utcOffsetMin, 0, 0, network, 0]);
-  return [true, !attrs.oneWay].map((isOpen) => ({ ...plain, isOpen, isOneWay: !!attrs.oneWay, isUnpaved: !!attrs.unpaved }));
+  const plain = readArcKind([
+    0,
+    ROAD_CLASSES.indexOf(roadClass),
+    attrs.limitKmh ?? 0,
+    0,
+    freeFlowKmh,
+    profileId,
+    utcOffsetMin,
+    0,
+    0,
+    network,
+    0,
+  ]);
+  return [true, !attrs.oneWay].map((isOpen) => ({
+    ...plain,
+    isOpen,
+    isOneWay: !!attrs.oneWay,
+    isUnpaved: !!attrs.unpaved,
+  }));
 }
 
 /** Joins a road to the nearest road at each end. An end with none nearby is a dead end. */
@@ -146,11 +206,16 @@ export function addNewRoad(graph: RoadGraph, change: NewRoad, points: readonly L
   if (anchor === undefined || joined[0] === joined[1]) return;
   const kinds = kindsFor(change, graph.kind(anchor << SLOT_BITS));
   const timeS = (3.6 * radiusM) / kinds[0].freeFlowKmh;
-  const nodes = joined.map((node, end) => node ?? addNode(graph, tips[end], radiusM, [{ node: anchor, flag: RISE_UP | RISE_DOWN, timeS }]));
+  const nodes = joined.map(
+    (node, end) =>
+      node ?? addNode(graph, tips[end], radiusM, [{ node: anchor, flag: RISE_UP | RISE_DOWN, timeS }]),
+  );
   const arcs: [number, number] = [addSlot(graph, nodes[0]), addSlot(graph, nodes[1])];
   const texts = storeArcTexts({ name: change.attrs.name });
   const path = [graph.position(nodes[0]), ...points.slice(1, -1), graph.position(nodes[1])];
   joinArcs(graph, arcs, path, kinds, [texts, texts]);
   graph.edits.outgrownPages.push({ id: nodes[0] >> NODE_BITS, center: path[0], radiusM });
-  arcs.forEach((arc, side) => kinds[side].isOpen && graph.edits.speedUps.push({ arcs: [arc], point: tips[side] }));
+  arcs.forEach(
+    (arc, side) => kinds[side].isOpen && graph.edits.speedUps.push({ arcs: [arc], point: tips[side] }),
+  );
 }
