@@ -25,7 +25,7 @@ export function writeRoadTables(compiled: CompiledRoads, { output, progress }: B
     const builder = new PageBuilder(compiled, id);
     insertPage.run({ id, ...builder.build() });
     if (id < roadPageCount) boxes.add(...builder.box);
-    progress("writing roads", (id + 1) / pageCount);
+    progress("Writing roads", (id + 1) / pageCount);
   }
   boxes.finish();
 

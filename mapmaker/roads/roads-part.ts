@@ -11,13 +11,13 @@ class RoadsPart extends RoadCollector implements PackagePart {
   async write(): Promise<void> {
     const { context } = this;
     const measuredSpeeds = context.speedsFile ? await readMeasuredSpeeds(context.speedsFile) : undefined;
-    context.progress("joining roads", 0);
+    context.progress("Joining roads", 0);
     const topology = buildTopology(this, context);
     const bans = compileTurnBans(this, topology, context);
-    context.progress("joining roads", 0.3);
+    context.progress("Joining roads", 0.3);
     const arcs = assignArcKinds(this, topology, bans, measuredSpeeds);
     const hierarchy = buildHierarchy(topology, arcs, (doneShare) =>
-      context.progress("ranking roads", doneShare),
+      context.progress("Ranking roads", doneShare),
     );
     writeRoadTables({ roads: this, topology, arcs, bans, hierarchy }, context);
   }

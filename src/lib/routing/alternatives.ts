@@ -13,8 +13,9 @@ const MAX_SHARED_SHARE = 0.7;
 const MIN_PLATEAU_SHARE = 0.15;
 const PLATEAU_TOLERANCE = 0.002;
 /** Bounds on the work: arcs walked to judge candidates, and real searches. */
-const MAX_WALKED_ARCS = 25_000;
+const MAX_WALKED_ARCS = 15_000;
 const MAX_SEARCHES = 4;
+const SHORT_ROUTE_NODES = 60;
 
 interface Detour {
   viaArc: number;
@@ -65,40 +66,53 @@ function* findDetours(costs: TripCosts, fastest: ArcPath, departS: number): Work
   const toEnd = new CostEstimates(costs, "end", arrivalS, [{ node: last, costS: 0, timeS: 0 }]);
   const throughS = (node: number): number => fromStart.costS(node) + toEnd.costS(node);
   const bestS = throughS(first);
-  const candidates: number[] = [];
-  for (const storedId of [...fromStart.climbed, ...toEnd.climbed]) {
-    if (throughS(storedId) <= bestS + MAX_SLOWER_SHARE * fastest.timeS) candidates.push(storedId);
+  const isNear = (costS: number): boolean => costS <= bestS + MAX_SLOWER_SHARE * fastest.timeS;
+  const arcS = (arc: number): number => costs.arcCostS(arc, departS + fromStart.timeS(arc >> SLOT_BITS));
+  const taken = new Set(fastest.arcs);
+  const candidates: { viaArc: number; viaS: number }[] = [];
+  // A short route also tries each of its side roads, which may lie below the climbs.
+  const sideNodes = alongM.size <= SHORT_ROUTE_NODES ? [...alongM.keys()] : [];
+  for (const storedId of [...fromStart.climbed, ...toEnd.climbed, ...sideNodes]) {
     yield;
+    if (!isNear(throughS(storedId))) continue;
+    const node = graph.roadNode(storedId);
+    const exits = graph
+      .arcsLeaving(node)
+      .filter((arc) => graph.kind(arc).isOpen && !taken.has(arc) && !taken.has(graph.twin(arc)))
+      .map((viaArc) => ({
+        viaArc,
+        viaS: fromStart.costS(node) + arcS(viaArc) + toEnd.costS(graph.head(viaArc)),
+      }))
+      .sort((a, b) => a.viaS - b.viaS);
+    if (exits.length > 0 && isNear(exits[0].viaS)) candidates.push(exits[0]);
   }
 
   const detours: Detour[] = [];
   const judged = new Set<number>();
   let walkedArcs = 0;
-  for (const storedId of candidates.sort((a, b) => throughS(a) - throughS(b))) {
-    const via = graph.roadNode(storedId);
-    if (alongM.has(via) || judged.has(via)) continue;
-    judged.add(via);
-    const before = yield* walk(costs, fromStart, true, via, alongM, departS);
-    const after = yield* walk(costs, toEnd, false, via, alongM, arrivalS);
+  for (const { viaArc, viaS } of candidates.sort((a, b) => a.viaS - b.viaS)) {
+    if (judged.has(viaArc)) continue;
+    judged.add(viaArc);
+    const before = yield* walk(costs, fromStart, true, viaArc >> SLOT_BITS, alongM, departS);
+    const after = yield* walk(costs, toEnd, false, graph.head(viaArc), alongM, arrivalS);
     if (!before || !after) continue;
-    const arcs = [...before.map((arc) => graph.twin(arc)).reverse(), ...after];
-    const viaS = throughS(via);
-    const plateau = arcs.filter((arc) =>
-      [arc >> SLOT_BITS, graph.head(arc)].every((node) => throughS(node) > viaS - PLATEAU_TOLERANCE * bestS),
-    );
-    for (const arc of plateau) judged.add(graph.head(arc));
-    const sumM = (list: number[]): number => list.reduce((sum, arc) => sum + graph.lengthM(arc), 0);
+    const arcs = [...before.map((arc) => graph.twin(arc)).reverse(), viaArc, ...after];
+    let [lengthM, plateauM] = [0, 0];
+    for (const arc of arcs) {
+      // The plateau ends partway along an arc, where turning back becomes quicker.
+      const savingS = viaS - Math.min(throughS(arc >> SLOT_BITS), throughS(graph.head(arc)));
+      const isOnPlateau = savingS < PLATEAU_TOLERANCE * bestS;
+      if (isOnPlateau) judged.add(arc);
+      lengthM += graph.lengthM(arc);
+      plateauM += graph.lengthM(arc) * (isOnPlateau ? 1 : Math.max(0, 1 - savingS / arcS(arc)));
+    }
     const bypassedM =
       (alongM.get(graph.head(arcs[arcs.length - 1])) ?? 0) - (alongM.get(arcs[0] >> SLOT_BITS) ?? 0);
     const sharedShare = 1 - bypassedM / totalM;
-    const plateauShare = sumM(plateau) / sumM(arcs);
-    const doublesBack = before[0] === after[0];
+    const plateauShare = plateauM / lengthM;
+    const doublesBack = [before[0], after[0]].some((arc) => arc === viaArc || arc === graph.twin(viaArc));
     if (!doublesBack && sharedShare <= MAX_SHARED_SHARE && plateauShare >= MIN_PLATEAU_SHARE) {
-      detours.push({
-        viaArc: plateau[plateau.length >> 1],
-        arcs,
-        score: (3 * viaS) / bestS + sharedShare - plateauShare / 2,
-      });
+      detours.push({ viaArc, arcs, score: (3 * viaS) / bestS + sharedShare - plateauShare / 2 });
     }
     if ((walkedArcs += arcs.length) > MAX_WALKED_ARCS) break;
     yield;

@@ -1,7 +1,8 @@
 import { distanceM, isOnEarth, type LatLon } from "../geo/coordinates";
-import { SCRAP_NETWORK } from "../map-package/arc-kind";
+import { type ArcKind, SCRAP_NETWORK } from "../map-package/arc-kind";
 import type { Work } from "../map-package/work";
 import { guideFor } from "./guide";
+import { isOpenAt } from "./junction";
 import type { ArcPath, Leg } from "./leg";
 import { PathSearch, type SearchOutcome } from "./path-search";
 import type { RoadGraph } from "./road-graph";
@@ -12,6 +13,7 @@ import type { TripCosts } from "./trip-costs";
 
 /** When closures or bans wall an end in, a road this much further off will do instead. */
 const WALK_AROUND_M = 250;
+const ROAD_MOUTH_M = 10;
 const MAX_ATTEMPTS = 6;
 /** Ends moved by more than this share of the trip would answer another question. */
 const MAX_MOVED_SHARE = 0.5;
@@ -65,8 +67,12 @@ export function* searchLeg(costs: TripCosts, leg: Leg): Work<SearchOutcome> {
 /** The fastest path for a request, from and to the nearest roads that lead there. */
 export function* findPath(costs: TripCosts, request: PathRequest): Work<ArcPath> {
   const { graph } = costs;
+  const departS = request.departAtMs / 1000;
+  // A car on a closed road may drive out of it, but one at its mouth may not drive in.
+  const mayStartOn = (arc: number, kind: ArcKind, share: number): boolean =>
+    isOpenAt(kind, departS) || share * graph.lengthM(arc) > ROAD_MOUTH_M;
   const requests: SnapRequest[] = [
-    { point: request.from, headingDeg: request.headingDeg },
+    { point: request.from, headingDeg: request.headingDeg, accepts: mayStartOn },
     { point: request.to },
   ];
   let snaps = [snapOrRefuse(graph, requests[0], "start"), snapOrRefuse(graph, requests[1], "destination")];
@@ -77,7 +83,7 @@ export function* findPath(costs: TripCosts, request: PathRequest): Work<ArcPath>
     const outcome = yield* searchLeg(costs, {
       starts: snaps[0].spots,
       ends: snaps[1].spots,
-      departS: request.departAtMs / 1000,
+      departS,
     });
     if (outcome.path) return outcome.path;
     yield;
@@ -93,7 +99,7 @@ export function* findPath(costs: TripCosts, request: PathRequest): Work<ArcPath>
     outcome.arcs.forEach((arc) => cutOff[end].add(arc));
     const moved = snap(graph, {
       ...requests[end],
-      accepts: (arc, kind) => kind.network === network && !cutOff[end].has(arc),
+      accepts: (arc, kind) => kind.network === network && isOpenAt(kind, departS) && !cutOff[end].has(arc),
     });
     const allowedM = Math.min(WALK_AROUND_M, MAX_MOVED_SHARE * distanceM(request.from, request.to));
     if (!moved || moved.offsetM - nearest[end].offsetM >= allowedM) break;

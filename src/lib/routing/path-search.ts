@@ -11,7 +11,15 @@ import { UTURN_PENALTY_S } from "./penalties";
 import type { RoadGraph } from "./road-graph";
 import type { TripCosts } from "./trip-costs";
 
-export const TUNE = { weight: 1.02, reachShare: 1, slackS: 120, defer: 0.5, reopen: 1, labels: 0 };
+/** Turns make a route about this much dearer than its estimate. Allowing for that keeps the search narrow. */
+const ESTIMATE_WEIGHT = 1.02;
+/**
+ * A step away from the estimated route, onto a street too minor to matter this far from both ends,
+ * waits in the queue for this share of the excess. It stops a closure from flooding distant towns.
+ */
+const MINOR_STREET = { waitShare: 0.25, graceS: 300, offRouteS: 2 };
+/** A better way to an arc is followed up only if it gains this much. */
+const MIN_GAIN_S = 0.5;
 
 const LABELS_PER_SLICE = 256;
 const ENCLOSURE_STEPS_PER_SLICE = 8;
@@ -55,7 +63,6 @@ export class PathSearch {
     while (labels.queue.length > 0 && labels.arcs.length < MAX_LABELS) {
       yield;
       const last = this.searchSlice();
-      if (last !== NO_LABEL) TUNE.labels = labels.arcs.length;
       if (last !== NO_LABEL) return { path: this.pathTo(last) };
       if (enclosure.provesEnclosed(ENCLOSURE_STEPS_PER_SLICE))
         return { cutOff: "end", arcs: enclosure.inside };
@@ -85,7 +92,7 @@ export class PathSearch {
         NO_LABEL,
         costS,
         timeS,
-        costS + TUNE.weight * this.estimates.costS(graph.head(arc)),
+        costS + ESTIMATE_WEIGHT * this.estimates.costS(graph.head(arc)),
       );
       for (const end of leg.ends) {
         if (end.arc === arc && end.share >= share) this.addEnd(end, end.share - share, NO_LABEL, penaltyS, 0);
@@ -141,16 +148,16 @@ export class PathSearch {
       const driveS = costs.timeS(kind, lengthM, 1, true, departS + enteredS);
       const arcCostS = driveS + costs.penaltyS(kind, lengthM);
       const costS = enteredCostS + arcCostS;
-      if (costsS[rival] <= costS + TUNE.reopen) continue;
+      if (costsS[rival] <= costS + MIN_GAIN_S) continue;
       const head = twinAt(page, firstIndex + slot) >> SLOT_BITS;
       const leftS = estimates.costS(head);
       if (leftS === Infinity) continue;
 
-      let priority = costS + TUNE.weight * leftS;
-      if (arcCostS + leftS > leftHereS + 2) {
+      let priority = costS + ESTIMATE_WEIGHT * leftS;
+      if (arcCostS + leftS > leftHereS + MINOR_STREET.offRouteS) {
         const reachS = REACHES_S[graph.page(head >> NODE_BITS).reaches[head & NODE_MASK]];
-        const beyondS = Math.min(arrivedS, leftS) - TUNE.reachShare * reachS - TUNE.slackS;
-        if (beyondS > 0) priority += TUNE.defer * beyondS;
+        const beyondS = Math.min(arrivedS, leftS) - reachS - MINOR_STREET.graceS;
+        if (beyondS > 0) priority += MINOR_STREET.waitShare * beyondS;
       }
       timesS[rival] = -1;
       const next = labels.add(arc, label, costS, enteredS + driveS, priority);

@@ -32,7 +32,7 @@ export interface SnapRequest {
   point: LatLon;
   /** Given for a moving car, which is on a road rather than beside one. */
   headingDeg?: number;
-  accepts?(arc: number, kind: ArcKind): boolean;
+  accepts?(arc: number, kind: ArcKind, share: number): boolean;
 }
 
 interface Candidate extends ArcSpot {
@@ -58,7 +58,7 @@ function candidatesWithin(
   const candidates: Candidate[] = [];
   const consider = (hit: EdgeHit, arc: number, share: number, bearingDeg: number): void => {
     const kind = graph.kind(arc);
-    if (!kind.isOpen || (accepts && !accepts(arc, kind))) return;
+    if (!kind.isOpen || (accepts && !accepts(arc, kind, share))) return;
     const offHeadingDeg =
       headingDeg === undefined ? undefined : Math.abs(turnAngleDeg(headingDeg, bearingDeg));
     candidates.push({

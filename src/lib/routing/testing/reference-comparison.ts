@@ -1,0 +1,57 @@
+import fc from "fast-check";
+import type { MapChange } from "../../map-package/map-change";
+import type { PackageDatabase } from "../../map-package/package-database";
+import { NODES_PER_PAGE } from "../../map-package/road-page";
+import { finishWork } from "../../map-package/work";
+import { searchLeg } from "../find-path";
+import type { Leg } from "../leg";
+import { Router } from "../router";
+import { snap } from "../snapping";
+import { TripCosts } from "../trip-costs";
+import { breaksRule, referenceSearch } from "./reference-search";
+
+const RUSH_S = Date.parse("2027-01-06T18:00-03:00") / 1000;
+const NIGHT_S = Date.parse("2027-01-06T03:00-03:00") / 1000;
+
+export const CONDITIONS = [
+  { name: "rush", departS: RUSH_S },
+  { name: "night", departS: NIGHT_S },
+  { name: "rush, avoid tolls", departS: RUSH_S, avoidTolls: true },
+  { name: "night, avoid unpaved", departS: NIGHT_S, avoidUnpaved: true },
+  { name: "rush, closures", departS: RUSH_S, hasClosures: true },
+];
+
+/** Routes seeded random trips under each condition, and gives each cost as a multiple of the reference's. */
+export function compareWithReference(database: PackageDatabase, tripCount: number, seed: number) {
+  const router = new Router(database);
+  const { graph } = router;
+  const nodeCount = (graph.store.pageBoxes.numItems - 1) * NODES_PER_PAGE;
+  const spotsAt = (node: number) => snap(graph, { point: graph.position(node) })!.spots;
+  const anyNode = fc.noBias(fc.nat(nodeCount - 1));
+  const trips = fc.sample(fc.tuple(anyNode, anyNode), { seed, numRuns: tripCount });
+  const legs = trips.map(([from, to]) => ({ starts: spotsAt(from), ends: spotsAt(to) }));
+  const search = (costs: TripCosts, leg: Leg) => finishWork(searchLeg(costs, leg)).path;
+
+  // Each trip's own route is closed halfway.
+  const changes = legs.flatMap((leg, i): MapChange[] => {
+    const arcs = search(new TripCosts(graph, false, false), { ...leg, departS: RUSH_S })?.arcs;
+    if (!arcs) return [];
+    const { lats, lons } = graph.line(arcs[arcs.length >> 1]);
+    const geometry = {
+      type: "Point" as const,
+      coordinates: [(lons[0] + lons[1]) / 2, (lats[0] + lats[1]) / 2],
+    };
+    return [{ id: `c${i}`, publishedDate: "2027-01-05", type: "roadClosed", geometry, attrs: {} }];
+  });
+  finishWork(router.setOverlays({ changes, incidents: [] }));
+
+  return CONDITIONS.flatMap(({ name, departS, avoidTolls = false, avoidUnpaved = false, hasClosures }) => {
+    const costs = new TripCosts(hasClosures ? router.graph : graph, avoidTolls, avoidUnpaved);
+    return legs.map((ends) => {
+      const leg = { ...ends, departS };
+      const [ours, best] = [search(costs, leg), referenceSearch(costs, leg)];
+      const ratio = ours && best ? (ours.costS + 1) / (best.costS + 1) : ours === best ? 1 : Infinity;
+      return { condition: name, ratio, isFound: !!ours, breaksRule: !!ours && breaksRule(costs, ours.arcs) };
+    });
+  });
+}
