@@ -1,5 +1,6 @@
 import {
   type ArcKind,
+  holdsTurnLanes,
   readArcKind,
   readArcRoad,
   SCRAP_NETWORK,
@@ -34,6 +35,18 @@ const SIGNAL_GROUP_M = 35;
 const TOUCHES_PUBLIC_ROAD = 1;
 const TOUCHES_LAND = 2;
 
+/** A way's `turn:lanes` describes the junction at its end, not the side streets before it. */
+const ARROWS_REACH_M = 30;
+
+function endsNearWayEnd({ pieces, lengthsDm }: Topology, half: number): boolean {
+  const step = half & 1 ? -1 : 1;
+  let leftDm = 0;
+  for (let edge = (half >> 1) + step; pieces[edge] === pieces[half >> 1]; edge += step) {
+    if ((leftDm += lengthsDm[edge]) > 10 * ARROWS_REACH_M) return false;
+  }
+  return true;
+}
+
 /** Gives every half its kind and its texts. */
 export function assignArcKinds(
   roads: RoadCollector,
@@ -51,6 +64,8 @@ export function assignArcKinds(
   const kinds = new Numbering<ArcKind>();
   const kindIds = new Int32Array(tails.length);
   const textIds = new Int32Array(tails.length);
+
+  const hasArrows = roads.texts.values.map(holdsTurnLanes);
 
   const touches = new Uint8Array(topology.nodeCount);
   tails.forEach((node, half) => {
@@ -125,9 +140,11 @@ export function assignArcKinds(
       ),
     );
     textIds[half] = textIdsByDirection[half & 1][pieces[half >> 1]];
-    if (end?.exitRef) {
+    const hasEarlyArrows = hasArrows[textIds[half]] && !endsNearWayEnd(topology, half);
+    if (end?.exitRef || hasEarlyArrows) {
       const texts = readArcRoad(kinds.values[kindIds[half]], roads.texts.values[textIds[half]]);
-      textIds[half] = roads.textId(storeArcTexts({ ...texts, exitRef: end.exitRef }));
+      const turnLanes = hasEarlyArrows ? undefined : texts.turnLanes;
+      textIds[half] = roads.textId(storeArcTexts({ ...texts, turnLanes, exitRef: end?.exitRef }));
     }
   }
 

@@ -136,6 +136,10 @@ export function storeArcTexts(texts: ArcTexts): string {
     .trimEnd();
 }
 
+export function holdsTurnLanes(storedTexts: string): boolean {
+  return !!storedTexts.split(FIELD_SEPARATOR)[TEXT_FIELDS.indexOf("turnLanes")];
+}
+
 export function readArcRoad(kind: ArcKind, storedTexts: string): ArcRoad {
   const fields = storedTexts.split(FIELD_SEPARATOR);
   return {

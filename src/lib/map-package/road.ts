@@ -33,7 +33,7 @@ export interface Road {
   name?: string;
   /** Road numbers, separated by semicolons: "BR-116;SP-330". */
   ref?: string;
-  /** `turn:lanes` for this direction. It describes the end of the OSM way, which may be several segments on. */
+  /** `turn:lanes` for this direction. Only the segments that end at or near the OSM way's end have it. */
   turnLanes?: string;
   destination?: string;
   destinationRef?: string;

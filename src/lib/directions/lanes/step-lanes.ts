@@ -13,22 +13,11 @@ function otherWaysDeg(approach: PathSegment): number[] {
     .map((branch) => branchAngleDeg(approach, branch));
 }
 
-/** The same arrows go on past this junction, so they are for a later one and this is a side street. */
-function arrowsContinue(approach: PathSegment): boolean {
-  const { turnLanes, name } = approach.road;
-  return approach.branches.some(
-    (branch) =>
-      branch.road.turnLanes === turnLanes &&
-      branch.road.name === name &&
-      Math.abs(branchAngleDeg(approach, branch)) < ANGLES_DEG.bend,
-  );
-}
-
 /** The `turn:lanes` that describes a step's junction. They may stop short of it, at the near side of a divided road. */
 function paintedBefore(path: RoadPath, step: Step, earliest: number): string | undefined {
   const { segments } = path;
   const approach = segments[step.from];
-  if (approach.road.turnLanes) return arrowsContinue(approach) ? undefined : approach.road.turnLanes;
+  if (approach.road.turnLanes) return approach.road.turnLanes;
   for (let i = step.from - 1; i >= earliest && gapM(path, i, step.from + 1) <= LENGTHS_M.laneLookBack; i--) {
     if (otherWaysDeg(segments[i]).some((angleDeg) => sideOfAngle(angleDeg) === step.side)) return undefined;
     if (segments[i].road.turnLanes) return segments[i].road.turnLanes;
