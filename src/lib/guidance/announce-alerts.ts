@@ -13,6 +13,7 @@ const WARNING_M: Record<AlertKind, number> = {
 
 function isDue({ kind, atM, cameraId }: RouteAlert, { alongM, speedMps }: Spot, speech: Speech): boolean {
   if (atM - alongM > WARNING_M[kind] + PROMPTS.leadS * speedMps) return false;
+  if (atM - alongM < ALERTS.tooLateM[kind]) return false;
   if (atM <= (speech.alertsToldToM[kind] ?? -Infinity)) return false;
   if (kind === "camera") return cameraId !== speech.lastCameraId;
   return kind !== "speedBump" || speedMps * 3.6 >= ALERTS.speedBumpFromKmh;
@@ -27,16 +28,18 @@ function noticeOf({ kind, atM, limitKmh }: RouteAlert, alongM: number): Notice {
 /** Cameras, toll booths and lombadas wait for a silence long enough not to delay a maneuver's prompt. */
 export function announceAlerts(step: Step, spot: Spot): void {
   const { trip } = step;
-  if (isVoiceBusy(step)) return;
+  const isDeparting = trip.speech.busyWithIndex === 0;
+  if (isVoiceBusy(step) && !isDeparting) return;
   const untilM = spot.alongM + Math.max(ALERTS.cameraM, ALERTS.tollBoothM) + PROMPTS.leadS * spot.speedMps;
-  const alert = alertsBetween(trip.course.alerts, spot.alongM + ALERTS.tooLateM, untilM).find((each) =>
+  const alert = alertsBetween(trip.course.alerts, spot.alongM, untilM).find((each) =>
     isDue(each, spot, trip.speech),
   );
   if (!alert) return;
   const [full, brief] = [alert, { ...alert, limitKmh: undefined }].map((each) =>
     noticePrompt(noticeOf(each, spot.alongM), trip.wording),
   );
-  const roomS = roomToSpeakS(trip, spot);
+  // A camera just after the start queues behind the departure, since the next silence may come too late.
+  const roomS = isVoiceBusy(step) ? 0 : roomToSpeakS(trip, spot);
   const text = speakingTimeS(full) <= roomS ? full : brief;
   const isLastChance = alert.kind === "camera" && alert.atM - spot.alongM <= ALERTS.cameraLastChanceM;
   if (speakingTimeS(text) > roomS && !isLastChance) return;

@@ -130,6 +130,13 @@ function announceRoundaboutExit(step: Step, { alongM, speedMps }: Spot, index: n
     say(step, { index, leftM: 0, markM: 0 }, roundaboutExitPrompt(maneuver, trip.wording));
 }
 
+/** A bad first fix can put the car far ahead. The prompts that it used up are still needed. */
+function reopenMarks({ trip }: Step, { speedMps }: Spot, index: number, leftM: number): void {
+  const toldAtM = Math.max(LAST_MARK_M, doneMarkM(trip, index)) + PROMPTS.leadS * speedMps;
+  if (leftM <= toldAtM + PROMPTS.misplacedM) return;
+  trip.speech = { ...trip.speech, maneuverIndex: index, markM: Infinity, chainedIndex: undefined };
+}
+
 /** Says what is due about the next maneuver, if anything. */
 export function announceManeuvers(step: Step, spot: Spot): void {
   const { trip } = step;
@@ -138,6 +145,7 @@ export function announceManeuvers(step: Step, spot: Spot): void {
   const leftM = maneuver.atDistanceM - spot.alongM;
   if (leftM < -PROMPTS.passedM) return announceRoundaboutExit(step, spot, index);
 
+  reopenMarks(step, spot, index, leftM);
   const markM = reachedMarkM(maneuver, spot) ?? Infinity;
   const isNew = markM < doneMarkM(trip, index);
   const isAtMark = isNew && leftM >= markM - STRAY_M / 2;

@@ -21,6 +21,13 @@ describe("the marks", () => {
     });
   });
 
+  it("are told again after a bad first fix put the car at the turn", () => {
+    const route = rightTurnRoute({}, { from: [0, 850] });
+    const drive = new TestDrive(route, { from: [0, 970] }).stand(4).fix([0, 850], { speedMps: 0 });
+    drive.stand(5).forget().to([0, 1000], 6);
+    expect(drive.texts).toContain("Em 50 metros, vire à direita na Avenida Brasil.");
+  });
+
   it("read as a whole drive", () => {
     expect(new TestDrive(rightTurnRoute()).to([0, 1000], 8).to([1000, 1000], 8).texts).toEqual([
       "Siga para o norte pela Rua das Flores.",

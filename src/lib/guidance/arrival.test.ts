@@ -73,6 +73,19 @@ describe("cameras", () => {
     expect(drive.to([0, 130], 10).texts).toContainEqual(expect.stringMatching(/^Radar/));
   });
 
+  it("just after the start are told between the departure and the first turn", () => {
+    const route = rightTurnRoute({}, { from: [0, 920] });
+    const drive = new TestDrive(route, { from: [0, 920] }).send({
+      type: "cameras",
+      cameras: camerasBeside(route, [camera([0, 970], { limitKmh: 60 })]),
+    });
+    expect(drive.to([0, 1000], 8).texts).toEqual([
+      expect.stringMatching(/^Siga/),
+      expect.stringMatching(/^Radar/),
+      expect.stringMatching(/vire à direita/i),
+    ]);
+  });
+
   it("on another road are left out", () => {
     expect(warnings([camera([60, 1000])])).toEqual([]);
     const crossStreet = [{ ...at(18, 1000), offsetM: 0, bearingDeg: 90, segmentId: 2, road: road() }];

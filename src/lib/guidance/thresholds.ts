@@ -87,6 +87,8 @@ export const PROMPTS = {
   nowS: 6,
   /** A maneuver is behind once the car is this far past it. */
   passedM: 4,
+  /** A car this far short of a mark that was told had been misplaced, and is told again. */
+  misplacedM: 60,
   facingRouteDeg: 60,
   longStretchM: 2000,
   /** Around a longer arc, the driver is told when to leave the roundabout. */
@@ -108,7 +110,7 @@ export const ALERTS = {
   speedBumpFromKmh: 45,
   /** Alerts of one kind that are this close together are told once. */
   sameAlertM: { camera: 60, tollBooth: 300, speedBump: 250 },
-  tooLateM: 30,
+  tooLateM: { camera: 10, tollBooth: 30, speedBump: 30 },
 } as const;
 
 export const ARRIVAL = {
