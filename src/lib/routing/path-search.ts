@@ -1,4 +1,4 @@
-import { NODE_BITS, NODE_MASK, REACH_BASE, SLOT_BITS, twinAt } from "../map-package/road-page";
+import { SLOT_BITS, twinAt } from "../map-package/road-page";
 import type { Work } from "../map-package/work";
 import type { CostEstimates } from "./cost-estimates";
 import { EnclosureCheck } from "./enclosure";
@@ -10,14 +10,12 @@ import { PageTable } from "./page-table";
 import { UTURN_PENALTY_S } from "./penalties";
 import type { RoadGraph } from "./road-graph";
 import type { TripCosts } from "./trip-costs";
+import { WaitingStreets } from "./waiting-streets";
 
 /** Turns make a route about this much dearer than its estimate. Allowing for that keeps the search narrow. */
 const ESTIMATE_WEIGHT = 1.02;
-/**
- * A step away from the estimated route, onto a street too minor to matter this far from both ends,
- * waits in the queue for this share of the excess. It stops a closure from flooding distant towns.
- */
-const MINOR_STREET = { waitShare: 0.25, graceS: 300, offRouteS: 2 };
+/** A step that loses more than this has left the estimated route. */
+const OFF_ROUTE_S = 2;
 /** A better way to an arc is followed up only if it gains this much. */
 const MIN_GAIN_S = 0.5;
 
@@ -25,8 +23,6 @@ const LABELS_PER_SLICE = 256;
 const ENCLOSURE_STEPS_PER_SLICE = 8;
 /** Bounds the memory of a hopeless search at about 40 MB. */
 const MAX_LABELS = 1_000_000;
-
-const REACHES_S = Float32Array.from({ length: 256 }, (_, steps) => REACH_BASE ** steps);
 
 /** With no path, the arcs that are cut off together with the leg's start or its end. */
 export type SearchOutcome =
@@ -38,6 +34,7 @@ export class PathSearch {
   private readonly estimates: CostEstimates;
   private readonly labels = new Labels();
   private readonly junction: Junction;
+  private readonly waiting: WaitingStreets;
   private readonly bestByArc: PageTable;
   /** A car partway through a ban via ways is in a state of its own. */
   private readonly bestByBanState = new Map<string, number>();
@@ -52,6 +49,7 @@ export class PathSearch {
     this.graph = costs.graph;
     this.estimates = guide.estimates;
     this.junction = new Junction(this.graph);
+    this.waiting = new WaitingStreets(this.graph, this.labels);
     this.bestByArc = new PageTable(this.graph.pageCount);
     this.endJunctions = leg.ends.map(({ arc }) => arc >> SLOT_BITS);
   }
@@ -111,7 +109,7 @@ export class PathSearch {
   }
 
   private follow(label: number): void {
-    const { labels, junction, costs, estimates, bestByArc, graph } = this;
+    const { labels, junction, costs, estimates, bestByArc, waiting } = this;
     const { costsS, timesS, pendingBans } = labels;
     const { departS } = this.leg;
     const arrivedS = timesS[label];
@@ -129,6 +127,7 @@ export class PathSearch {
 
     for (let slot = 0; slot < degree; slot++) {
       const turnS = delaysS[slot];
+      if (kinds[slot].closedDuring || kinds[slot].jams) waiting.meetObstacle(leftHereS);
       if (turnS === NO_ENTRY) continue;
       const arc = firstArc + slot;
       const enteredS = arrivedS + turnS;
@@ -154,11 +153,8 @@ export class PathSearch {
       if (leftS === Infinity) continue;
 
       let priority = costS + ESTIMATE_WEIGHT * leftS;
-      if (arcCostS + leftS > leftHereS + MINOR_STREET.offRouteS) {
-        const reachS = REACHES_S[graph.page(head >> NODE_BITS).reaches[head & NODE_MASK]];
-        const beyondS = Math.min(arrivedS, leftS) - reachS - MINOR_STREET.graceS;
-        if (beyondS > 0) priority += MINOR_STREET.waitShare * beyondS;
-      }
+      if (arcCostS + leftS > leftHereS + OFF_ROUTE_S)
+        priority += waiting.waitS(head, arrivedS, leftS, priority);
       timesS[rival] = -1;
       const next = labels.add(arc, label, costS, enteredS + driveS, priority);
       if (pending) {
