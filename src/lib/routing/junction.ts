@@ -33,7 +33,7 @@ export function isOpenAt(kind: ArcKind, epochS: number): boolean {
 }
 
 /** The traffic code forbids turning round on bridges and in tunnels, and highways have their retornos. */
-function allowsUturn(kind: ArcKind): boolean {
+export function allowsUturn(kind: ArcKind): boolean {
   return kind.classIndex > TRUNK && !kind.isLink && !kind.isBridge && !kind.isTunnel;
 }
 

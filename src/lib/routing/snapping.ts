@@ -1,6 +1,7 @@
 import { type LatLon, turnAngleDeg } from "../geo/coordinates";
 import type { ArcKind } from "../map-package/arc-kind";
 import { ROAD_CLASSES } from "../map-package/road";
+import { allowsUturn } from "./junction";
 import type { ArcSpot, LegStart } from "./leg";
 import { type EdgeHit, edgesNear } from "./nearby-edges";
 import { TURN_BACK_PENALTY_S } from "./penalties";
@@ -17,6 +18,7 @@ const NO_STOPPING = { factor: 4, extraM: 40 };
 /** A road across the car's heading counts as this much further off, and one against it as twice that. */
 const CROSSWISE_M = 25;
 const HEADING_TOLERANCE_DEG = 25;
+const FAST_ROAD_KMH = 80;
 
 const MOTORWAY = ROAD_CLASSES.indexOf("motorway");
 const FERRY = ROAD_CLASSES.indexOf("ferry");
@@ -48,6 +50,10 @@ function scoreOf(offsetM: number, kind: ArcKind, offHeadingDeg: number | undefin
   const forbidsStopping =
     kind.classIndex === MOTORWAY || kind.classIndex === FERRY || kind.isTunnel || kind.isBridge;
   return forbidsStopping && offsetM > ON_ROAD_M ? offsetM * NO_STOPPING.factor + NO_STOPPING.extraM : offsetM;
+}
+
+function mayTurnBack(kind: ArcKind): boolean {
+  return allowsUturn(kind) && kind.speedLimitKmh < FAST_ROAD_KMH;
 }
 
 function candidatesWithin(
@@ -84,8 +90,10 @@ export function snap(graph: RoadGraph, request: SnapRequest): Snap | undefined {
     // A better score may still lie outside the circle.
     if (!best || (best.scoreM > radiusM && radiusM < MAX_SNAP_M)) continue;
     const isMoving = request.headingDeg !== undefined;
-    const chosen = candidates.filter(
-      ({ hit, scoreM }) => hit === best.hit || (!isMoving && scoreM <= best.scoreM + TIE_M),
+    const chosen = candidates.filter((other) =>
+      isMoving
+        ? other === best || (other.hit === best.hit && mayTurnBack(other.kind))
+        : other.hit === best.hit || other.scoreM <= best.scoreM + TIE_M,
     );
     return {
       spots: chosen.map(({ arc, share, offHeadingDeg }) => ({
