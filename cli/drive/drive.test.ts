@@ -22,7 +22,7 @@ async function drive(...flags) {
 const spoken = (events) => events.map(({ text }) => text ?? "").join(" ");
 
 describeWithShared("turnbyturn drive", () => {
-  const trip = ["--from", "-25.4380,-49.2830", "--to", "-25.4240,-49.2610"];
+  const trip = ["--from", "-25.4380,-49.2830", "--to", "-25.4240,-49.2610", "--depart", "2027-01-06T12:00"];
 
   it("drives a route by itself with no reroute, and speaks street names unless told not to", async () => {
     const events = await drive(...trip);

@@ -21,6 +21,17 @@ describe("arrival", () => {
     expect(drive.to([-15, 600]).to([-15, 420]).trip.state).toBe("arrived");
   });
 
+  it("waits while a car that drifts towards the destination drives on, and comes if it stops there", () => {
+    const route = drawnRoute([{ to: [0, 600] }, { to: [-35, 600] }, { to: [-35, 200] }]);
+    const drive = new TestDrive(route).to([0, 100]);
+    drive.nearbyRoads = ([, northM]) => [
+      { road: road(), segmentId: 2, offsetM: 0, bearingDeg: 0, ...at(-30, northM) },
+    ];
+    expect(drive.to([-30, 160]).to([-30, 200]).trip.state).toBe("guiding");
+    expect(drive.trip.deviation.isOnRoute).toBe(false);
+    expect(drive.stand(1).trip.state).toBe("arrived");
+  });
+
   it("is seen between two fixes", () => {
     const drive = new TestDrive(straight()).to([0, 1950], 30).loseSignal(3);
     expect(drive.fix([0, 2070], { speedMps: 30, headingDeg: 0 }).trip.state).toBe("arrived");
@@ -134,4 +145,16 @@ it("aligns fixes with a phone whose clock is off, and still sees a late one as l
   const clock = new FixClock();
   const lagMs = (timeMs, nowMs) => nowMs - clock.align([{ ...at(0, 0), timeMs }], nowMs)[0].timeMs;
   expect([lagMs(0, 120_000), lagMs(1000, 121_000), lagMs(2000, 130_000)]).toEqual([0, 0, 8000]);
+});
+
+it("finds the car again after a long gap on a road that doubles back", () => {
+  const route = drawnRoute([
+    { to: [0, 700], isBend: true },
+    { to: [100, 700], isBend: true },
+    { to: [100, -1000] },
+  ]);
+  const drive = new TestDrive(route).to([0, 400], 15).loseSignal(45);
+  drive.fix([100, 420], { speedMps: 15, headingDeg: 180 }).to([100, 200], 15);
+  expect(drive.trip.rerouteCount).toBe(0);
+  expect(drive.trip.progress.alongM).toBeCloseTo(1300, 0);
 });

@@ -10,10 +10,13 @@ export interface Approach {
   to: LatLon;
   alongM: number;
   isOnRoute: boolean;
+  /** Moving along near the route: if another road fits better, that may be only GPS error. */
+  mayBeOnRoute: boolean;
 }
 
-export function hasArrived(route: Route, { from, to, alongM, isOnRoute }: Approach): boolean {
+export function hasArrived(route: Route, { from, to, alongM, isOnRoute, mayBeOnRoute }: Approach): boolean {
   const leftM = route.distanceM - alongM;
+  if (mayBeOnRoute && leftM > ARRIVAL.routeLeftM) return false;
   if (isOnRoute) {
     const mustTurnBack = route.maneuvers[maneuverIndexAt(route, alongM)].type === "uturn";
     if (leftM <= ARRIVAL.atEndM) return true;

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { turningBack } from "../directions/maneuvers";
 import { distanceM } from "../geo/coordinates";
 import { stepTrip } from "./step-trip";
 import { at, drawnRoute, rightTurnRoute, road } from "./testing/drawn-route";
@@ -148,6 +149,15 @@ describe("the new route", () => {
     drive.send({ type: "routeFound", route: wayBack(1400, 1132) });
     expect(drive.trip).toMatchObject({ state: "guiding", rerouteCount: 1, progress: { isOnRoute: true } });
     expect(drive.trip.progress.distanceToManeuverM).toBeCloseTo(300, 0);
+  });
+
+  it("is kept, and told, when it turns back on the spot", () => {
+    const back = drawnRoute([{ to: [0, 1000] }, { to: [1000, 1000] }], { from: [0, 1100] });
+    const [depart, ...rest] = back.maneuvers;
+    const route = { ...back, maneuvers: [depart, turningBack(back, 0), ...rest] };
+    const drive = pastTheTurn().send({ type: "routeFound", route }).to([0, 1115], 5);
+    expect(drive.requests).toHaveLength(1);
+    expect(drive.texts).toEqual(["Recalculando a rota.", expect.stringMatching(/^Faça o retorno/)]);
   });
 
   it("keeps that first turn when no route starts beyond it", () => {

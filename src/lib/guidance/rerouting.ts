@@ -83,11 +83,16 @@ function leadInTo(route: Route, { motion, replanning }: Trip): number {
   return motion && replanning?.skippedTurns ? distanceM(motion.fix, pointAlong(route.line, 0)) : 0;
 }
 
+/** Such a route leads back the way that the car came, so it has no junction to go straight on at. */
+function turnsBackOnTheSpot({ maneuvers: [, turn] }: Route): boolean {
+  return turn.type === "uturn" && turn.atDistanceM === 0;
+}
+
 /** Where the car will be if it is past the route's first turn, or cannot take it and can go straight on. */
 function beyondFirstTurn(route: Route, trip: Trip): Origin | undefined {
   const { motion } = trip;
   const turn = route.maneuvers[1];
-  if (!motion || turn.type === "arrive") return undefined;
+  if (!motion || turn.type === "arrive" || turnsBackOnTheSpot(route)) return undefined;
   const { alongM, offsetM, bearingDeg } = matchToRoute(route, AT_ROUTE_START, motion, leadInTo(route, trip));
   const hasTakenIt = alongM > turn.endDistanceM + PROMPTS.passedM && offsetM <= DEVIATION.offM;
   if (hasTakenIt) return { from: pointAlong(route.line, alongM), headingDeg: bearingDeg };

@@ -27,17 +27,20 @@ export function offRouteM({ accuracyM = 0 }: Fix): number {
   return Math.max(DEVIATION.offM, accuracyM);
 }
 
-function searchWindow({ anchor }: Match, { fix, speedMps }: Motion, firstReachM: number) {
+function searchWindow({ anchor }: Match, { fix, speedMps, earlier }: Motion, firstReachM: number) {
   if (!anchor) return { fromM: 0, toM: firstReachM, expectedM: 0, slackM: firstReachM };
   const elapsedS = (fix.timeMs - anchor.fix.timeMs) / 1000;
   const movedM = distanceM(anchor.fix, fix);
   const drivenM = Math.max(movedM, ((speedMps + anchor.speedMps) / 2) * Math.min(elapsedS, GPS.silenceS));
-  const reachM = Math.min(MATCHING.longestWindowM, 2 * drivenM);
+  // Across a gap on a winding road, the car gets much further than the straight line shows.
+  const gapS = (fix.timeMs - (earlier[earlier.length - 1] ?? fix).timeMs) / 1000;
+  const mostM = 1.5 * Math.max(speedMps, anchor.speedMps) * gapS;
+  const reachM = Math.min(MATCHING.longestWindowM, Math.max(2 * drivenM, mostM));
   return {
     fromM: anchor.alongM - MATCHING.windowBehindM - Math.min(movedM, MATCHING.longestWindowM),
     toM: anchor.alongM + MATCHING.windowAheadM + reachM,
     expectedM: anchor.alongM + drivenM,
-    slackM: drivenM / 2,
+    slackM: Math.max(drivenM / 2, gapS > GPS.silenceS ? mostM - drivenM : 0),
   };
 }
 

@@ -11,7 +11,7 @@ import { roadUnderCar } from "./road-under-car";
 import { routeAlerts } from "./route-alerts";
 import { waitForSignal } from "./signal-loss";
 import { oweInstruction, speakNotice } from "./speak";
-import { GPS, MATCHING } from "./thresholds";
+import { GPS, MATCHING, MOTION } from "./thresholds";
 import { freshCourse, trackCar } from "./tracking";
 import type { Step, Trip, TripEvent } from "./trip";
 import { isTripActive } from "./trip-progress";
@@ -71,8 +71,10 @@ function receiveFix(step: Step, fix: Fix, nearbyRoads: readonly NearbyRoad[] = [
 
   const isFresh = nowMs - fix.timeMs <= GPS.staleS * 1000;
   if (nowMs - fix.timeMs < GPS.silenceS * 1000) trip.isSearching = false;
-  const { isOnRoute } = trip.deviation;
-  if (hasArrived(trip.course.route, { from, to: fix, alongM: trip.match.alongM, isOnRoute }))
+  const { isOnRoute, offS, backwardsS } = trip.deviation;
+  const mayBeOnRoute =
+    offS === undefined && backwardsS === undefined && trip.motion.speedMps >= MOTION.movingMps;
+  if (hasArrived(trip.course.route, { from, to: fix, alongM: trip.match.alongM, isOnRoute, mayBeOnRoute }))
     return arrive(step);
   if (!isFresh) return;
   considerNewRoute(step);
