@@ -1,6 +1,8 @@
 import { distanceM, isOnEarth, type LatLon } from "../geo/coordinates";
 import { type ArcKind, SCRAP_NETWORK } from "../map-package/arc-kind";
+import { SLOT_BITS } from "../map-package/road-page";
 import type { Work } from "../map-package/work";
+import { CostEstimates } from "./cost-estimates";
 import { guideFor } from "./guide";
 import { isOpenAt } from "./junction";
 import type { ArcPath, Leg } from "./leg";
@@ -35,24 +37,40 @@ function snapOrRefuse(graph: RoadGraph, request: SnapRequest, role: "start" | "d
   );
 }
 
+/** The nearest roads that lead into a network and out of it, which may be one-ways that are no part of it. */
+function snapThrough(
+  costs: TripCosts,
+  network: number,
+  requests: readonly SnapRequest[],
+  departS: number,
+): Snap[] {
+  const { graph } = costs;
+  return requests.flatMap((request, end) => {
+    const inside = snap(graph, { ...request, accepts: (_, kind) => kind.network === network });
+    if (!inside) return [];
+    const seeds = [{ node: graph.head(inside.spots[0].arc), costS: 0, timeS: 0 }];
+    const estimates = new CostEstimates(costs, end === 0 ? "end" : "start", departS, seeds);
+    const accepts = (arc: number): boolean =>
+      estimates.costS(end === 0 ? graph.head(arc) : arc >> SLOT_BITS) < Infinity;
+    return { ...(snap(graph, { ...request, accepts }) ?? inside), network };
+  });
+}
+
 /** Moves the ends of a trip that lie on cut-off roads to the nearest network that serves both. */
 function snapToOneNetwork(
-  graph: RoadGraph,
+  costs: TripCosts,
   requests: readonly SnapRequest[],
   snaps: readonly Snap[],
+  departS: number,
 ): Snap[] | undefined {
-  const onNetworks = requests.map((request) =>
-    snap(graph, { ...request, accepts: (_, kind) => kind.network !== SCRAP_NETWORK }),
+  const nearby = requests.map((request) =>
+    snap(costs.graph, { ...request, accepts: (_, kind) => kind.network !== SCRAP_NETWORK }),
   );
-  const networks = new Set([0, ...onNetworks.flatMap((found) => (found ? [found.network] : []))]);
+  const networks = new Set([0, ...nearby.flatMap((found) => (found ? [found.network] : []))]);
   const extraM = (pair: readonly Snap[]): number =>
     pair[0].offsetM + pair[1].offsetM - snaps[0].offsetM - snaps[1].offsetM;
   return [...networks]
-    .map((network) =>
-      requests.flatMap(
-        (request) => snap(graph, { ...request, accepts: (_, kind) => kind.network === network }) ?? [],
-      ),
-    )
+    .map((network) => snapThrough(costs, network, requests, departS))
     .filter(
       (pair) =>
         pair.length === 2 && extraM(pair) < MAX_MOVED_SHARE * distanceM(requests[0].point, requests[1].point),
@@ -89,7 +107,7 @@ export function* findPath(costs: TripCosts, request: PathRequest): Work<ArcPath>
     yield;
 
     if (snaps[0].network !== snaps[1].network || snaps[0].network === SCRAP_NETWORK) {
-      const moved = snapToOneNetwork(graph, requests, snaps);
+      const moved = snapToOneNetwork(costs, requests, snaps, departS);
       if (!moved) break;
       nearest = snaps = moved;
       continue;
