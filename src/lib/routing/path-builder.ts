@@ -19,7 +19,7 @@ import {
 } from "./road-path";
 import { jamDelayS } from "./trip-costs";
 
-const ARCS_PER_SLICE = 256;
+const ARCS_PER_SLICE = 128;
 /** A path that starts or ends on a node may hold an arc of which it drives nothing. */
 const UNDRIVEN_M = 0.5;
 
@@ -58,6 +58,7 @@ function* traceLine(
     lastPoints.push(lats.length - 1);
     if (i % ARCS_PER_SLICE === ARCS_PER_SLICE - 1) yield;
   }
+  yield;
   return [measureLine(lats, lons), lastPoints];
 }
 
@@ -81,6 +82,7 @@ export function* buildRoadPath(graph: RoadGraph, found: ArcPath, departAtMs: num
   const path = withoutUndrivenEnds(graph, found);
   const { arcs } = path;
   const [line, lastPoints] = yield* traceLine(graph, path);
+  yield;
   const { distancesM } = line;
   const junction = new Junction(graph);
   const segments: PathSegment[] = [];

@@ -19,8 +19,8 @@ const OFF_ROUTE_S = 2;
 /** A better way to an arc is followed up only if it gains this much. */
 const MIN_GAIN_S = 0.5;
 
-const LABELS_PER_SLICE = 256;
-const ENCLOSURE_STEPS_PER_SLICE = 8;
+const LABELS_PER_SLICE = 64;
+const ENCLOSURE_STEPS_PER_SLICE = 2;
 /** Bounds the memory of a hopeless search at about 40 MB. */
 const MAX_LABELS = 1_000_000;
 
