@@ -65,7 +65,8 @@ export function compileTurnBans(
   // Two "only" rules from one road leave both ways open, rather than neither.
   const allowed = new Set<string>();
   for (const { rule, runs } of traced) {
-    if (runs.length === 0) context.skip("turn restriction whose roads are missing or do not meet");
+    if (runs.length === 0)
+      context.skip("turn restriction whose roads are missing, not for cars or do not meet");
     if (rule.kind === "no") continue;
     for (const run of runs) run.forEach((_, i) => allowed.add(`${rule.during} ${run.slice(0, i + 1)}`));
   }

@@ -6,7 +6,7 @@ import { CostEstimates } from "./cost-estimates";
 import { guideFor } from "./guide";
 import { isOpenAt } from "./junction";
 import type { ArcPath, Leg } from "./leg";
-import { PathSearch, type SearchOutcome } from "./path-search";
+import { type Effort, PathSearch, type SearchOutcome } from "./path-search";
 import type { RoadGraph } from "./road-graph";
 import type { PathRequest } from "./road-path";
 import { RoutingError } from "./routing-error";
@@ -19,6 +19,17 @@ const ROAD_MOUTH_M = 10;
 const MAX_ATTEMPTS = 6;
 /** Ends moved by more than this share of the trip would answer another question. */
 const MAX_MOVED_SHARE = 0.5;
+
+/**
+ * The first weight only allows for turns, which the estimates leave out. Closed highways can put the
+ * estimates hours out; the search then starts again, greedier, rather than cover a whole state.
+ */
+const EFFORTS: readonly Effort[] = [
+  { estimateWeight: 1.02, maxLabels: 50_000 },
+  { estimateWeight: 1.15, maxLabels: 50_000 },
+  { estimateWeight: 1.6, maxLabels: 100_000 },
+  { estimateWeight: 4, maxLabels: 600_000 },
+];
 
 const describe = ({ lat, lon }: LatLon): string => `${lat},${lon}`;
 
@@ -79,7 +90,12 @@ function snapToOneNetwork(
 }
 
 export function* searchLeg(costs: TripCosts, leg: Leg): Work<SearchOutcome> {
-  return yield* new PathSearch(costs, leg, yield* guideFor(costs, leg)).run();
+  const guide = yield* guideFor(costs, leg);
+  for (const effort of EFFORTS) {
+    const outcome = yield* new PathSearch(costs, leg, guide, effort).run();
+    if (outcome) return outcome;
+  }
+  return { cutOff: "end", arcs: new Set(leg.ends.map(({ arc }) => arc)) };
 }
 
 /** The fastest path for a request, from and to the nearest roads that lead there. */

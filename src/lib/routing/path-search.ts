@@ -12,8 +12,12 @@ import type { RoadGraph } from "./road-graph";
 import type { TripCosts } from "./trip-costs";
 import { WaitingStreets } from "./waiting-streets";
 
-/** Turns make a route about this much dearer than its estimate. Allowing for that keeps the search narrow. */
-const ESTIMATE_WEIGHT = 1.02;
+export interface Effort {
+  /** The estimates count this many times over. Above 1, the search is narrower and a little less exact. */
+  estimateWeight: number;
+  maxLabels: number;
+}
+
 /** A step that loses more than this has left the estimated route. */
 const OFF_ROUTE_S = 2;
 /** A better way to an arc is followed up only if it gains this much. */
@@ -21,8 +25,6 @@ const MIN_GAIN_S = 0.5;
 
 const LABELS_PER_SLICE = 64;
 const ENCLOSURE_STEPS_PER_SLICE = 2;
-/** Bounds the memory of a hopeless search at about 40 MB. */
-const MAX_LABELS = 1_000_000;
 
 /** With no path, the arcs that are cut off together with the leg's start or its end. */
 export type SearchOutcome =
@@ -45,6 +47,7 @@ export class PathSearch {
     private readonly costs: TripCosts,
     private readonly leg: Leg,
     private readonly guide: Guide,
+    private readonly effort: Effort,
   ) {
     this.graph = costs.graph;
     this.estimates = guide.estimates;
@@ -54,11 +57,13 @@ export class PathSearch {
     this.endJunctions = leg.ends.map(({ arc }) => arc >> SLOT_BITS);
   }
 
-  *run(): Work<SearchOutcome> {
+  /** Gives nothing when the effort runs out. */
+  *run(): Work<SearchOutcome | undefined> {
     const { labels } = this;
     const enclosure = new EnclosureCheck(this.graph, this.leg, this.guide.arrivalS);
     this.addStarts();
-    while (labels.queue.length > 0 && labels.arcs.length < MAX_LABELS) {
+    while (labels.queue.length > 0) {
+      if (labels.arcs.length > this.effort.maxLabels) return undefined;
       yield;
       const last = this.searchSlice();
       if (last !== NO_LABEL) return { path: this.pathTo(last) };
@@ -90,7 +95,7 @@ export class PathSearch {
         NO_LABEL,
         costS,
         timeS,
-        costS + ESTIMATE_WEIGHT * this.estimates.costS(graph.head(arc)),
+        costS + this.effort.estimateWeight * this.estimates.costS(graph.head(arc)),
       );
       for (const end of leg.ends) {
         if (end.arc === arc && end.share >= share) this.addEnd(end, end.share - share, NO_LABEL, penaltyS, 0);
@@ -152,7 +157,7 @@ export class PathSearch {
       const leftS = estimates.costS(head);
       if (leftS === Infinity) continue;
 
-      let priority = costS + ESTIMATE_WEIGHT * leftS;
+      let priority = costS + this.effort.estimateWeight * leftS;
       if (arcCostS + leftS > leftHereS + OFF_ROUTE_S)
         priority += waiting.waitS(head, arrivedS, leftS, priority);
       timesS[rival] = -1;
