@@ -1,3 +1,4 @@
+import { shortStreetName } from "@/lib/map-style/short-street-name";
 import type { RoadKind } from "@/lib/map-style/tile-schema";
 import type { Tags } from "../../osm/osm-elements";
 import { readWayRules } from "../../road-rules/way-rules";
@@ -33,38 +34,6 @@ const waterwayKindOf = tagTable<[string, number]>([
 ]);
 
 const NUMBERED_KINDS: RoadKind[] = ["motorway", "trunk", "primary", "secondary", "tertiary"];
-
-/** As street signs shorten them, so that more names fit on a block. */
-const SHORT_WORDS = new Map(
-  Object.entries({
-    Rua: "R.",
-    Avenida: "Av.",
-    Alameda: "Al.",
-    Travessa: "Tv.",
-    Rodovia: "Rod.",
-    Estrada: "Estr.",
-    Doutor: "Dr.",
-    Doutora: "Dra.",
-    Professor: "Prof.",
-    Professora: "Profa.",
-    Presidente: "Pres.",
-    Governador: "Gov.",
-    Senador: "Sen.",
-    Deputado: "Dep.",
-    Desembargador: "Des.",
-    Engenheiro: "Eng.",
-    Marechal: "Mal.",
-    General: "Gen.",
-    Coronel: "Cel.",
-  }),
-);
-
-/** Only the kind of street and a title after it are shortened, and never the last word. */
-function shortStreetName(name: string): string {
-  const words = name.split(" ");
-  for (let i = 0; i < Math.min(2, words.length - 1); i++) words[i] = SHORT_WORDS.get(words[i]) ?? words[i];
-  return words.join(" ");
-}
 
 /** -1 in a tunnel, 1 on a bridge, 2 on a bridge over others; nothing on the ground. */
 function levelOf(tags: Tags): number | undefined {

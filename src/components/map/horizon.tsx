@@ -6,7 +6,7 @@ import type { MapScheme } from "@/lib/route-drawing/route-layers";
 
 const HAZE = {
   day: ["rgb(206,224,240)", "rgba(221,231,240,0.92)", "rgba(245,243,240,0)"],
-  night: ["rgb(13,18,32)", "rgba(18,20,28,0.9)", "rgba(22,20,19,0)"],
+  night: ["rgb(24,36,64)", "rgba(27,35,54,0.9)", "rgba(29,34,43,0)"],
 } as const;
 
 /** MapLibre Native draws no sky, so the far streets fade into a haze laid over the tilted map. */

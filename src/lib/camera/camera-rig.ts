@@ -97,7 +97,7 @@ export function createCameraRig({ recentersItself, reducesMotion }: RigOptions):
       send(SWING_MS, "ease");
       swingTimer = setTimeout(() => {
         swingTimer = undefined;
-        // Catches up with fixes held back. iOS needs it too: it works a zoom out from the pitch that it is leaving.
+        // Catches up with fixes held back.
         send(SETTLE_MS, "linear");
         pin();
       }, SWING_MS);

@@ -1,12 +1,16 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Route } from "../directions/route";
+import type { LatLon } from "../geo/coordinates";
 import { pointAlong } from "../geo/measured-line";
 import type { TripProgress } from "../guidance/trip-progress";
 import type { CameraRig, RigState } from "./camera-rig";
 import { type CarPlacement, placeCar } from "./car-placement";
-import { boundsAround, fitBounds } from "./fit-camera";
+import { boundsAround, fitAroundControls, fitBounds } from "./fit-camera";
 import { type CameraView, followCar, type ManeuverAhead } from "./follow-camera";
 import { type CameraPose, clamp } from "./pose";
+
+/** About the length of the arrow on the road. */
+const WAY_OUT_M = 25;
 
 export interface CarFollower extends StoreApi<{ fadedToM: number }> {
   /** Call at each fix, and whenever the view or the rig's mode changes. */
@@ -25,10 +29,20 @@ function maneuverAhead(
 ): ManeuverAhead | undefined {
   if (car.alongM === undefined) return undefined;
   const { atDistanceM, endDistanceM } = route.maneuvers[maneuverIndex];
-  // Inside a roundabout, what matters is the way out.
-  const pointM = car.alongM > atDistanceM ? endDistanceM : atDistanceM;
-  const distanceM = Math.max(0, atDistanceM - car.alongM);
-  return { point: pointAlong(route.line, Math.max(pointM, car.alongM)), distanceM };
+  const fromM = Math.max(atDistanceM, car.alongM);
+  const toM = Math.max(endDistanceM + WAY_OUT_M, fromM);
+  return {
+    point: pointAlong(route.line, fromM),
+    wayOut: [(fromM + toM) / 2, toM].map((alongM) => pointAlong(route.line, alongM)),
+    distanceM: fromM - car.alongM,
+  };
+}
+
+function overviewOf({ line, destination }: Route, car: LatLon, fromM: number, view: CameraView): CameraPose {
+  const bounds = boundsAround([line], [car, destination], fromM);
+  return view.controls
+    ? fitAroundControls(bounds, view.viewport, view.controls)
+    : fitBounds(bounds, view.viewport);
 }
 
 function isSameFraming(a: CameraPose, b: CameraPose): boolean {
@@ -67,13 +81,7 @@ export function createCarFollower(rig: CameraRig): CarFollower {
 
     if (mode === "overview") {
       const isShown = previous?.mode === mode && previous.route === route && previous.view === view;
-      if (!isShown)
-        rig.swingTo(
-          fitBounds(
-            boundsAround([route.line], [car.position, route.destination], progress.alongM),
-            view.viewport,
-          ),
-        );
+      if (!isShown) rig.swingTo(overviewOf(route, car.position, progress.alongM, view));
     } else if (mode === "follow") {
       const maneuver = maneuverAhead(route, progress, car);
       const current = rig.pose();

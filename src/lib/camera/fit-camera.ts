@@ -1,11 +1,26 @@
 import { type Bounds, type LatLon, RADIANS_PER_DEGREE } from "../geo/coordinates";
 import { type MeasuredLine, pointIndexAt } from "../geo/measured-line";
-import { type CameraPose, clamp, clearCenter, type Viewport, WORLD_POINTS } from "./pose";
+import {
+  type CameraPose,
+  clamp,
+  clearCenter,
+  type Insets,
+  mercatorDeg,
+  type Viewport,
+  WORLD_POINTS,
+} from "./pose";
 
 const CLOSEST_ZOOM = 17;
-/** Room for the pin above its point, and for the labels of the start and the alternatives. */
-const MARGIN_X_POINTS = 56;
-const MARGIN_Y_POINTS = 54;
+const MARGIN_POINTS = 34;
+/** The pin stands on its point, so the top needs this much more. */
+const PIN_POINTS = 22;
+
+/** What stands on the map's foot: a column in each corner, and a lower row between them. */
+export interface ControlsSize {
+  width: number;
+  height: number;
+  rowHeight: number;
+}
 
 /** The box around lines, each from `fromM` on, and loose points. */
 export function boundsAround(lines: readonly MeasuredLine[], points: readonly LatLon[], fromM = 0): Bounds {
@@ -23,29 +38,38 @@ export function boundsAround(lines: readonly MeasuredLine[], points: readonly La
   return bounds;
 }
 
-function mercatorDeg(lat: number): number {
-  return Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-}
-
 /** Flat and north up, with the whole box clear of the cards. */
 export function fitBounds({ south, west, north, east }: Bounds, viewport: Viewport): CameraPose {
   const { width, height, covered } = viewport;
-  const zoomFitting = (spanDeg: number, clearPoints: number, margin: number): number =>
-    Math.log2((Math.max(clearPoints - 2 * margin, clearPoints / 2, 1) * 360) / (WORLD_POINTS * spanDeg));
+  const zoomFitting = (spanDeg: number, clearPoints: number): number =>
+    Math.log2(
+      (Math.max(clearPoints - 2 * MARGIN_POINTS, clearPoints / 2, 1) * 360) / (WORLD_POINTS * spanDeg),
+    );
   const zoom = Math.min(
-    zoomFitting(east - west, width - covered.left - covered.right, MARGIN_X_POINTS),
-    zoomFitting(
-      mercatorDeg(north) - mercatorDeg(south),
-      height - covered.top - covered.bottom,
-      MARGIN_Y_POINTS,
-    ),
+    zoomFitting(east - west, width - covered.left - covered.right),
+    zoomFitting(mercatorDeg(north) - mercatorDeg(south), height - covered.top - covered.bottom - PIN_POINTS),
   );
   const middle = ((mercatorDeg(north) + mercatorDeg(south)) / 2) * RADIANS_PER_DEGREE;
+  const focus = clearCenter(viewport);
   return {
     center: { lat: Math.atan(Math.sinh(middle)) / RADIANS_PER_DEGREE, lon: (west + east) / 2 },
     zoom: clamp(zoom, 1, CLOSEST_ZOOM),
     bearingDeg: 0,
     pitchDeg: 0,
-    focus: clearCenter(viewport),
+    focus: { x: focus.x, y: focus.y + PIN_POINTS / 2 },
   };
+}
+
+/** The same, and clear of the controls in the bottom corners: between them or above them, whichever shows it larger. */
+export function fitAroundControls(bounds: Bounds, viewport: Viewport, controls: ControlsSize): CameraPose {
+  const { left, right, bottom } = viewport.covered;
+  const fitWith = (sides: Partial<Insets>): CameraPose =>
+    fitBounds(bounds, { ...viewport, covered: { ...viewport.covered, ...sides } });
+  const between = fitWith({
+    left: left + controls.width,
+    right: right + controls.width,
+    bottom: bottom + controls.rowHeight,
+  });
+  const above = fitWith({ bottom: bottom + controls.height });
+  return above.zoom > between.zoom ? above : between;
 }

@@ -1,5 +1,6 @@
 import { type LatLon } from "../geo/coordinates";
 import type { CarPlacement } from "./car-placement";
+import type { ControlsSize } from "./fit-camera";
 import { type CameraPose, clamp, clearCenter, isInClear, type ScreenPoint, type Viewport } from "./pose";
 
 /** MapLibre Native stops at 60°, where it loads several times as many tiles. */
@@ -9,10 +10,14 @@ export interface CameraView {
   viewport: Viewport;
   is3d: boolean;
   isNorthUp: boolean;
+  /** An overview keeps clear of these too. */
+  controls?: ControlsSize;
 }
 
 export interface ManeuverAhead {
   point: LatLon;
+  /** The way through it and out, to be shown too where there is room. */
+  wayOut?: LatLon[];
   distanceM: number;
 }
 
@@ -52,12 +57,13 @@ function wantedZoom(speedMps: number, maneuver: ManeuverAhead | undefined): numb
   return mix(cruising, mix(JUNCTION_ZOOM, HIGHWAY_JUNCTION_ZOOM, speedShare), (14 - secondsAway) / 9);
 }
 
-/** The closest zoom, up to the pose's own, that shows the point; the pose's own when none in reach does. */
-function zoomShowing(pose: CameraPose, viewport: Viewport, point: LatLon): number {
+/** The closest zoom, up to the pose's own, that shows the points, if one in reach does. */
+function zoomShowing(pose: CameraPose, viewport: Viewport, points: LatLon[]): number | undefined {
   for (let zoom = pose.zoom; zoom >= pose.zoom - MOST_ZOOM_OUT; zoom -= ZOOM_STEP) {
-    if (isInClear({ ...pose, zoom }, viewport, point, MANEUVER_MARGIN_POINTS)) return zoom;
+    const tried = { ...pose, zoom };
+    if (points.every((point) => isInClear(tried, viewport, point, MANEUVER_MARGIN_POINTS))) return zoom;
   }
-  return pose.zoom;
+  return undefined;
 }
 
 /** The camera behind the car. With the last pose, the zoom changes no faster than the eye follows. */
@@ -74,7 +80,10 @@ export function followCar(
     pitchDeg: view.is3d ? PITCH_3D_DEG : 0,
     focus: carFocus(view),
   };
-  const zoom = maneuver ? zoomShowing(pose, view.viewport, maneuver.point) : pose.zoom;
+  const showing = (points: LatLon[]): number | undefined => zoomShowing(pose, view.viewport, points);
+  const zoom =
+    (maneuver && (showing([maneuver.point, ...(maneuver.wayOut ?? [])]) ?? showing([maneuver.point]))) ??
+    pose.zoom;
   if (!last) return { ...pose, zoom };
   const least = last.zoom - ZOOM_OUT_PER_S * last.elapsedS;
   return { ...pose, zoom: clamp(zoom, least, last.zoom + ZOOM_IN_PER_S * last.elapsedS) };

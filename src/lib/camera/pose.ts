@@ -1,4 +1,4 @@
-import { type LatLon, METRES_PER_DEGREE, metresPerDegreeLon, RADIANS_PER_DEGREE } from "../geo/coordinates";
+import { type LatLon, metresPerDegreeLon, RADIANS_PER_DEGREE } from "../geo/coordinates";
 
 export interface Insets {
   top: number;
@@ -11,6 +11,8 @@ export interface ScreenPoint {
   x: number;
   y: number;
 }
+
+export type Corner = `${"top" | "bottom"}-${"left" | "right"}`;
 
 /** The map's size on the screen, in points. */
 export interface Viewport {
@@ -72,11 +74,15 @@ export function paddingFor(focus: ScreenPoint, size: { width: number; height: nu
   };
 }
 
-/** Where a nearby point is drawn, with perspective. Undefined when it is behind the eye. */
+export function mercatorDeg(lat: number): number {
+  return Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+}
+
+/** Where a point is drawn, with perspective. Undefined when it is behind the eye. */
 export function toScreen(pose: CameraPose, screenHeight: number, point: LatLon): ScreenPoint | undefined {
-  const scaleM = metresPerPoint(pose.zoom, pose.center.lat);
-  const east = ((point.lon - pose.center.lon) * metresPerDegreeLon(pose.center.lat)) / scaleM;
-  const north = ((point.lat - pose.center.lat) * METRES_PER_DEGREE) / scaleM;
+  const pointsPerDeg = (WORLD_POINTS * 2 ** pose.zoom) / 360;
+  const east = (point.lon - pose.center.lon) * pointsPerDeg;
+  const north = (mercatorDeg(point.lat) - mercatorDeg(pose.center.lat)) * pointsPerDeg;
   const bearing = pose.bearingDeg * RADIANS_PER_DEGREE;
   const pitch = pose.pitchDeg * RADIANS_PER_DEGREE;
   const ahead = north * Math.cos(bearing) + east * Math.sin(bearing);

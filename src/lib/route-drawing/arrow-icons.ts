@@ -2,6 +2,8 @@ import type { Lane, LaneDirection, Maneuver } from "../directions/route";
 import { type ArrowIcon, bend, corner, drawIcon, type Step, straight } from "./icon-pen";
 
 const RING_RADIUS = 21;
+/** Where each of a sign's directions starts. Square ones get more, as a flared entry skews the angle. */
+const EXIT_BANDS_DEG = [28, 60, 125];
 const TURN_ANGLES_DEG = { slight: 45, normal: 90, sharp: 135 };
 
 function turn(angleDeg: number): Step[] {
@@ -17,8 +19,8 @@ const fork = (sign: number): Step[] => [straight(20), bend(38 * sign, 32), strai
 
 /** Traffic goes round anticlockwise, so a right turn is the short way. */
 function roundabout(turnAngleDeg: number): ArrowIcon {
-  // Rounded to the eight directions of a road sign; the first and last keep clear of the way in.
-  const exitDeg = Math.max(-135, Math.min(135, Math.round(turnAngleDeg / 45) * 45));
+  const sharpness = EXIT_BANDS_DEG.filter((fromDeg) => Math.abs(turnAngleDeg) >= fromDeg).length;
+  const exitDeg = Math.sign(turnAngleDeg) * sharpness * 45;
   const wayIn = [straight(18), corner(90)];
   return drawIcon({
     taken: [...wayIn, bend(exitDeg - 180, RING_RADIUS), corner(90), straight(11)],

@@ -1,7 +1,7 @@
 import type { FeatureCollection } from "geojson";
 import { metresPerPoint } from "../camera/pose";
 import type { Maneuver } from "../directions/route";
-import { bearingDeg, movePoint } from "../geo/coordinates";
+import { bearingDeg, movePoint, RADIANS_PER_DEGREE } from "../geo/coordinates";
 import { lineLengthM, type MeasuredLine, pointAlong, pointsBetween } from "../geo/measured-line";
 import { areaShape, collect, lineShape, NO_SHAPES, pointShape } from "./geojson";
 import { routeWidthPoints } from "./route-width";
@@ -12,23 +12,36 @@ const CLEAR_RUN_UP_WIDTHS = 12;
 const MOST_CLEARINGS = 40;
 
 /** The arrow on the road through a maneuver. Its size follows the route's width, so it depends on the zoom. */
-export function roadArrowShapes(line: MeasuredLine, maneuver: Maneuver, zoom: number): FeatureCollection {
+export function roadArrowShapes(
+  line: MeasuredLine,
+  maneuver: Maneuver,
+  zoom: number,
+  isTilted = false,
+): FeatureCollection {
   if (maneuver.type === "depart" || maneuver.type === "arrive") return NO_SHAPES;
   const widthM = routeWidthPoints(zoom) * metresPerPoint(zoom, pointAlong(line, maneuver.atDistanceM).lat);
   const headM = 1.8 * widthM;
   const neckAtM = Math.min(maneuver.endDistanceM + 2 * widthM, lineLengthM(line) - headM);
   if (neckAtM <= maneuver.endDistanceM) return NO_SHAPES;
 
-  const shaft = pointsBetween(line, Math.max(0, maneuver.atDistanceM - 3.5 * widthM), neckAtM);
+  const shaft = pointsBetween(line, Math.max(0, maneuver.atDistanceM - 3 * widthM), neckAtM);
   const neck = shaft[shaft.length - 1];
   // Square to the shaft's end, even when the road turns again under the head.
   const towardsDeg = bearingDeg(pointAlong(line, neckAtM - widthM / 2), neck);
+  // Perspective flattens a head that lies across the view.
+  const approachDeg = bearingDeg(shaft[0], pointAlong(line, maneuver.atDistanceM));
+  const acrossShare = isTilted ? Math.abs(Math.sin((towardsDeg - approachDeg) * RADIANS_PER_DEGREE)) : 0;
+  const wingM = (1.2 + 0.55 * acrossShare) * widthM;
   const head = [
-    movePoint(neck, towardsDeg - 90, 1.25 * widthM),
+    movePoint(neck, towardsDeg - 90, wingM),
     movePoint(neck, towardsDeg, headM),
-    movePoint(neck, towardsDeg + 90, 1.25 * widthM),
+    movePoint(neck, towardsDeg + 90, wingM),
   ];
-  const shapes = [lineShape(shaft, { part: "shaft" }), areaShape(head, { part: "head" })];
+  const shapes = [
+    lineShape(shaft, { part: "shaft" }),
+    areaShape(head, { part: "head" }),
+    ...head.map((corner) => pointShape(corner, { part: "clearing" })),
+  ];
   const stepM = Math.max(1.5 * widthM, (neckAtM - maneuver.atDistanceM) / MOST_CLEARINGS);
   for (
     let atM = neckAtM + headM / 2;

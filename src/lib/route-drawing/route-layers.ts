@@ -1,4 +1,8 @@
-import type { ExpressionSpecification, LineLayerSpecification } from "@maplibre/maplibre-gl-style-spec";
+import type {
+  ExpressionSpecification,
+  LineLayerSpecification,
+  SymbolLayerSpecification,
+} from "@maplibre/maplibre-gl-style-spec";
 import { MAP_FONTS, type MapScheme } from "../map-style/map-style";
 import type { OverlayLayer, OverlaySlot } from "./overlay-slots";
 import { ARROW_MIN_ZOOM } from "./road-arrow";
@@ -12,16 +16,16 @@ export const ROUTE_COLORS = {
     casing: "#4a2e0c",
     travelled: "#e9dcc6",
     travelledCasing: "#c3b297",
-    alternative: "#b4bcc8",
-    alternativeCasing: "#5b6472",
+    alternative: "#a9b8cf",
+    alternativeCasing: "#4a5870",
   },
   night: {
     gold: "#f2b14e",
     casing: "#1a1208",
-    travelled: "#66573f",
+    travelled: "#7a6848",
     travelledCasing: "#2a231a",
-    alternative: "#7d8796",
-    alternativeCasing: "#15171b",
+    alternative: "#aebbd0",
+    alternativeCasing: "#0e1116",
   },
 } as const;
 
@@ -108,32 +112,39 @@ export function roadArrowLayers(source: string): OverlayLayer[] {
         ...part("shaft"),
         id: "shaft-outline",
         color: ARROW_OUTLINE,
-        width: routeWidth(0.8, ARROW_OUTLINE_POINTS),
+        width: routeWidth(0.85, ARROW_OUTLINE_POINTS),
       },
       { ...part("head"), id: "head-outline", color: ARROW_OUTLINE, width: 2 * ARROW_OUTLINE_POINTS },
-      { ...part("shaft"), id: "shaft", color: ARROW_FILL, width: routeWidth(0.8) },
+      { ...part("shaft"), id: "shaft", color: ARROW_FILL, width: routeWidth(0.85) },
     ]),
     {
       slot,
       spec: { ...head, id: `${source}-head`, type: "fill", source, paint: { "fill-color": ARROW_FILL } },
     },
-    {
-      slot,
-      spec: {
-        ...head,
-        id: `${source}-clearing`,
-        type: "symbol",
-        source,
-        filter: part("clearing").filter,
-        // An invisible letter: it is placed first, so the labels under it are left out.
-        layout: {
-          "text-field": "O",
-          "text-font": [MAP_FONTS.regular],
-          "text-size": 14,
-          "text-allow-overlap": true,
-        },
-        paint: { "text-opacity": 0 },
-      },
-    },
+    clearingLayer(source, { minzoom: ARROW_MIN_ZOOM, filter: part("clearing").filter }),
   ];
+}
+
+/** Invisible letters. They are placed before the map's labels, which then keep off them. */
+export function clearingLayer(
+  source: string,
+  { layout, ...rest }: Pick<SymbolLayerSpecification, "minzoom" | "filter" | "layout">,
+): OverlayLayer {
+  return {
+    slot: "arrow",
+    spec: {
+      ...rest,
+      id: `${source}-clearing`,
+      type: "symbol",
+      source,
+      layout: {
+        "text-field": "O",
+        "text-font": [MAP_FONTS.regular],
+        "text-size": 14,
+        "text-allow-overlap": true,
+        ...layout,
+      },
+      paint: { "text-opacity": 0 },
+    },
+  };
 }

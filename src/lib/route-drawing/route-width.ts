@@ -4,10 +4,10 @@ import type { ExpressionSpecification } from "@maplibre/maplibre-gl-style-spec";
 const WIDTH_STOPS = [
   [5, 4],
   [13, 6],
-  [15, 9],
-  [16.5, 14],
-  [17.5, 21],
-  [19, 28],
+  [15, 10],
+  [16.5, 16],
+  [17.5, 23],
+  [19, 30],
 ] as const;
 
 export function routeWidthPoints(zoom: number): number {

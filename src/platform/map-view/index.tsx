@@ -8,13 +8,14 @@ import {
   Map,
   type MapProps,
   Marker,
+  type MarkerProps,
   type ViewState,
 } from "@maplibre/maplibre-react-native";
 import { memo, type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { Platform } from "react-native";
-import { type CameraPose, paddingFor, type SeenPose } from "@/lib/camera/pose";
 import type { LatLon } from "@/lib/geo/coordinates";
 import { slotLayerId } from "@/lib/route-drawing/overlay-slots";
+import { toCameraStop } from "./camera-stop";
 import {
   type MapLayerProps,
   type MapMarkerProps,
@@ -28,32 +29,23 @@ import {
 
 const toLatLon = ([lon, lat]: LngLat): LatLon => ({ lat, lon });
 
-const toSeenPose = ({ center, zoom, bearing }: ViewState): SeenPose => ({
-  center: toLatLon(center),
-  zoom,
-  bearingDeg: bearing,
-});
-
-/** Every field is set each time: Android resets the padding when it is left out. */
-function toCameraStop(pose: CameraPose, size: MapViewProps["size"]) {
-  return {
-    center: [pose.center.lon, pose.center.lat] as LngLat,
-    zoom: pose.zoom,
-    bearing: pose.bearingDeg,
-    pitch: pose.pitchDeg,
-    padding: paddingFor(pose.focus, size),
-  };
-}
+const DOUBLE_TAP_MS = 300;
+/** Faster screens would only cost battery. */
+const FRAMES_PER_SECOND = 60;
+/** iOS stacks the other markers by latitude, from 0 to 180. */
+const TOP_Z_INDEX = 200;
 
 /** The map on phones, drawn by MapLibre Native. */
 export function MapView(props: MapViewProps): ReactElement {
   const { size, onGesture, onCameraChange, onPress, onLongPress } = props;
   const camera = useRef<CameraRef>(null);
   const latestSize = useRef(size);
+  const pitchDeg = useRef(props.initialPose.pitchDeg);
+  const touchedAtMs = useRef(-Infinity);
   const [isLoaded, setIsLoaded] = useState(false);
   // As text, or the library would serialize the style again at each render.
   const [mapStyle] = useState(() => JSON.stringify(props.mapStyle));
-  const [initialViewState] = useState(() => toCameraStop(props.initialPose, size));
+  const [initialViewState] = useState(() => toCameraStop(props.initialPose, size, 0));
 
   useEffect(() => {
     latestSize.current = size;
@@ -61,19 +53,32 @@ export function MapView(props: MapViewProps): ReactElement {
 
   const announceReady = useEffectEvent(() =>
     props.onReady(({ pose, durationMs, easing }) => {
-      const stop = toCameraStop(pose, latestSize.current);
-      if (durationMs === 0) camera.current?.jumpTo(stop);
-      else camera.current?.easeTo({ ...stop, duration: Math.round(durationMs), easing });
+      const stop = toCameraStop(pose, latestSize.current, pitchDeg.current);
+      const duration = Math.round(durationMs);
+      if (duration === 0) pitchDeg.current = pose.pitchDeg;
+      // It is refused when the native view has gone first.
+      camera.current?.setStop({ ...stop, duration, ...(duration > 0 && { easing }) }).catch(() => {});
     }),
   );
   useEffect(() => {
     if (isLoaded) return announceReady();
   }, [isLoaded]);
 
+  function reportView({ center, zoom, bearing, pitch }: ViewState): void {
+    pitchDeg.current = pitch;
+    onCameraChange({ center: toLatLon(center), zoom, bearingDeg: bearing });
+  }
+
   const reportMove: MapProps["onRegionIsChanging"] = ({ nativeEvent: view }) => {
     // Android may count an animation as the user's; only its gestures are not `animated`.
     if (view.userInteraction && !(Platform.OS === "android" && view.animated)) onGesture();
-    onCameraChange(toSeenPose(view));
+    reportView(view);
+  };
+
+  // Android reports the zoom of a double or two-finger tap like a move of ours.
+  const noticeZoomTap: MapProps["onTouchStart"] = ({ nativeEvent: { timestamp } }) => {
+    if (timestamp - touchedAtMs.current < DOUBLE_TAP_MS) onGesture();
+    touchedAtMs.current = timestamp;
   };
 
   return (
@@ -85,10 +90,12 @@ export function MapView(props: MapViewProps): ReactElement {
       logo={false}
       compass={false}
       touchPitch={false}
+      preferredFramesPerSecond={FRAMES_PER_SECOND}
       onDidFinishLoadingStyle={() => setIsLoaded(true)}
+      onTouchStart={noticeZoomTap}
       onRegionWillChange={reportMove}
       onRegionIsChanging={reportMove}
-      onRegionDidChange={({ nativeEvent: view }) => onCameraChange(toSeenPose(view))}
+      onRegionDidChange={({ nativeEvent: view }) => reportView(view)}
       onPress={({ nativeEvent }) => onPress?.(toLatLon(nativeEvent.lngLat))}
       onLongPress={({ nativeEvent }) => onLongPress?.(toLatLon(nativeEvent.lngLat))}
     >
@@ -114,9 +121,19 @@ export const MapShapes = memo(function MapShapes({ id, data, layers }: MapShapes
   );
 });
 
-export function MapMarker({ point, anchor, onPress, children }: MapMarkerProps): ReactElement {
+export function MapMarker({ point, anchor, isOnTop, onPress, children }: MapMarkerProps): ReactElement {
+  const press: MarkerProps["onPress"] = (event) => {
+    // Or it would bubble on, and count as a press on the map too.
+    event.stopPropagation();
+    onPress?.();
+  };
   return (
-    <Marker lngLat={[point.lon, point.lat]} anchor={anchor} onPress={onPress}>
+    <Marker
+      lngLat={[point.lon, point.lat]}
+      anchor={anchor}
+      style={isOnTop && { zIndex: TOP_Z_INDEX }}
+      onPress={onPress && press}
+    >
       {children}
     </Marker>
   );

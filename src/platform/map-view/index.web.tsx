@@ -51,7 +51,7 @@ export function MapView(props: MapViewProps): ReactElement {
   }, []);
 
   return (
-    <div ref={container} data-testid={props.testID} style={{ position: "absolute", inset: 0 }}>
+    <div ref={container} data-testid={props.testID} style={{ position: "absolute", inset: 0, zIndex: 0 }}>
       {map && <LoadedMap value={map}>{props.children}</LoadedMap>}
     </div>
   );
@@ -101,13 +101,13 @@ export const MapShapes = memo(function MapShapes({ id, data, layers }: MapShapes
   );
 });
 
-export function MapMarker({ point, anchor, onPress, children }: MapMarkerProps): ReactElement {
+export function MapMarker({ point, anchor, isOnTop, onPress, children }: MapMarkerProps): ReactElement {
   const map = useLoadedMap();
-  const [marker] = useState(() =>
-    new Marker({ element: document.createElement("div"), anchor, subpixelPositioning: true }).setLngLat(
-      point,
-    ),
-  );
+  const [marker] = useState(() => {
+    const element = document.createElement("div");
+    if (isOnTop) element.style.zIndex = "1";
+    return new Marker({ element, anchor, subpixelPositioning: true }).setLngLat(point);
+  });
   useEffect(() => {
     marker.addTo(map);
     return () => void marker.remove();

@@ -1,7 +1,7 @@
 import type { StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
 import type { FeatureCollection } from "geojson";
 import type { ReactElement, ReactNode } from "react";
-import type { CameraPose, MoveCamera, SeenPose } from "@/lib/camera/pose";
+import type { CameraPose, Corner, MoveCamera, SeenPose } from "@/lib/camera/pose";
 import type { LatLon } from "@/lib/geo/coordinates";
 import type { OverlayLayer } from "@/lib/route-drawing/overlay-slots";
 
@@ -39,7 +39,9 @@ export interface MapLayerProps {
 /** A view that stays upright over a point. */
 export interface MapMarkerProps {
   point: LatLon;
-  anchor: "center" | "bottom";
+  /** Read once. */
+  anchor: "center" | "bottom" | Corner;
+  isOnTop?: boolean;
   onPress?(): void;
   children: ReactElement;
 }

@@ -87,6 +87,40 @@ describe("the phone's map", () => {
     },
   );
 
+  it("makes up for the zoom that iOS loses or gains with a change of pitch", () => {
+    reactNative.Platform.OS = "ios";
+    const { props, emit } = mount();
+    emit("onDidFinishLoadingStyle");
+    const [moveCamera] = props.onReady.mock.lastCall;
+    // At 60° the eye is twice as far from the center as it is high: one zoom level.
+    moveCamera({ pose: { ...pose, pitchDeg: 60 }, durationMs: 700, easing: "ease" });
+    emit("onRegionDidChange", { ...stop, pitch: 60 });
+    moveCamera({ pose: { ...pose, pitchDeg: 60 }, durationMs: 1000, easing: "linear" });
+    moveCamera({ pose, durationMs: 0, easing: "ease" });
+    moveCamera({ pose, durationMs: 1000, easing: "linear" });
+    expect(setStop.mock.calls.map(([, { zoom }]) => +zoom.toFixed(6))).toEqual([18, 17, 16, 17]);
+  });
+
+  it("counts a double tap as a gesture, and not two slow taps", () => {
+    const { props, emit } = mount();
+    for (const timestamp of [1000, 2000]) emit("onTouchStart", { timestamp });
+    expect(props.onGesture).not.toHaveBeenCalled();
+    emit("onTouchStart", { timestamp: 2150 });
+    expect(props.onGesture).toHaveBeenCalledOnce();
+  });
+
+  it("keeps a press on a marker from reaching the map", () => {
+    const [onPress, stopPropagation] = [vi.fn(), vi.fn()];
+    const { emit, sent } = mount(
+      <MapMarker point={ORIGIN} anchor="top-left" onPress={onPress}>
+        <reactNative.View />
+      </MapMarker>,
+    );
+    emit("onDidFinishLoadingStyle");
+    sent("MLRNMarkerView")[0].onPress({ stopPropagation });
+    expect([onPress, stopPropagation].map(({ mock }) => mock.calls.length)).toEqual([1, 1]);
+  });
+
   it("reads and writes coordinates as longitude, latitude", () => {
     const { props, emit, sent } = mount(
       <MapMarker point={ORIGIN} anchor="bottom">

@@ -1,7 +1,7 @@
 import { vi } from "vitest";
 
 /** What reaches the native camera module. */
-export const setStop = vi.fn();
+export const setStop = vi.fn(async () => {});
 
 /** As much of React Native as MapLibre's JavaScript needs. A native view renders as its name. */
 export const reactNative = {
