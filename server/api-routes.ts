@@ -17,7 +17,7 @@ import { createRateLimits } from "./http/rate-limits";
 import type { Services } from "./services";
 import { describeSubscription } from "./subscriptions/subscription-state";
 
-const sendJson = (reply: FastifyReply, json: Buffer) =>
+const sendJson = (reply: FastifyReply, json: Buffer | string) =>
   reply.type("application/json; charset=utf-8").send(json);
 
 /** Every endpoint that needs the database. A request that comes while it is still opening waits for it. */
@@ -74,9 +74,9 @@ export function addApiRoutes(
     return services.reports.submit(caller.userId, report);
   });
 
-  app.get("/reports", async (request) => {
+  app.get("/reports", async (request, reply) => {
     const { services, caller } = await signedIn(request);
-    return services.reports.listOf(caller.userId);
+    return sendJson(reply, await services.reports.listOf(caller.userId));
   });
 
   app.get("/maps/BR/changes", async (request, reply) => {

@@ -6,6 +6,7 @@ import { addApiRoutes } from "./api-routes";
 import { type DatabaseLocation, openDatabase } from "./database/database";
 import { tryLockFolder } from "./database/folder-lock";
 import { sendError } from "./http/api-error";
+import { takeTurns } from "./http/take-turns";
 import { addWebApp } from "./http/web-app";
 import { addMapRoutes, packageUrlOf } from "./maps/map-routes";
 import { openMapShelf } from "./maps/map-shelf";
@@ -59,14 +60,18 @@ async function createApp(options: ServerOptions): Promise<FastifyInstance> {
     forceCloseConnections: true,
     logger: { level: options.logsRequests ? "info" : "warn", stream: options.logStream ?? process.stderr },
     logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
-  // The route's pattern alone: a query tells where a driver is and what they look for.
-  app.addHook("onResponse", ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) });
-    done();
-  });
+  if (options.logsRequests) {
+    // The route's pattern alone: a query tells where a driver is and what they look for.
+    app.addHook("onResponse", ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+      log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) });
+      done();
+    });
+  }
+  app.addHook("onRequest", takeTurns());
   // Private unless a route says otherwise, as the map's routes and the web build's do.
   app.addHook("onRequest", (_request, reply, done) => {
     reply.header("cache-control", "no-store");

@@ -28,8 +28,8 @@ export async function createServices(
     return [];
   });
   const engines = openMapEngines(shelf);
-  const { keepCurrent, recheck } = watchDataSets(database);
-  return {
+  const { keepCurrent, refresh } = watchDataSets(database);
+  const services = {
     accounts: createAccounts(database),
     reports: createReportInbox(database),
     changesSince: createChangeFeed(database, keepCurrent),
@@ -37,8 +37,10 @@ export async function createServices(
     bindReceipt: (userId: string, receipt: Receipt) => bindReceipt(database, userId, receipt),
     findIncidents: createIncidentFinder(database, keepCurrent, engines, withSamples),
     findCameras: createCameraFinder(database, keepCurrent, mappedCameras),
-    operate: (call: OperationCall) => callOperation(database, call).finally(recheck),
+    operate: (call: OperationCall) => callOperation(database, call).finally(refresh),
   };
+  refresh();
+  return services;
 }
 
 export type Services = Awaited<ReturnType<typeof createServices>>;

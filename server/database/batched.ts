@@ -14,7 +14,7 @@ export function batched<Key, Value>(query: (keys: Key[]) => Promise<Value[]>): (
   const loader = new DataLoader<Key, Value>(run, {
     cache: false,
     maxBatchSize: 500,
-    batchScheduleFn: (dispatch) => void running.then(() => setImmediate(dispatch)),
+    batchScheduleFn: (dispatch) => void running.then(() => process.nextTick(dispatch)),
   });
   return (key) => loader.load(key);
 }

@@ -45,7 +45,8 @@ export async function importRows<Name extends ImportedSet>(
 /** Keeps something built from a data set in memory, and builds it again after each edit by any instance. */
 export type KeepCurrent = <Copy>(dataSet: DataSet, build: () => Promise<Copy>) => () => Promise<Copy>;
 
-export function watchDataSets(database: Database): { keepCurrent: KeepCurrent; recheck(): void } {
+export function watchDataSets(database: Database): { keepCurrent: KeepCurrent; refresh(): void } {
+  const copies: (() => Promise<unknown>)[] = [];
   let lastCheck: { atMs: number; rows: Promise<(typeof revisions.$inferSelect)[]> } | undefined;
 
   async function revisionOf(name: DataSet): Promise<number> {
@@ -57,15 +58,23 @@ export function watchDataSets(database: Database): { keepCurrent: KeepCurrent; r
 
   function keepCurrent<Copy>(dataSet: DataSet, build: () => Promise<Copy>): () => Promise<Copy> {
     let kept: { revision: number; copy: Promise<Copy> } | undefined;
-    return async () => {
+    async function current(): Promise<Copy> {
       const revision = await revisionOf(dataSet);
       if (!kept || kept.revision < revision) {
         kept = { revision, copy: build() };
         kept.copy.catch(() => (kept = undefined));
       }
       return kept.copy;
-    };
+    }
+    copies.push(current);
+    return current;
   }
 
-  return { keepCurrent, recheck: () => void (lastCheck = undefined) };
+  /** Builds what is stale now, so that no driver waits for it. One that fails is built again when asked for. */
+  function refresh(): void {
+    lastCheck = undefined;
+    for (const current of copies) current().catch(() => {});
+  }
+
+  return { keepCurrent, refresh };
 }

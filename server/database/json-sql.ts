@@ -28,10 +28,15 @@ export function textArray(values: readonly string[]): SQL {
   return sql`ARRAY(SELECT json_array_elements_text(${JSON.stringify(values)}::text::json))`;
 }
 
+export async function plainRows<Row>(database: Database, query: SQL): Promise<Row[]> {
+  return ((await database.execute(query)) as { rows: Row[] }).rows;
+}
+
 /** The rows of a SELECT, or of a statement with RETURNING, as JSON has them. */
 export async function queryRows<Row>(database: Database, query: SQL): Promise<Row[]> {
-  const result = await database.execute(
-    sql`WITH found AS (${query}) SELECT json_agg(found) AS list FROM found`,
+  const [{ list }] = await plainRows<{ list: string | null }>(
+    database,
+    sql`WITH found AS (${query}) SELECT json_agg(found)::text AS list FROM found`,
   );
-  return (result as { rows: [{ list: Row[] | null }] }).rows[0].list ?? [];
+  return JSON.parse(list ?? "[]");
 }

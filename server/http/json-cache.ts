@@ -11,6 +11,8 @@ export function createJsonCache(lifeMs = 0) {
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _stale, { context: answer }) => Buffer.from(JSON.stringify(await answer())),
   });
-  return (question: unknown, answer: () => unknown): Promise<Buffer> =>
-    cache.forceFetch(JSON.stringify(question), { context: answer });
+  return (question: unknown, answer: () => unknown): Buffer | Promise<Buffer> => {
+    const key = JSON.stringify(question);
+    return cache.get(key) ?? cache.forceFetch(key, { context: answer });
+  };
 }

@@ -7,7 +7,7 @@ import type { KeepCurrent } from "../database/data-sets";
 import type { Database } from "../database/database";
 import { queryRows } from "../database/json-sql";
 import { createJsonCache } from "../http/json-cache";
-import { identifyPlace } from "./read-places";
+import { createMapPlaceSearch } from "./map-places";
 import { WordIndex } from "./word-index";
 
 const MOST_RESULTS = 10;
@@ -29,6 +29,7 @@ async function indexImportedPlaces(database: Database): Promise<WordIndex> {
 
 /** The operator's places, nearest first, then those of the current map, which may be newer than the driver's. */
 export function createPlaceSearch(database: Database, keepCurrent: KeepCurrent, engine: MapEngine) {
+  const searchMap = createMapPlaceSearch(engine);
   const current = keepCurrent("places", async () => ({
     index: await indexImportedPlaces(database),
     asJson: createJsonCache(),
@@ -36,11 +37,7 @@ export function createPlaceSearch(database: Database, keepCurrent: KeepCurrent, 
 
   function search(index: WordIndex, text: string, near: LatLon): OnlinePlace[] {
     const imported = index.nearest(text, near, MOST_RESULTS);
-    const mapped = engine
-      .search({ text, near })
-      .filter(({ kind }) => kind === "place")
-      .map(identifyPlace);
-    const others = mapped.filter(({ id }) => !imported.some((place) => place.id === id));
+    const others = searchMap(text, near).filter(({ id }) => !imported.some((place) => place.id === id));
     // Neither source crowds the other out.
     const kept = imported.slice(0, Math.max(MOST_RESULTS / 2, MOST_RESULTS - others.length));
     return [...kept, ...others].slice(0, MOST_RESULTS);

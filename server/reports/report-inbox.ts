@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { and, eq, sql } from "drizzle-orm";
-import type { ReportRecord, ReportRequest, ReportResponse } from "@/types/api";
+import type { ReportRequest, ReportResponse } from "@/types/api";
 import { batched } from "../database/batched";
 import type { Database } from "../database/database";
-import { insertSql, queryRows, textArray } from "../database/json-sql";
+import { insertSql, plainRows, queryRows, textArray } from "../database/json-sql";
 import { reports } from "../database/schema";
 import { ApiError } from "../http/api-error";
 
@@ -42,20 +42,20 @@ export function createReportInbox(database: Database) {
       return { id, status: earlier.status };
     },
 
-    /** The user's own, newest first. */
+    /** The user's own, newest first, as the JSON that the database wrote. */
     listOf: batched(async (userIds: string[]) => {
-      const lists = await queryRows<{ author: string; own: ReportRecord[] | null }>(
+      const lists = await plainRows<{ author: string; own: string | null }>(
         database,
         sql`
           SELECT (
-            SELECT json_agg(latest) FROM (
+            SELECT json_agg(latest)::text FROM (
               SELECT ${REPORT_FIELDS} FROM reports WHERE user_id = author ORDER BY created_at DESC LIMIT ${MOST_LISTED}
             ) AS latest
           ) AS own, author
           FROM unnest(${textArray(userIds)}) AS author`,
       );
       const byAuthor = new Map(lists.map(({ author, own }) => [author, own]));
-      return userIds.map((id) => byAuthor.get(id) ?? []);
+      return userIds.map((id) => byAuthor.get(id) ?? "[]");
     }),
   };
 }
