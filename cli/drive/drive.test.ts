@@ -52,9 +52,9 @@ describeWithShared("a sample of the guidance benchmark", () => {
     },
   );
 
-  it.each([false, true])("finds no fault in 20 noisy drives (with a wrong turn: %s)", async (goesWrong) => {
+  it.each(["noisy", "wrong", "cameras"])("finds no fault in 20 simulated drives: %s", async (scenario) => {
     let marks = 0;
-    for await (const judged of noisyDrives("curitiba-centro", 20, goesWrong)) {
+    for await (const judged of noisyDrives({ extract: "curitiba-centro", seed: 0, scenario }, 20)) {
       expect(judged.faults, `trip ${judged.tripIndex}`).toEqual([]);
       marks += judged.marks;
     }

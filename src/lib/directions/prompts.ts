@@ -92,7 +92,7 @@ function noticePhrase(notice: Notice, wording: Wording): string {
       return phrases.hazard(notice.kind, notice.distanceM ? far(notice.distanceM) : undefined);
     case "camera": {
       const limit = notice.limitKmh && speedInUnits(notice.limitKmh, wording.units);
-      return phrases.camera(far(notice.distanceM), limit, wording.units);
+      return phrases.camera(notice.distanceM ? far(notice.distanceM) : undefined, limit, wording.units);
     }
     case "longStretch": {
       const street = wording.streetNamesOn ? notice.streetName : undefined;

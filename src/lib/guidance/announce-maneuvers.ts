@@ -1,5 +1,6 @@
 import { maneuverPrompt, noticePrompt, roundaboutExitPrompt, speakingTimeS } from "../directions/prompts";
 import type { Route } from "../directions/route";
+import { turnsBackOnTheSpot } from "./first-turn";
 import { doneMarkM, LAST_MARK_M, marksOf, reachedMarkM, roomToSpeakS, type Spot } from "./prompt-marks";
 import { chainedManeuverIndex, maneuverIndexAt, segmentAt, segmentIndexAt } from "./route-lookup";
 import { isVoiceBusy, speak } from "./speak";
@@ -38,14 +39,13 @@ function wordings({ trip }: Step, spot: Spot, { index, markM, spokenM }: Announc
   const distanceM = isLast && isImminent(route, maneuver.atDistanceM, spot) ? undefined : spokenM;
   const fullest = { text: maneuverPrompt({ maneuver, distanceM, then }, trip.wording), thenIndex };
   if (isLast) {
-    // In a run of close maneuvers, whole sentences would fall further behind the car with each one.
-    const isInRun = then !== undefined && trip.speech.chainedIndex === index;
-    return isInRun
-      ? [
-          fullest,
-          { text: maneuverPrompt({ maneuver, distanceM, then, isBrief: true }, trip.wording), thenIndex },
-        ]
-      : [fullest];
+    // A whole sentence may delay the next turn's prompt, and in a run of turns each would fall further behind.
+    const { chainedIndex, maneuverIndex } = trip.speech;
+    const isKnown = maneuverIndex === index || turnsBackOnTheSpot(route);
+    const delaysNext = then !== undefined && then.atDistanceM - maneuver.endDistanceM > LAST_MARK_M;
+    if (!then || !(chainedIndex === index || (isKnown && delaysNext))) return [fullest];
+    const brief = maneuverPrompt({ maneuver, distanceM, then, isBrief: true }, trip.wording);
+    return [fullest, { text: brief, thenIndex }];
   }
   const plain = [{ maneuver }, { maneuver: { ...maneuver, lanes: undefined } }, { maneuver, isBrief: true }];
   return [

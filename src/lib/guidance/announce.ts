@@ -1,11 +1,12 @@
 import { noticePrompt, speakingTimeS } from "../directions/prompts";
-import { announceAlerts } from "./announce-alerts";
+import { announceAlerts, announceCameraAtStart } from "./announce-alerts";
 import { announceManeuvers } from "./announce-maneuvers";
+import { accuracyOf } from "./fix";
 import { angleBetweenDeg } from "./motion";
 import { LAST_MARK_M, reachedMarkM, roomToSpeakS, type Spot } from "./prompt-marks";
 import { maneuverIndexAt } from "./route-lookup";
-import { isVoiceBusy, oweInstruction, speak } from "./speak";
-import { GPS, MATCHING, PROMPTS } from "./thresholds";
+import { isVoiceBusy, oweInstruction, speak, speakNotice } from "./speak";
+import { GPS, MATCHING, PROMPTS, REROUTE } from "./thresholds";
 import type { Step, Trip } from "./trip";
 
 /** A car that runs on past a turn is still matched to the corner, and must not hear what follows it. */
@@ -16,16 +17,19 @@ function followsRoute({ deviation, match, motion, course }: Trip): boolean {
   return deviation.isOnRoute && angleBetweenDeg(headingDeg, match.bearingDeg) <= PROMPTS.facingRouteDeg;
 }
 
-/** Across a short gap in the fixes, the car is taken to go on as it was, but not past a maneuver. */
+/** Across a short gap in the fixes, the car is taken to go on, or go on braking, but not past a maneuver. */
 function spotNow({ trip, nowMs }: Step): Spot | undefined {
   const { match, motion, course } = trip;
-  const speedMps = motion?.speedMps ?? 0;
+  const { speedMps: lastMps = 0, brakingMps2 = 0 } = motion ?? {};
   const ageS = (nowMs - trip.lastSignalMs) / 1000;
   if (ageS > GPS.coastS) return undefined;
-  if (ageS < GPS.overdueS) return { alongM: match.alongM, speedMps };
+  if (ageS < GPS.overdueS) return { alongM: match.alongM, speedMps: lastMps, leadM: PROMPTS.leadS * lastMps };
+  const movingS = brakingMps2 > 0 ? Math.min(ageS, lastMps / brakingMps2) : ageS;
+  const speedMps = lastMps - brakingMps2 * movingS;
+  const alongM = match.alongM + ((lastMps + speedMps) / 2) * movingS;
   const { atDistanceM } = course.route.maneuvers[maneuverIndexAt(course.route, match.alongM)];
-  const alongM = match.alongM + speedMps * ageS;
-  return alongM < atDistanceM - MATCHING.doubtM ? { alongM, speedMps } : undefined;
+  if (alongM >= atDistanceM - MATCHING.doubtM) return undefined;
+  return { alongM, speedMps, leadM: PROMPTS.coastingLeadS * speedMps };
 }
 
 function announceSignalBack(step: Step, spot: Spot): void {
@@ -41,12 +45,25 @@ function announceSignalBack(step: Step, spot: Spot): void {
   if (hasTime && !isVoiceBusy(step)) speak(step, text);
 }
 
+/** "Rerouting" must not take the only seconds that there are to tell the new route's first turn. */
+function announceRerouting(step: Step, sinceMs: number): void {
+  const { trip, nowMs } = step;
+  const isFound = trip.state === "guiding";
+  if (!isFound && nowMs - sinceMs < REROUTE.noticeAfterS * 1000) return;
+  trip.speech = { ...trip.speech, untoldDepartureMs: undefined };
+  const { distanceToManeuverM, speedMps } = trip.progress;
+  const urgentM = REROUTE.urgentTurnS * speedMps + (trip.motion ? accuracyOf(trip.motion.fix) : 0);
+  if (!isFound || distanceToManeuverM > urgentM) speakNotice(step, { kind: "rerouting" });
+}
+
 /** Says what is due now. Nothing is used up while the voice has to keep quiet. */
 export function announce(step: Step): void {
   const { trip } = step;
+  if (trip.speech.untoldDepartureMs !== undefined) announceRerouting(step, trip.speech.untoldDepartureMs);
   if (trip.state !== "guiding" || trip.isSilent || trip.isSearching || !followsRoute(trip)) return;
   const spot = spotNow(step);
-  if (!spot) return;
+  if (!spot || step.nowMs < (trip.speech.heldUntilMs ?? -Infinity)) return;
+  if (trip.speech.owes === "departure") announceCameraAtStart(step, spot);
   if (trip.speech.hasToldLoss) announceSignalBack(step, spot);
   announceManeuvers(step, spot);
   announceAlerts(step, spot);

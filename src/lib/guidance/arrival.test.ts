@@ -1,8 +1,9 @@
 import { describe, expect, it } from "vitest";
 import { BINS_PER_DAY, BINS_PER_WEEK } from "../map-package/week-time";
 import { FixClock } from "./fix-clock";
+import { Replay } from "./replay";
 import { camerasBeside, isOnAnotherRoad } from "./route-cameras";
-import { at, drawnRoute, rightTurnRoute, road } from "./testing/drawn-route";
+import { at, drawnRoute, NOON_MS, PT_BR, rightTurnRoute, road } from "./testing/drawn-route";
 import { TestDrive } from "./testing/test-drive";
 
 const straight = (options = {}) => drawnRoute([{ to: [0, 2000] }], options);
@@ -94,6 +95,18 @@ describe("cameras", () => {
       expect.stringMatching(/^Siga/),
       expect.stringMatching(/^Radar/),
       expect.stringMatching(/vire à direita/i),
+    ]);
+  });
+
+  it("right at the start come before a long first prompt, which waits for the map's answer", async () => {
+    const map = { findRoute: async () => undefined, roadsNear: async () => [] };
+    const replay = new Replay(map, rightTurnRoute({}, { from: [0, 955] }), PT_BR, NOON_MS);
+    replay.runner.setCameras([camera([8, 985])]);
+    for (const second of [0, 1, 2])
+      await replay.feed({ ...at(0, 955), timeMs: NOON_MS + second * 1000, speedMps: 0 });
+    expect(replay.events.flatMap(({ text }) => text ?? [])).toEqual([
+      "Radar à frente.",
+      expect.stringMatching(/vire à direita na Avenida Brasil/),
     ]);
   });
 

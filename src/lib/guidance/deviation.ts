@@ -1,8 +1,8 @@
 import type { RoadPath } from "../routing/road-path";
 import { angleBetweenDeg, type Motion } from "./motion";
-import { headingCostM, type RoadFit } from "./road-under-car";
+import type { RoadFit } from "./road-under-car";
 import { onwardBearingDeg, segmentAt } from "./route-lookup";
-import { type Match, offRouteM } from "./route-matching";
+import { type Match, misfitM, offRouteM } from "./route-matching";
 import { DEVIATION, MATCHING, MOTION } from "./thresholds";
 
 /** The evidence that the car has left its route. A timer is undefined while its condition does not hold. */
@@ -12,6 +12,8 @@ export interface Deviation {
   hasDeparted: boolean;
   /** False until the car has been on the route on a public road, as when it starts in a car park. */
   hasJoined: boolean;
+  /** The route could not start on the car's road, so asking again from that road would not help. */
+  isOutOfReach?: boolean;
   firstOffsetM?: number;
   furthestM: number;
   offS?: number;
@@ -46,10 +48,12 @@ function hasLasted(timerS: number | undefined, limitS: number): boolean {
   return timerS !== undefined && timerS >= limitS - 0.1;
 }
 
-function isOnOtherRoad({ match, motion, road }: Observation): boolean {
+function isOnOtherRoad(last: Deviation, { match, motion, road }: Observation): boolean {
   if (!road) return false;
-  const routeMisfitM = match.offsetM + headingCostM(motion.headingDeg, match.bearingDeg);
-  return routeMisfitM - road.misfitM > Math.max(MATCHING.otherRoadMarginM, motion.fix.accuracyM ?? 0);
+  const mayBeDrift =
+    last.isOnRoute && angleBetweenDeg(road.bearingDeg, match.bearingDeg) < MATCHING.partingDeg;
+  const errorM = (motion.fix.accuracyM ?? 0) * (mayBeDrift ? MATCHING.worstDriftRatio : 1);
+  return misfitM(match, motion) - road.misfitM > Math.max(MATCHING.otherRoadMarginM, errorM);
 }
 
 function breaksRule(deviation: Deviation, { path, match, motion }: Observation): boolean {
@@ -81,11 +85,12 @@ export function nextDeviation(last: Deviation, observation: Observation): Deviat
       ? last.backwardsS !== undefined
       : angleBetweenDeg(motion.headingDeg, match.bearingDeg) > DEVIATION.backwardsDeg;
   const deviation: Deviation = {
-    isOnRoute: !isOff && !isBackwards && !isOnOtherRoad(observation),
+    isOnRoute: !isOff && !isBackwards && !isOnOtherRoad(last, observation),
     hasDeparted: false,
     hasJoined:
       last.hasJoined ||
       (match.offsetM <= MATCHING.onRoadM && !segmentAt(path, match.alongM).road.isLocalAccess),
+    isOutOfReach: last.isOutOfReach,
     firstOffsetM: last.firstOffsetM ?? match.offsetM,
     furthestM: isBackwards ? Math.max(last.furthestM, match.alongM) : match.alongM,
     offS: timed(isOff, last.offS, elapsedS),
@@ -95,7 +100,10 @@ export function nextDeviation(last: Deviation, observation: Observation): Deviat
   };
   const isOutOfCarPark =
     deviation.hasJoined ||
-    (road !== undefined && !road.road.isLocalAccess && road.offsetM <= MATCHING.onRoadM) ||
+    (road !== undefined &&
+      !last.isOutOfReach &&
+      !road.road.isLocalAccess &&
+      road.offsetM <= MATCHING.onRoadM) ||
     match.offsetM > (deviation.firstOffsetM ?? 0) + DEVIATION.carParkM;
   deviation.hasDeparted = isOutOfCarPark && breaksRule(deviation, observation);
   return deviation;

@@ -12,6 +12,14 @@ export interface Fix extends LatLon {
 
 export type GpsStatus = "fixed" | "searching" | "none" | "external";
 
+export function secondsBetween(earlier: Fix, later: Fix): number {
+  return (later.timeMs - earlier.timeMs) / 1000;
+}
+
+export function accuracyOf({ accuracyM = GPS.usualAccuracyM }: Fix): number {
+  return accuracyM;
+}
+
 export function isAccurate({ accuracyM = 0 }: Fix): boolean {
   return accuracyM <= GPS.worstAccuracyM;
 }

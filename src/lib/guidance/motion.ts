@@ -1,11 +1,13 @@
-import { bearingDeg, distanceM, turnAngleDeg } from "../geo/coordinates";
-import type { Fix } from "./fix";
+import { distanceM, turnAngleDeg } from "../geo/coordinates";
+import { type Fix, secondsBetween } from "./fix";
+import { measureMotion } from "./measured-motion";
 import { GPS, MOTION } from "./thresholds";
 
 /** The last usable fix, with what the receiver left out worked out from those before it. */
 export interface Motion {
   fix: Fix;
   speedMps: number;
+  brakingMps2: number;
   /** Only while the car moves fast enough for it to mean something. */
   headingDeg?: number;
   /** The fixes before this one, oldest first. */
@@ -15,6 +17,7 @@ export interface Motion {
 }
 
 const STEADY_FIXES = 3;
+const GAP_RATIO = 3;
 const MOST_EARLIER_FIXES = 20;
 
 export function angleBetweenDeg(fromDeg: number, toDeg: number): number {
@@ -22,7 +25,7 @@ export function angleBetweenDeg(fromDeg: number, toDeg: number): number {
 }
 
 function outrunsSpeed(last: Motion, fix: Fix): boolean {
-  const elapsedS = (fix.timeMs - last.fix.timeMs) / 1000;
+  const elapsedS = secondsBetween(last.fix, fix);
   const reachM = Math.max(last.speedMps, fix.speedMps ?? 0) * elapsedS + elapsedS * elapsedS;
   return distanceM(last.fix, fix) > reachM + MOTION.spikeM;
 }
@@ -33,24 +36,29 @@ export function isSpike(last: Motion | undefined, fix: Fix): boolean {
   return fix.timeMs - last.fix.timeMs <= MOTION.spikeS * 1000 && outrunsSpeed(last, fix);
 }
 
+/** A pause in the fixes of a receiver that gives them more often. A logger may record one a minute. */
+function followsGap({ fix: previous, earlier }: Motion, fix: Fix): boolean {
+  const pauseMs = fix.timeMs - previous.timeMs;
+  const usualMs = previous.timeMs - (earlier[earlier.length - 1]?.timeMs ?? -Infinity);
+  return pauseMs > GPS.coastS * 1000 && pauseMs > GAP_RATIO * usualMs;
+}
+
 export function nextMotion(last: Motion | undefined, fix: Fix): Motion {
-  const isSteady = last !== undefined && !outrunsSpeed(last, fix);
-  const before = !last ? [] : isSteady ? [...last.earlier, last.fix] : [last.fix];
-  const oldestMs = fix.timeMs - MOTION.baselineS * 1000;
-  const earlier = before
-    .filter((each, index) => each.timeMs >= oldestMs || index === before.length - 1)
-    .slice(-MOST_EARLIER_FIXES);
-  const base: Fix | undefined = earlier[0];
-  const measuredMps = base ? (distanceM(base, fix) * 1000) / (fix.timeMs - base.timeMs) : 0;
-  const speedMps = Math.min(MOTION.fastestMps, fix.speedMps ?? measuredMps);
-  // The straight line across a long gap says little about the way the car now faces.
-  const hasBase = base !== undefined && fix.timeMs - base.timeMs <= 3 * GPS.silenceS * 1000;
-  const headingDeg = fix.headingDeg ?? (hasBase && measuredMps > 0 ? bearingDeg(base, fix) : undefined);
+  // A receiver's own speed can show up a leap from the first fix on.
+  const firstCount = fix.speedMps === undefined ? 0 : STEADY_FIXES;
+  const oldestMs = fix.timeMs - MOTION.longestBaselineS * 1000;
+  const earlier = last
+    ? [...last.earlier.filter(({ timeMs }) => timeMs >= oldestMs), last.fix].slice(-MOST_EARLIER_FIXES)
+    : [];
+  const isComplete = fix.speedMps !== undefined && fix.headingDeg !== undefined;
+  const measured = measureMotion(isComplete || (last && followsGap(last, fix)) ? [] : earlier, fix);
+  const speedMps = Math.min(MOTION.fastestMps, fix.speedMps ?? measured.speedMps);
   return {
     fix,
     speedMps,
-    headingDeg: speedMps >= MOTION.movingMps ? headingDeg : undefined,
+    brakingMps2: last ? Math.max(0, (last.speedMps - speedMps) / secondsBetween(last.fix, fix)) : 0,
+    headingDeg: speedMps >= MOTION.movingMps ? (fix.headingDeg ?? measured.headingDeg) : undefined,
     earlier,
-    steadyCount: isSteady ? last.steadyCount + 1 : 0,
+    steadyCount: !last ? firstCount : outrunsSpeed(last, fix) ? 0 : last.steadyCount + 1,
   };
 }

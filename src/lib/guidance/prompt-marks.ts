@@ -7,6 +7,8 @@ import type { Trip } from "./trip";
 export interface Spot {
   alongM: number;
   speedMps: number;
+  /** How far before its mark a prompt starts. */
+  leadM: number;
 }
 
 export const LAST_MARK_M = PROMPTS.slowMarksM[PROMPTS.slowMarksM.length - 1];
@@ -17,8 +19,8 @@ export function marksOf({ approachKmh }: Maneuver): readonly number[] {
 }
 
 /** The nearest mark that the car has reached, or is about to. */
-export function reachedMarkM(maneuver: Maneuver, { alongM, speedMps }: Spot): number | undefined {
-  const leftM = maneuver.atDistanceM - alongM - PROMPTS.leadS * speedMps;
+export function reachedMarkM(maneuver: Maneuver, { alongM, leadM }: Spot): number | undefined {
+  const leftM = maneuver.atDistanceM - alongM - leadM;
   return marksOf(maneuver)
     .filter((markM) => leftM <= markM)
     .pop();
@@ -30,7 +32,7 @@ export function doneMarkM({ speech }: Trip, maneuverIndex: number): number {
 }
 
 /** The least time that the car needs, speeding up to what the road allows. */
-function soonestS(trip: Trip, { alongM, speedMps }: Spot, aheadM: number): number {
+export function soonestS(trip: Trip, { alongM, speedMps }: Spot, aheadM: number): number {
   const { road, freeFlowKmh } = segmentAt(trip.course.route, alongM);
   const topMps = Math.max(speedMps, (road.speedLimitKmh ?? freeFlowKmh * 1.25) / 3.6);
   const speedingUpS = (topMps - speedMps) / PROMPTS.accelerationMps2;

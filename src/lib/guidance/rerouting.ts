@@ -1,25 +1,23 @@
 import type { Maneuver, Route } from "../directions/route";
-import { distanceM, type LatLon, movePoint } from "../geo/coordinates";
+import { distanceM, type LatLon } from "../geo/coordinates";
 import { pointAlong } from "../geo/measured-line";
-import { angleBetweenDeg } from "./motion";
+import { beyondFirstTurn, type Origin, turnsBackOnTheSpot } from "./first-turn";
 import { progressOf } from "./progress";
 import { LAST_MARK_M } from "./prompt-marks";
-import { maneuverIndexAt, segmentAt } from "./route-lookup";
-import { AT_ROUTE_START, matchToRoute } from "./route-matching";
+import { maneuverIndexAt } from "./route-lookup";
 import { speakNotice } from "./speak";
 import { DEVIATION, MOTION, PROMPTS, REROUTE } from "./thresholds";
 import { freshCourse, trackCar } from "./tracking";
 import type { Replanning, Step, Trip } from "./trip";
 
-interface Origin {
-  from: LatLon;
-  headingDeg?: number;
-}
-
 const SAME_JUNCTION_M = 3;
 
-function findRoute({ trip, effects, nowMs }: Step, origin: Origin, replanning: Replanning): void {
-  trip.replanning = replanning;
+function findRoute(
+  { trip, effects, nowMs }: Step,
+  origin: Origin,
+  replanning: Omit<Replanning, "from">,
+): void {
+  trip.replanning = { ...replanning, from: origin.from };
   const request = { ...origin, to: trip.course.route.destination, departAtMs: nowMs };
   effects.push({ type: "findRoute", request, reason: replanning.reason });
 }
@@ -64,7 +62,7 @@ export function considerNewRoute(step: Step): void {
   if (trip.state === "guiding" && trip.deviation.hasDeparted) {
     trip.state = "rerouting";
     trip.rerouteCount++;
-    speakNotice(step, { kind: "rerouting" });
+    trip.speech = { ...trip.speech, untoldDepartureMs: step.nowMs };
     findRouteFromCar(step, "departure");
   } else if (trip.replanning) {
     return;
@@ -83,33 +81,10 @@ function leadInTo(route: Route, { motion, replanning }: Trip): number {
   return motion && replanning?.skippedTurns ? distanceM(motion.fix, pointAlong(route.line, 0)) : 0;
 }
 
-/** Such a route leads back the way that the car came, so it has no junction to go straight on at. */
-function turnsBackOnTheSpot({ maneuvers: [, turn] }: Route): boolean {
-  return turn.type === "uturn" && turn.atDistanceM === 0;
-}
-
-/** Where the car will be if it is past the route's first turn, or cannot take it and can go straight on. */
-function beyondFirstTurn(route: Route, trip: Trip): Origin | undefined {
-  const { motion } = trip;
-  const turn = route.maneuvers[1];
-  if (!motion || turn.type === "arrive" || turnsBackOnTheSpot(route)) return undefined;
-  const { alongM, offsetM, bearingDeg } = matchToRoute(route, AT_ROUTE_START, motion, leadInTo(route, trip));
-  const hasTakenIt = alongM > turn.endDistanceM + PROMPTS.passedM && offsetM <= DEVIATION.offM;
-  if (hasTakenIt) return { from: pointAlong(route.line, alongM), headingDeg: bearingDeg };
-  if (motion.speedMps < REROUTE.reactionFromMps) return undefined;
-  if (turn.atDistanceM - alongM > REROUTE.reactionS * motion.speedMps) return undefined;
-  const wayIn = segmentAt(route, turn.atDistanceM - 0.01);
-  const bend = (towardsDeg: number): number => angleBetweenDeg(wayIn.endBearingDeg, towardsDeg);
-  const straightOn = wayIn.branches
-    .filter(
-      ({ canEnter, road, bearingDeg }) =>
-        canEnter && !road.isLocalAccess && bend(bearingDeg) <= REROUTE.straightOnDeg,
-    )
-    .sort((a, b) => bend(a.bearingDeg) - bend(b.bearingDeg))[0];
-  if (!straightOn || bend(straightOn.bearingDeg) >= Math.abs(turn.turnAngleDeg)) return undefined;
-  const junction = pointAlong(route.line, wayIn.startM + wayIn.lengthM);
-  const headingDeg = straightOn.bearingDeg;
-  return { from: movePoint(junction, headingDeg, REROUTE.pastJunctionM), headingDeg };
+/** The car's own road leads nowhere, as where a map has a flaw, so the router has started on another. */
+function startsElsewhere(route: Route, { road, replanning }: Trip): boolean {
+  if (!road || road.road.isLocalAccess || !replanning) return false;
+  return distanceM(replanning.from, pointAlong(route.line, 0)) > DEVIATION.offM;
 }
 
 function keepsNextManeuver(route: Route, { course, match }: Trip): boolean {
@@ -136,7 +111,9 @@ function adoptRoute({ trip, nowMs }: Step, route: Route, isSameWay: boolean): vo
     owes: isSameWay ? speech.owes : "instruction",
     alertsToldToM: Object.fromEntries(alertsToldToM.map(([kind, toM]) => [kind, toM - match.alongM])),
   };
+  const isOutOfReach = startsElsewhere(route, trip);
   Object.assign(trip, freshCourse(route, nowMs, leadInTo(route, trip)));
+  trip.deviation = { ...trip.deviation, isOutOfReach };
   trip.state = "guiding";
   trip.replanning = undefined;
   trip.noRouteAt = undefined;
@@ -151,13 +128,17 @@ export function receiveRoute(step: Step, found: Route | undefined): void {
   const route = found ?? fallback;
   if (route) {
     const isSameWay = reason === "update" && keepsNextManeuver(route, trip);
+    // Driving on only to turn back there is no better than the turn that was passed up.
+    if (fallback && turnsBackOnTheSpot(route)) return adoptRoute(step, fallback, false);
     const maySkip = found && !isSameWay && skippedTurns < REROUTE.mostSkippedTurns;
-    const beyond = maySkip ? beyondFirstTurn(route, trip) : undefined;
+    const beyond =
+      maySkip && trip.motion ? beyondFirstTurn(route, trip.motion, leadInTo(route, trip)) : undefined;
     if (beyond) findRoute(step, beyond, { reason, skippedTurns: skippedTurns + 1, fallback: route });
     else adoptRoute(step, route, isSameWay);
     return;
   }
   trip.replanning = undefined;
+  trip.speech = { ...trip.speech, untoldDepartureMs: undefined };
   if (!trip.noRouteAt) speakNotice(step, { kind: "noRoute" });
   if (reason === "departure") trip.noRouteAt = { ...trip.progress.position, timeMs: nowMs };
 }

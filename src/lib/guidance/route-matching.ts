@@ -1,11 +1,17 @@
 import { bearingDeg, distanceM, RADIANS_PER_DEGREE, spanBearingDeg } from "../geo/coordinates";
-import { pointIndexAt, projectOnLine } from "../geo/measured-line";
+import { pointAlong, pointIndexAt, projectOnLine } from "../geo/measured-line";
 import type { RoadPath } from "../routing/road-path";
-import type { Fix } from "./fix";
+import { accuracyOf, type Fix, secondsBetween } from "./fix";
 import { angleBetweenDeg, type Motion } from "./motion";
 import { headingCostM } from "./road-under-car";
 import { onwardBearingDeg } from "./route-lookup";
 import { DEVIATION, GPS, MATCHING, MOTION } from "./thresholds";
+
+interface Anchor {
+  fix: Fix;
+  alongM: number;
+  speedMps: number;
+}
 
 export interface Match {
   /** Negative while the car approaches a route that was planned from ahead of it. */
@@ -14,40 +20,57 @@ export interface Match {
   /** The route's direction at the matched spot. */
   bearingDeg: number;
   /** The last fix that was on the route. The next is looked for within the car's reach from it. */
-  anchor?: { fix: Fix; alongM: number; speedMps: number };
+  anchor?: Anchor;
+  /** The last place that several fixes in a row bore out, or else the start. */
+  sure?: Anchor;
+  /** How many fixes in a row have fitted the route, moving along it with no leap. */
+  fitCount?: number;
 }
 
 export const AT_ROUTE_START: Match = { alongM: 0, offsetM: 0, bearingDeg: 0 };
 
 /** Noise of this size along the road is not progress. */
 const DRIFT_M = 25;
-const CRAWL_MPS = 4;
+const CATCH_UP_RATIO = 1.5;
 
 export function offRouteM({ accuracyM = 0 }: Fix): number {
   return Math.max(DEVIATION.offM, accuracyM);
 }
 
-function searchWindow({ anchor }: Match, { fix, speedMps, earlier }: Motion, firstReachM: number) {
-  if (!anchor) return { fromM: 0, toM: firstReachM, expectedM: 0, slackM: firstReachM };
-  const elapsedS = (fix.timeMs - anchor.fix.timeMs) / 1000;
+interface Window {
+  fromM: number;
+  toM: number;
+  expectedM: number;
+  /** This far from `expectedM` is no jump. */
+  slackM: number;
+}
+
+/** The car is at the start, or has gone on while the route was found. */
+function firstWindow({ line }: RoadPath, fix: Fix): Window {
+  const fromStartM = distanceM(fix, { lat: line.lats[0], lon: line.lons[0] });
+  const toM = MATCHING.windowAheadM + Math.min(MATCHING.longestWindowM, 2 * fromStartM);
+  return { fromM: 0, toM, expectedM: 0, slackM: fromStartM <= offRouteM(fix) ? fromStartM : toM };
+}
+
+/** For `blindS`, the car's place was not known, and on a winding road it got further than the straight line shows. */
+function windowFrom(anchor: Anchor, { fix, speedMps }: Motion, blindS: number): Window {
+  const elapsedS = secondsBetween(anchor.fix, fix);
   const movedM = distanceM(anchor.fix, fix);
   const drivenM = Math.max(movedM, ((speedMps + anchor.speedMps) / 2) * Math.min(elapsedS, GPS.silenceS));
-  // Across a gap on a winding road, the car gets much further than the straight line shows.
-  const gapS = (fix.timeMs - (earlier[earlier.length - 1] ?? fix).timeMs) / 1000;
-  const mostM = 1.5 * Math.max(speedMps, anchor.speedMps) * gapS;
+  const mostM = 1.5 * Math.max(speedMps, anchor.speedMps) * blindS;
   const reachM = Math.min(MATCHING.longestWindowM, Math.max(2 * drivenM, mostM));
   return {
     fromM: anchor.alongM - MATCHING.windowBehindM - Math.min(movedM, MATCHING.longestWindowM),
     toM: anchor.alongM + MATCHING.windowAheadM + reachM,
     expectedM: anchor.alongM + drivenM,
-    slackM: Math.max(drivenM / 2, gapS > GPS.silenceS ? mostM - drivenM : 0),
+    slackM: Math.max(drivenM / 2, blindS > GPS.coastS ? mostM - drivenM : 0),
   };
 }
 
-function bestSpot({ line }: RoadPath, last: Match, motion: Motion, firstReachM: number): Match {
-  const { fromM, toM, expectedM, slackM } = searchWindow(last, motion, firstReachM);
+function bestSpot({ line }: RoadPath, last: Match, motion: Motion, window: Window): Match {
+  const { fromM, toM, expectedM, slackM } = window;
   // The rougher the fix, the less its offset counts against heading and steady progress.
-  const offsetWeight = Math.min(1, GPS.usualAccuracyM / (motion.fix.accuracyM ?? GPS.usualAccuracyM));
+  const offsetWeight = Math.min(1, GPS.usualAccuracyM / accuracyOf(motion.fix));
   const lastPiece = pointIndexAt(line, toM);
   let best = last;
   let bestCost = Infinity;
@@ -58,12 +81,23 @@ function bestSpot({ line }: RoadPath, last: Match, motion: Motion, firstReachM: 
     if (placeCost >= bestCost) continue;
     const { lats, lons } = line;
     const pieceDeg = spanBearingDeg(lats[piece], lons[piece], lats[piece + 1], lons[piece + 1]);
-    const cost = placeCost + headingCostM(motion.headingDeg, pieceDeg);
+    // A car that faces the route's way cannot have gone back along it.
+    const facesOn = motion.headingDeg !== undefined && angleBetweenDeg(motion.headingDeg, pieceDeg) < 90;
+    const slipCost = facesOn && alongM < expectedM ? jumpM * MATCHING.slipBackCost : 0;
+    const cost = placeCost + slipCost + headingCostM(motion.headingDeg, pieceDeg);
     if (cost >= bestCost) continue;
     bestCost = cost;
     best = { alongM, offsetM, bearingDeg: pieceDeg };
   }
   return best;
+}
+
+export function misfitM({ offsetM, bearingDeg }: Match, { headingDeg }: Motion): number {
+  return offsetM + headingCostM(headingDeg, bearingDeg);
+}
+
+function fits(match: Match, motion: Motion): boolean {
+  return misfitM(match, motion) <= MATCHING.otherRoadMarginM;
 }
 
 /** Takes the route as going on backwards from its start, for `leadInM`. */
@@ -76,19 +110,52 @@ function beforeStart(path: RoadPath, { fix }: Motion, leadInM: number): Match | 
   return { alongM: -behindM, offsetM: distanceM(fix, start) * Math.sin(radians), bearingDeg: startDeg };
 }
 
-/** Progress does not slip back with noise, and a standing or crawling car does not leap ahead with it. */
-function steadied(found: Match, { anchor }: Match, { fix, speedMps, headingDeg }: Motion): number {
-  // A car that has not moved yet is at the start, and must not lose a first turn to noise.
-  if (!anchor)
-    return speedMps < MOTION.standingMps && found.alongM <= DRIFT_M
-      ? Math.min(0, found.alongM)
+/**
+ * Progress does not slip back with noise, nor outrun the car's speed, as it would at a corner or a bend:
+ * it is held for as long as the fix could be an error about that place.
+ */
+function steadied({ line }: RoadPath, found: Match, anchor: Anchor | undefined, motion: Motion): number {
+  const { fix, speedMps, headingDeg } = motion;
+  const heldIfLikely = (alongM: number): number =>
+    alongM !== found.alongM && distanceM(fix, pointAlong(line, alongM)) <= offRouteM(fix)
+      ? alongM
       : found.alongM;
-  if (Math.abs(found.alongM - anchor.alongM) > DRIFT_M) return found.alongM;
-  if (headingDeg !== undefined && angleBetweenDeg(headingDeg, found.bearingDeg) > 90) return found.alongM;
-  if (speedMps < MOTION.standingMps || found.alongM < anchor.alongM) return anchor.alongM;
-  if (speedMps >= CRAWL_MPS) return found.alongM;
-  const elapsedS = (fix.timeMs - anchor.fix.timeMs) / 1000;
-  return Math.min(found.alongM, anchor.alongM + 1.5 * Math.max(speedMps, anchor.speedMps) * elapsedS);
+  // A car that has not moved yet is at the start, and must not lose a first turn to noise.
+  if (!anchor) return speedMps < MOTION.standingMps ? heldIfLikely(Math.min(0, found.alongM)) : found.alongM;
+  const elapsedS = secondsBetween(anchor.fix, fix);
+  if (elapsedS > GPS.coastS && speedMps >= MOTION.standingMps) return found.alongM;
+  if (headingDeg !== undefined) {
+    const backM = angleBetweenDeg(headingDeg, found.bearingDeg) > 90 ? 0 : DRIFT_M;
+    if (found.alongM < anchor.alongM - backM) return found.alongM;
+  }
+  if (speedMps < MOTION.standingMps || found.alongM < anchor.alongM) return heldIfLikely(anchor.alongM);
+  const movedM = fix.speedMps === undefined ? distanceM(anchor.fix, fix) : 0;
+  const mostM = CATCH_UP_RATIO * Math.max(movedM, Math.max(speedMps, anchor.speedMps) * elapsedS);
+  return heldIfLikely(Math.min(found.alongM, anchor.alongM + mostM));
+}
+
+function spotFromAnchor(path: RoadPath, last: Match, motion: Motion, leadInM: number): Match {
+  const { fix, earlier } = motion;
+  const gapS = secondsBetween(earlier[earlier.length - 1] ?? fix, fix);
+  const found = bestSpot(
+    path,
+    last,
+    motion,
+    last.anchor ? windowFrom(last.anchor, motion, gapS) : firstWindow(path, fix),
+  );
+  const isApproaching = leadInM > 0 && (found.alongM === 0 || (last.anchor?.alongM ?? 0) <= 0);
+  const leadIn = isApproaching ? beforeStart(path, motion, leadInM) : undefined;
+  return leadIn && misfitM(leadIn, motion) <= misfitM(found, motion) + MATCHING.doubtM ? leadIn : found;
+}
+
+/** A spike, or the first fix after a gap, can lead the match onto the wrong stretch. This finds the right one. */
+function spotFromSurePlace(path: RoadPath, last: Match, motion: Motion, found: Match): Match | undefined {
+  const { sure, anchor } = last;
+  if (!sure || sure === anchor || motion.headingDeg === undefined || fits(found, motion)) return undefined;
+  const other = bestSpot(path, last, motion, windowFrom(sure, motion, secondsBetween(sure.fix, motion.fix)));
+  return fits(other, motion) && misfitM(other, motion) + MATCHING.doubtM < misfitM(found, motion)
+    ? other
+    : undefined;
 }
 
 /**
@@ -97,14 +164,21 @@ function steadied(found: Match, { anchor }: Match, { fix, speedMps, headingDeg }
  * `leadInM` is how far ahead of the car the route was planned from.
  */
 export function matchToRoute(path: RoadPath, last: Match, motion: Motion, leadInM: number): Match {
-  const fromStartM = last.anchor
-    ? 0
-    : distanceM(motion.fix, { lat: path.line.lats[0], lon: path.line.lons[0] });
-  const firstReachM = MATCHING.windowAheadM + Math.min(MATCHING.longestWindowM, 2 * fromStartM);
-  let found = bestSpot(path, last, motion, firstReachM);
-  const isApproaching = found.alongM === 0 && leadInM > 0;
-  if (isApproaching) found = beforeStart(path, motion, leadInM) ?? found;
-  if (found.offsetM > offRouteM(motion.fix)) return { ...found, anchor: last.anchor };
-  const alongM = steadied(found, last, motion);
-  return { ...found, alongM, anchor: { fix: motion.fix, alongM, speedMps: motion.speedMps } };
+  const { fix, speedMps, headingDeg } = motion;
+  const nearby = spotFromAnchor(path, last, motion, leadInM);
+  const recovered = spotFromSurePlace(path, last, motion, nearby);
+  const found = recovered ?? nearby;
+  const { offsetM, bearingDeg } = found;
+  if (offsetM > offRouteM(fix)) return { ...last, alongM: found.alongM, offsetM, bearingDeg };
+
+  const alongM = recovered ? found.alongM : steadied(path, found, last.anchor, motion);
+  const anchor = { fix, alongM, speedMps };
+  const hasLeapt = Math.abs(alongM - (last.anchor?.alongM ?? 0)) > DRIFT_M + 2 * speedMps;
+  const followsGap = last.anchor !== undefined && secondsBetween(last.anchor.fix, fix) > GPS.coastS;
+  const fitCount =
+    hasLeapt || followsGap
+      ? 0
+      : (last.fitCount ?? 0) + Number(headingDeg !== undefined && fits(found, motion));
+  const sure = fitCount >= MATCHING.sureAfterFixes ? anchor : (last.sure ?? { ...anchor, alongM: 0 });
+  return { alongM, offsetM, bearingDeg, anchor, sure, fitCount };
 }

@@ -9,9 +9,10 @@ import { progressOf } from "./progress";
 import { considerNewRoute, receiveRoute } from "./rerouting";
 import { roadUnderCar } from "./road-under-car";
 import { routeAlerts } from "./route-alerts";
+import type { RouteCamera } from "./route-cameras";
 import { waitForSignal } from "./signal-loss";
 import { oweInstruction, speakNotice } from "./speak";
-import { GPS, MATCHING, MOTION } from "./thresholds";
+import { ALERTS, GPS, MATCHING, MOTION } from "./thresholds";
 import { freshCourse, trackCar } from "./tracking";
 import type { Step, Trip, TripEvent } from "./trip";
 import { isTripActive } from "./trip-progress";
@@ -97,6 +98,15 @@ function changeVoice(step: Step, wording: Wording, isSilent: boolean): void {
   }
 }
 
+function receiveCameras(step: Step, cameras: readonly RouteCamera[]): void {
+  const { trip } = step;
+  const { timeMs, isEstimate, alongM } = trip.progress;
+  trip.course = { ...trip.course, alerts: routeAlerts(trip.course.route, cameras) };
+  trip.progress = progressOf(trip, timeMs, trip.progress, isEstimate ? alongM : undefined);
+  trip.speech = { ...trip.speech, heldUntilMs: undefined };
+  announce(step);
+}
+
 function start(step: Step, fix: Fix | undefined): void {
   const { trip, nowMs } = step;
   trip.state = "guiding";
@@ -119,14 +129,6 @@ function drive(step: Step, event: TripEvent): void {
     case "roadsChanged":
       trip.wantsUpdate = true;
       return considerNewRoute(step);
-    case "cameras":
-      trip.course = { ...trip.course, alerts: routeAlerts(trip.course.route, event.cameras) };
-      trip.progress = progressOf(
-        trip,
-        trip.progress.timeMs,
-        trip.progress,
-        trip.progress.isEstimate ? trip.progress.alongM : undefined,
-      );
   }
 }
 
@@ -135,6 +137,10 @@ export function stepTrip(previous: Trip, event: TripEvent): Pick<Step, "trip" | 
   const step: Step = { trip: { ...previous }, effects: [], nowMs: event.nowMs };
   if (event.type === "voice") {
     changeVoice(step, event.wording, event.isSilent);
+  } else if (event.type === "camerasComing") {
+    step.trip.speech = { ...previous.speech, heldUntilMs: event.nowMs + ALERTS.cameraLookUpS * 1000 };
+  } else if (event.type === "cameras") {
+    receiveCameras(step, event.cameras);
   } else if (event.type === "end") {
     step.trip.state = "ended";
     step.effects.push({ type: "stopSpeaking" });

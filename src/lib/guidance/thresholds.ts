@@ -21,8 +21,9 @@ export const MOTION = {
   movingMps: 2,
   standingMps: 0.5,
   fastestMps: 55,
-  /** Where a fix has no speed or heading, they are measured over this long. */
+  /** Where a fix has no speed or heading, they are measured over this long, and longer at a crawl. */
   baselineS: 2,
+  longestBaselineS: 5,
   /** A fix this much further on than the speed allows is a spike, unless the next ones agree with it. */
   spikeM: 35,
   spikeS: 3,
@@ -34,13 +35,19 @@ export const MATCHING = {
   longestWindowM: 10_000,
   /** What facing the opposite way costs, against metres of offset. */
   oppositeHeadingM: 60,
-  /** What a metre away from the expected progress costs. */
+  /** What a metre away from the expected progress costs, and what one behind it costs on top. */
   jumpCost: 0.2,
+  slipBackCost: 0.4,
   /** From this offset on, the other roads around the car are looked at. */
   doubtM: 12,
   nearbyRadiusM: 40,
   /** The car is on another road when that one fits better than the route by this much. */
   otherRoadMarginM: 22,
+  /** Drift of this many times the accuracy can put the car on a road that parts from the route by less. */
+  partingDeg: 12,
+  worstDriftRatio: 3,
+  /** A match is sure once this many fixes of a moving car have fitted it. */
+  sureAfterFixes: 4,
   onRoadM: 15,
   onRoadDeg: 35,
 } as const;
@@ -61,13 +68,15 @@ export const DEVIATION = {
 export const REROUTE = {
   /** A first turn sooner than this cannot be taken, so the route is planned from beyond it. */
   reactionS: 4,
-  reactionFromMps: 4,
   straightOnDeg: 35,
   pastJunctionM: 12,
   mostSkippedTurns: 2,
   retryAfterM: 100,
   retryAfterS: 5,
   bannerS: 1,
+  /** "Rerouting" is said with the new route, or after this long, and not at all before a turn this near. */
+  noticeAfterS: 0.8,
+  urgentTurnS: 5,
 } as const;
 
 export const PROMPTS = {
@@ -76,6 +85,8 @@ export const PROMPTS = {
   slowMarksM: [300, 50],
   /** With a fix each second, a prompt starts 2 to 3 s before its mark, inside the 4 s allowed. */
   leadS: 3,
+  /** With no fix, the car may have begun to brake, so a prompt waits until the mark is all but reached. */
+  coastingLeadS: 1.5,
   /** A prompt that cannot wait for the next fix still lets this much of a sentence finish. */
   longestWaitS: 2.5,
   /** Between a prompt that no mark asks for and the next one. */
@@ -101,6 +112,9 @@ export const ALERTS = {
   cameraM: 500,
   /** From here on, a camera takes the first silence, however short. */
   cameraLastChanceM: 150,
+  /** Nearer than this, it is "ahead", with no distance. */
+  cameraAheadM: 60,
+  cameraLookUpS: 1,
   cameraHeadingDeg: 30,
   cameraOffsetM: 25,
   /** Positions are this rough, so another road must be nearer by more to own the camera. */

@@ -60,6 +60,7 @@ export class TripRunner {
     this.cameras = cameras;
     const { route } = this.trip.course;
     const beside = camerasBeside(route, cameras);
+    if (this.trip.state === "preview" && beside.length > 0) this.send({ type: "camerasComing" });
     const rivals = beside.map(({ camera, offsetM }) =>
       offsetM > ALERTS.cameraRoadMarginM ? this.host.map.roadsNear(camera, offsetM) : [],
     );

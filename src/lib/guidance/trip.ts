@@ -32,6 +32,10 @@ export interface Speech {
   chainedIndex?: number;
   owes?: "departure" | "instruction";
   hasToldLoss: boolean;
+  /** The first prompt waits for the route's cameras, but no longer than this. */
+  heldUntilMs?: number;
+  /** When the car left its route, until "rerouting" is said or given up. */
+  untoldDepartureMs?: number;
   alertsToldToM: Partial<Record<AlertKind, number>>;
   /** Outlives a reroute, so that a camera on both routes is told once. */
   lastCameraId?: string;
@@ -40,6 +44,7 @@ export interface Speech {
 export interface Replanning {
   /** An update is for new traffic, changes or settings, and goes unnoticed unless the way changes. */
   reason: "departure" | "update";
+  from: LatLon;
   skippedTurns: number;
   /** A route that starts with a turn too close to take, kept in case there is none from beyond it. */
   fallback?: Route;
@@ -80,6 +85,8 @@ export type TripEvent = { nowMs: number } & (
   /** The answer to `findRoute`; no route if there is none. */
   | { type: "routeFound"; route?: Route }
   | { type: "roadsChanged" }
+  /** The map is being asked which cameras are on the route. */
+  | { type: "camerasComing" }
   | { type: "cameras"; cameras: readonly RouteCamera[] }
   | { type: "voice"; wording: Wording; isSilent: boolean }
   | { type: "end" }

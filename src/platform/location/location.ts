@@ -1,13 +1,15 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 import { Linking, PermissionsAndroid, Platform } from "react-native";
-import type { Fix } from "@/lib/guidance/fix";
+import { accuracyOf, type Fix } from "@/lib/guidance/fix";
 import { isExternalGps } from "../voice/drive-support";
 import type { FixListener, LocationAccess, LocationSource } from "./location-api";
 import { fixFrom } from "./reading";
 
 const GUIDANCE_TASK = "turnbyturn-guidance";
 const FIRST_ANDROID_ASKING_TO_NOTIFY = 33;
+/** A rougher fix may come from Wi-Fi or a mast, which know no speed. */
+const WORST_SATELLITE_ACCURACY_M = 20;
 
 /** The lower accuracies filter by distance, so a stopped car would seem to have lost the signal. */
 const EVERY_SECOND = {
@@ -17,18 +19,27 @@ const EVERY_SECOND = {
 };
 
 let listener: FixListener | undefined;
+let reportAccessChange = (): void => undefined;
+let hasReportedSpeed = false;
 let watch: Location.LocationSubscription | undefined;
 
 function phoneFix(reading: Location.LocationObject): Fix {
   const fix = fixFrom(reading);
   if (Platform.OS !== "android") return { ...fix, isExternal: isExternalGps() };
   // Android gives 0 for what it does not know, and a Bluetooth receiver's fixes arrive as mocked ones.
+  hasReportedSpeed ||= Boolean(fix.speedMps);
+  const isFromSatellites = hasReportedSpeed && accuracyOf(fix) <= WORST_SATELLITE_ACCURACY_M;
   return {
     ...fix,
-    speedMps: fix.speedMps || undefined,
+    speedMps: isFromSatellites ? fix.speedMps : fix.speedMps || undefined,
     headingDeg: fix.headingDeg || undefined,
     isExternal: reading.mocked === true,
   };
+}
+
+function stopWatching(): void {
+  watch?.remove();
+  watch = undefined;
 }
 
 async function stopGuidanceTask(): Promise<void> {
@@ -80,17 +91,23 @@ export const location: LocationSource = {
     Linking.openSettings().catch(console.warn);
   },
 
-  listen(next) {
+  listen(next, onAccessChange) {
     listener = next;
+    reportAccessChange = onAccessChange;
   },
 
   async setWatching(isOn) {
-    if (isOn) {
-      watch ??= await Location.watchPositionAsync(EVERY_SECOND, (reading) => listener?.([phoneFix(reading)]));
-    } else {
-      watch?.remove();
-      watch = undefined;
-    }
+    if (!isOn) return stopWatching();
+    watch ??= await Location.watchPositionAsync(
+      // With network location off, Android would ask for it, and give no GPS fixes to a user who declines.
+      { ...EVERY_SECOND, mayShowUserSettingsDialog: false },
+      (reading) => listener?.([phoneFix(reading)]),
+      // An error ends the watch on iOS for good, so the next call must start another.
+      () => {
+        stopWatching();
+        reportAccessChange();
+      },
+    );
   },
 
   async setBackground(notification) {
@@ -103,7 +120,7 @@ export const location: LocationSource = {
       foregroundService: {
         notificationTitle: notification.title,
         notificationBody: notification.body,
-        // The speech engine dies with the Activity, so a swiped-away app could only drain the battery.
+        // Swiping the app away ends guidance; the next launch offers to resume it.
         killServiceOnDestroy: true,
       },
     });

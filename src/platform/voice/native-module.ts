@@ -6,6 +6,8 @@ interface DriveSupportModule {
   duckOthers(limitS: number): Promise<void>;
   releaseAudio(afterS: number): Promise<void>;
   isInCall(): boolean;
+  /** Android only. Resolves after that long, and keeps the processor awake until then. */
+  wait?(forS: number): Promise<void>;
   /** iOS only. */
   isExternalGps?(): boolean;
   /** iOS only. */

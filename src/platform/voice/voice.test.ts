@@ -57,6 +57,17 @@ describe("ducking", () => {
     expect(phone.isDucked).toBe(false);
   });
 
+  it("forgets a prompt that the engine never reported on, so that the next one releases the music", async () => {
+    const { phone, voice, endUtterance } = await startFakePhone();
+    vi.useFakeTimers({ toFake: ["Date"] });
+    await voice.say("um", "pt-BR");
+    phone.queue.length = 0;
+    vi.setSystemTime(Date.now() + 60_000);
+    await voice.say("dois", "pt-BR");
+    await endUtterance();
+    expect(phone.isDucked).toBe(false);
+  });
+
   it("gives the native side a limit, for an engine that never reports back", async () => {
     const { phone, voice } = await startFakePhone();
     await voice.say("Em 300 metros, vire à direita na Rua Augusta.", "pt-BR");

@@ -13,6 +13,7 @@ const DUCK_LIMIT_MARGIN_S = 3;
 interface Utterance {
   text: string;
   language: Language;
+  overdueAtMs?: number;
 }
 
 /** Accepted, and neither finished nor stopped. Other audio is ducked while there are any. */
@@ -56,13 +57,24 @@ function duckLimitS(): number {
   return speechS * DUCK_LIMIT_FACTOR + DUCK_LIMIT_MARGIN_S;
 }
 
+/** A dead Android engine, or an iOS voice that was deleted, takes an utterance and never reports on it. */
+async function dropOverdue(): Promise<void> {
+  for (const utterance of unfinished) {
+    if (Date.now() <= (utterance.overdueAtMs ?? Infinity)) continue;
+    unfinished.delete(utterance);
+    await findPhoneVoice(utterance.language);
+  }
+}
+
 async function speak(utterance: Utterance): Promise<void> {
   const onEnd = (): void => finish(utterance);
   try {
+    await dropOverdue();
     const options = await speechOptionsFor(utterance.language);
     stopForCall();
     if (unfinished.has(utterance)) await duckOtherAudio(duckLimitS());
     if (!unfinished.has(utterance)) return;
+    utterance.overdueAtMs = Date.now() + duckLimitS() * 1000;
     Speech.speak(utterance.text, {
       ...options,
       // These fire at the start and before each word, so a call cuts a prompt short without a timer.

@@ -59,14 +59,16 @@ function watchForSilence(): void {
 
 /** GPS runs while the app is visible or a trip needs it, and at no other time. */
 async function switchReceiver(): Promise<void> {
-  const isPermitted = isGranted(usePositionStore.getState().permission);
+  const { permission, isSwitchedOn } = usePositionStore.getState();
+  const isPermitted = isGranted(permission);
   const isVisible = AppState.currentState !== "background";
   const notification = isPermitted ? follower?.notification : undefined;
-  if (notification !== backgroundFor && (isVisible || !notification)) {
+  // With location switched off, Android accepts the task and then never starts it.
+  if (notification !== backgroundFor && ((isVisible && isSwitchedOn) || !notification)) {
     await location.setBackground(notification).then(() => (backgroundFor = notification), console.warn);
   }
   const isOnlySource = notification !== undefined && !location.canGuideInBackground;
-  await location.setWatching(isPermitted && (isVisible || isOnlySource));
+  await location.setWatching(isPermitted && isSwitchedOn && (isVisible || isOnlySource));
 }
 
 function switchReceiverInTurn(): Promise<void> {
@@ -83,7 +85,7 @@ export function setFixFollower(next: FixFollower | undefined): Promise<void> {
 }
 
 export async function startPositionFeed(): Promise<void> {
-  location.listen(receiveFromGps, () => void refreshAccess());
+  location.listen(receiveFromGps, () => void refreshAccess().then(switchReceiverInTurn));
   usePositionStore.subscribe((position, previous) => {
     const gpsStatus = statusOf(position.fix);
     if (gpsStatus !== position.gpsStatus) usePositionStore.setState({ gpsStatus });

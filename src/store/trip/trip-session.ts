@@ -10,6 +10,7 @@ import type { Trip, TripEffect } from "@/lib/guidance/trip";
 import { isTripActive } from "@/lib/guidance/trip-progress";
 import { TripRunner } from "@/lib/guidance/trip-runner";
 import type { EngineClient } from "@/platform/engine/engine-client";
+import { startHeartbeat } from "@/platform/location/heartbeat";
 import { voice } from "@/platform/voice/voice";
 import type { Place } from "@/types/place";
 import { useRoadAlertsStore } from "../online/road-alerts-store";
@@ -23,14 +24,14 @@ import { tripMap } from "./trip-map";
 const TICK_MS = 500;
 
 /**
- * One trip from Start to its end. Fixes drive it, so it needs no screen and no timer: the ticker only
- * notices a lost signal, and lowers the banner, sooner than the next fix would.
+ * One trip from Start to its end. Fixes drive it, so it needs no screen and no timer: the heartbeat only
+ * notices a lost signal, and lowers the banner, while no fix comes.
  */
 export class TripSession {
   readonly runner: TripRunner;
   readonly simulation?: SimulatedDrive;
   private readonly stopping = new AbortController();
-  private ticker?: ReturnType<typeof setInterval>;
+  private stopHeartbeat?: () => void;
   private bannerUntilMs = 0;
 
   constructor(
@@ -78,7 +79,7 @@ export class TripSession {
     if (!isTripActive(this.runner.trip.state)) return;
     if (firstFix && origin && distanceM(firstFix, origin) > DEVIATION.offM)
       this.runner.send({ type: "roadsChanged" });
-    this.ticker = setInterval(() => this.onTick(), TICK_MS);
+    this.stopHeartbeat = startHeartbeat(TICK_MS, () => this.onTick());
     this.simulation?.run();
   }
 
@@ -139,7 +140,7 @@ export class TripSession {
   private release(): void {
     if (this.stopping.signal.aborted) return;
     this.stopping.abort();
-    clearInterval(this.ticker);
+    this.stopHeartbeat?.();
     this.simulation?.stop();
     void setFixFollower(undefined);
   }

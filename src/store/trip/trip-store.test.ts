@@ -72,6 +72,17 @@ describe("in the background, with no screen and no timers", () => {
     expect(app.spoken().slice(1)).toEqual(["Em 200 metros, vire à direita na Avenida Brasil."]);
   });
 
+  it("on Android, a signal that vanishes altogether is told once, and the heartbeat ends with the trip", async () => {
+    const app = await started();
+    await app.setAppState("background");
+    await app.drive(0, 100);
+    await app.passSeconds(30);
+    expect(app.spoken().slice(1)).toEqual(["Sinal de GPS perdido."]);
+    app.trip().end();
+    await app.passSeconds(1);
+    expect(app.phone.waits).toEqual([]);
+  });
+
   it("GPS stops when the trip ends", async () => {
     const app = await started();
     await app.setAppState("background");
@@ -86,9 +97,9 @@ describe("the trip", () => {
     const app = await started();
     app.engine.route.mockResolvedValue({ route: wayBack() });
     await app.drive(0, 1100);
-    vi.advanceTimersByTime(900);
+    await app.passSeconds(0.5);
     expect(app.trip()).toMatchObject({ state: "guiding", banner: "rerouting" });
-    vi.advanceTimersByTime(700);
+    await app.passSeconds(1);
     expect(app.trip().banner).toBeUndefined();
   });
 
@@ -174,6 +185,25 @@ describe("the GPS status", () => {
     }
     await vi.advanceTimersByTimeAsync(10_100);
     expect([...statuses, app.position().gpsStatus]).toEqual(["searching", "fixed", "external", "searching"]);
+  });
+
+  it("takes Android's speed of 0 for standing only from a receiver that has shown that it knows speeds", async () => {
+    const app = await launchPhone();
+    const speedsMps = [];
+    for (const speed of [0, 3, 0]) {
+      await app.deliver([app.reading(0, { speed })]);
+      speedsMps.push(app.position().fix.speedMps);
+    }
+    expect(speedsMps).toEqual([undefined, 3, 0]);
+  });
+
+  it("needs no network location, and watches again after an error ends the watch", async () => {
+    const { system, settle } = await launchPhone({ os: "ios" });
+    expect(system.watchOptions.mayShowUserSettingsDialog).toBe(false);
+    const { watcher } = system;
+    system.failWatch("unavailable");
+    await settle();
+    expect([system.watcher === watcher, typeof system.watcher]).toEqual([false, "function"]);
   });
 
   it("notices an approximate grant", async () => {

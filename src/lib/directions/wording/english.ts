@@ -20,6 +20,10 @@ const UNITS: Record<DistanceUnit, [one: string, many: string]> = {
   mi: ["mile", "miles"],
 };
 
+function ahead(distance?: string): string {
+  return distance ? `in ${distance}` : "ahead";
+}
+
 function onSide(side?: Side): string {
   return side ? ` on the ${side}` : "";
 }
@@ -86,10 +90,9 @@ export const ENGLISH: Phrasebook = {
     gpsLost: "GPS signal lost",
     gpsBack: "GPS signal is back",
   },
-  hazard: (kind, distance) =>
-    `${kind === "tollBooth" ? "toll booth" : "speed bump"} ${distance ? `in ${distance}` : "ahead"}`,
+  hazard: (kind, distance) => `${kind === "tollBooth" ? "toll booth" : "speed bump"} ${ahead(distance)}`,
   camera: (distance, limit, units) =>
-    `speed camera in ${distance}${limit ? `, limit ${limit} ${UNITS[units][1]} per hour` : ""}`,
+    `speed camera ${ahead(distance)}${limit ? `, limit ${limit} ${UNITS[units][1]} per hour` : ""}`,
   longStretch: (distance, street) => `continue${where("on", { street })} for ${distance}`,
   arrived: (side, walk) =>
     walk

@@ -28,7 +28,7 @@ export interface Phrasebook {
   distance(distance: RoundedDistance): string;
   fixed: Record<"rerouting" | "noRoute" | "gpsLost" | "gpsBack", string>;
   hazard(kind: "tollBooth" | "speedBump", distance?: string): string;
-  camera(distance: string, limit: number | undefined, units: Units): string;
+  camera(distance: string | undefined, limit: number | undefined, units: Units): string;
   longStretch(distance: string, street?: string): string;
   arrived(side?: Side, walk?: string): string;
 }

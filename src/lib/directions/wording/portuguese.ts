@@ -25,6 +25,10 @@ const INFINITIVES: Record<string, string> = {
   "mantenha-se": "se manter",
 };
 
+function ahead(distance?: string): string {
+  return distance ? `em ${distance}` : "à frente";
+}
+
 function toSide(side?: Side): string {
   return side ? ` à ${SIDES[side]}` : "";
 }
@@ -106,10 +110,9 @@ export const PORTUGUESE: Phrasebook = {
     gpsLost: "sinal de GPS perdido",
     gpsBack: "sinal de GPS recuperado",
   },
-  hazard: (kind, distance) =>
-    `${kind === "tollBooth" ? "pedágio" : "lombada"} ${distance ? `em ${distance}` : "à frente"}`,
+  hazard: (kind, distance) => `${kind === "tollBooth" ? "pedágio" : "lombada"} ${ahead(distance)}`,
   camera: (distance, limit, units) =>
-    `radar em ${distance}${limit ? `, limite de ${limit} ${UNITS[units]}s por hora` : ""}`,
+    `radar ${ahead(distance)}${limit ? `, limite de ${limit} ${UNITS[units]}s por hora` : ""}`,
   longStretch: (distance, street) => `continue${where("em", { street })} por ${distance}`,
   arrived: (side, walk) =>
     walk

@@ -46,15 +46,18 @@ export class NoisyReceiver {
     }
     let point = movePoint(movePoint(truth, 0, this.northM), 90, this.eastM);
     if (random() < SPIKES_PER_S) point = movePoint(point, random() * 360, 60 + random() * 100);
-    const fix = { ...point, timeMs: truth.timeMs, accuracyM: Math.round(1.5 * this.spreadM) };
+    const fix: Fix = {
+      lat: point.lat,
+      lon: point.lon,
+      timeMs: truth.timeMs,
+      accuracyM: Math.round(1.5 * this.spreadM),
+    };
     if (!this.reportsMotion) return fix;
     const { speedMps = 0, headingDeg = 0 } = truth;
     const headingErrorDeg = speedMps < MOTION.movingMps ? random() * 360 : normal(random) * 4;
-    return {
-      ...fix,
-      speedMps: speedMps === 0 ? 0 : Math.max(0, speedMps + normal(random) * 0.3),
-      headingDeg: (headingDeg + headingErrorDeg + 360) % 360,
-    };
+    fix.speedMps = speedMps === 0 ? 0 : Math.max(0, speedMps + normal(random) * 0.3);
+    fix.headingDeg = (headingDeg + headingErrorDeg + 360) % 360;
+    return fix;
   }
 
   private pickSpreadM(): number {

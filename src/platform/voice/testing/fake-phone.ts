@@ -18,6 +18,8 @@ export async function startFakePhone({ os = "android", hasModule = true, voices 
     /** The engine's queue; the first is being spoken. */
     queue: [],
     log: [],
+    /** Ends each wait that the Android module was asked for. */
+    waits: [],
   };
   const duck = async (limitS) => {
     if (phone.refusesAudio) throw new Error("insufficient priority");
@@ -33,6 +35,7 @@ export async function startFakePhone({ os = "android", hasModule = true, voices 
     duckOthers: duck,
     releaseAudio: release,
     isInCall: () => phone.isInCall,
+    ...(os === "android" && { wait: () => new Promise((resolve) => phone.waits.push(resolve)) }),
     ...(os === "ios" && { isExternalGps: () => true, excludeFromBackup: vi.fn() }),
   };
 

@@ -65,8 +65,8 @@ export async function launchPhone({
     }),
     getBackgroundPermissionsAsync: async () => ({ granted: false }),
     hasServicesEnabledAsync: async () => true,
-    async watchPositionAsync(_, watcher) {
-      system.watcher = watcher;
+    async watchPositionAsync(watchOptions, watcher, failWatch) {
+      Object.assign(system, { watchOptions, watcher, failWatch });
       return { remove: () => (system.watcher = undefined) };
     },
     async startLocationUpdatesAsync(_, options) {
@@ -121,6 +121,14 @@ export async function launchPhone({
 
     async drive(fromM, toM) {
       for (let northM = fromM + 10; northM <= toM; northM += 10) await deliver([reading(northM)]);
+    },
+    /** Lets time pass for the native module alone. */
+    async passSeconds(seconds) {
+      for (let half = 0; half < 2 * seconds; half++) {
+        vi.setSystemTime(Date.now() + 500);
+        phone.waits.splice(0).forEach((end) => end());
+        await settle();
+      }
     },
     async setAppState(state) {
       system.onAppState((AppState.currentState = state));
