@@ -11,6 +11,9 @@ import { readMeasuredSpeeds } from "./speed-model/measured-speeds";
 import { nameFromSource } from "./survey/area-name";
 import { AreaSurvey, type Area } from "./survey/area-survey";
 
+/** Half of SQLite's default: tiles and road pages leave less of a small page unused. */
+const PAGE_BYTES = 2048;
+
 export interface CompileOptions {
   /** Paths or URLs of .osm.pbf or .osm files. */
   sources: readonly string[];
@@ -44,6 +47,7 @@ export async function compileMap(options: CompileOptions): Promise<CompileResult
   const skipped: Record<string, number> = {};
   const sidecarSuffixes = new Set<string>();
   try {
+    output.pragma(`page_size = ${PAGE_BYTES}`);
     // No journal: a failed draft is thrown away whole.
     output.unsafeMode(true).exec("PRAGMA journal_mode = OFF; PRAGMA cache_size = -65536; BEGIN");
     const info = await fillPackage(options, {

@@ -7,6 +7,8 @@ import { GLYPH_SIZE, glyphBitmap } from "./glyph-bitmap";
 const RANGE_SIZE = 256;
 /** MapLibre measures glyphs from a line this far above the baseline; this value centres capitals on a road. */
 const ASCENT = 25;
+/** The style uses the bold font only on road shields. */
+const SHIELD_CHARACTERS = [..." 0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
 
 function writeGlyph(font: Font, character: string, stack: PbfWriter): void {
   const glyph = font.charToGlyph(character);
@@ -23,9 +25,10 @@ function writeGlyph(font: Font, character: string, stack: PbfWriter): void {
 }
 
 /** MapLibre's glyph files for these characters, in every font of the style, as [path, content]. */
-export function* glyphFiles(characters: readonly string[]): Generator<[string, Uint8Array]> {
+export function* glyphFiles(labelCharacters: readonly string[]): Generator<[string, Uint8Array]> {
   const rangeStartOf = (character: string) => RANGE_SIZE * Math.floor(character.charCodeAt(0) / RANGE_SIZE);
   for (const [weight, fontName] of Object.entries(MAP_FONTS)) {
+    const characters = fontName === MAP_FONTS.bold ? SHIELD_CHARACTERS : labelCharacters;
     for (const start of new Set(characters.map(rangeStartOf))) {
       const range = `${start}-${start + RANGE_SIZE - 1}`;
       const stack = new PbfWriter();

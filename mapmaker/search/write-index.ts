@@ -32,7 +32,7 @@ const SCHEMA = `
   -- Small pages, because FTS5 skips to a page of a long list and then reads it entry by entry.
   CREATE VIRTUAL TABLE search_terms USING fts5 (
     terms, content = '', detail = none, columnsize = 0, tokenize = "ascii tokenchars '_'");
-  INSERT INTO search_terms (search_terms, rank) VALUES ('pgsz', 500), ('automerge', 0), ('hashsize', 33554432);`;
+  INSERT INTO search_terms (search_terms, rank) VALUES ('pgsz', 490), ('automerge', 0), ('hashsize', 33554432);`;
 
 type SortedEntry = [
   label: number,

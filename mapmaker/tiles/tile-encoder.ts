@@ -1,9 +1,9 @@
 import { fromVectorTileJs, type VectorTileFeatureLike, type VectorTileLayerLike } from "@maplibre/vt-pbf";
 import { MAX_TILE_ZOOM } from "@/lib/map-style/tile-schema";
-import { boxOfTile } from "./cut-tiles";
 import { appearancesAt, type Appearance } from "./generalise";
 import { joinLines } from "./geometry/join-lines";
-import { lengthOf, reversed, signedArea, simplified, snapped } from "./geometry/paths";
+import { inNearOrder } from "./geometry/near-order";
+import { lengthOf, reversed, signedArea, simplified } from "./geometry/paths";
 import {
   AREA,
   LINE,
@@ -15,6 +15,7 @@ import {
   type TileFeature,
   type Traits,
 } from "./tile-feature";
+import { gridFor, type Grid } from "./tile-grid";
 
 const LETTER_PIXELS = 5.5;
 /** The least distance between labels that the style could never show together. */
@@ -25,47 +26,25 @@ interface Group {
   features: TileFeature[];
 }
 
-/** The grid of one tile, and how much detail it keeps, in steps of that grid. */
-interface Grid {
-  snap(path: Path): Path;
-  stepsPerPixel: number;
-  tolerance: number;
-  minArea: number;
-  minLength: number;
-  isDeepest: boolean;
-}
-
 /** Encodes the tiles of one region. */
 export class TileEncoder {
   private readonly appearancesByZoom: Map<Traits, Appearance[]>[] = [];
 
   /** Each step of `coarseness` leaves out more, for a tile that came out too large. Nothing if the tile is empty. */
   encode(tile: TileAddress, features: TileFeature[], coarseness: number): Uint8Array | undefined {
-    const isDeepest = tile.zoom === MAX_TILE_ZOOM;
-    // Only the deepest tiles are magnified, so the others need no more than two steps to a pixel.
-    const extent = isDeepest ? 4096 : 1024;
-    const { left, top } = boxOfTile(tile);
-    const step = tileUnits(tile.zoom) / extent;
-    const grid: Grid = {
-      snap: (path) => snapped(path, left, top, step),
-      stepsPerPixel: extent / TILE_PIXELS,
-      tolerance: 1.1 + coarseness / 4,
-      minArea: 6 * 1.5 ** coarseness,
-      // Seen from afar, a town's own avenues are only specks.
-      minLength: tile.zoom <= 5 ? 4 : 0,
-      isDeepest,
-    };
-
     const featuresByLayer = new Map<string, VectorTileFeatureLike[]>();
     for (const { appearance, features: members } of this.group(tile.zoom, features)) {
       const { layer, shape, properties } = appearance;
       if (layer === "addresses" && coarseness > 0) continue;
-      const paths =
+      const grid = gridFor(tile, layer, coarseness);
+      const shapes =
         shape === LINE
-          ? mergedLines(members, appearance, grid)
+          ? mergedLines(members, appearance, grid).map((line) => [line])
           : shape === AREA
-            ? members.flatMap((member) => polygonRings(member, grid))
-            : members.map((member) => grid.snap(member.paths[0]));
+            ? members.map((member) => polygonRings(member, grid)).filter((rings) => rings.length > 0)
+            : members.map((member) => [grid.snap(member.paths[0])]);
+      const paths = inNearOrder(shapes, shape === LINE && properties.oneway === undefined).flat();
+      const { extent } = grid;
       if (paths.length === 0) continue;
       const encoded = featuresByLayer.get(layer) ?? [];
       featuresByLayer.set(layer, encoded);
@@ -76,7 +55,13 @@ export class TileEncoder {
 
     const layers: Record<string, VectorTileLayerLike> = {};
     for (const [name, list] of featuresByLayer) {
-      layers[name] = { version: 2, name, extent, length: list.length, feature: (i) => list[i] };
+      layers[name] = {
+        version: 2,
+        name,
+        extent: list[0].extent,
+        length: list.length,
+        feature: (i) => list[i],
+      };
     }
     return fromVectorTileJs({ layers });
   }
@@ -93,8 +78,18 @@ export class TileEncoder {
         else groups.set(appearance.key, { appearance, features: [feature] });
       }
     }
-    return [...groups.values()].sort((a, b) => a.appearance.order - b.appearance.order);
+    return [...groups.values()].sort(
+      ({ appearance: a }, { appearance: b }) => a.order - b.order || byName(a, b),
+    );
   }
+}
+
+/** Names compress better in alphabetical order. */
+function byName(
+  { properties: { name: a = "" } }: Appearance,
+  { properties: { name: b = "" } }: Appearance,
+): number {
+  return Number(a > b) - Number(a < b);
 }
 
 function withoutCrowdedLabels(features: TileFeature[], zoom: number): TileFeature[] {
@@ -135,13 +130,13 @@ function mergedLines(features: TileFeature[], { layer, properties }: Appearance,
     (String(properties.name).length * LETTER_PIXELS * grid.stepsPerPixel) / (grid.isDeepest ? 12 : 1);
   return joinLines(pieces, { minCosine: 0.5 })
     .filter((line) => lengthOf(line) >= nameLength)
-    .map((line) => simplified(line, 3 * grid.tolerance));
+    .map((line) => simplified(line, (grid.isDeepest ? 1 : 3) * grid.tolerance));
 }
 
 /** Wound as the format asks: the outer ring clockwise, holes the other way. */
-function polygonRings({ paths, traits }: TileFeature, grid: Grid): Path[] {
+function polygonRings({ paths }: TileFeature, grid: Grid): Path[] {
   const rings: Path[] = [];
-  const tolerance = grid.tolerance * (traits.layer === "buildings" ? 0.7 : 1.3);
+  const tolerance = grid.tolerance * (grid.isDeepest ? 0.7 : 1.3);
   for (const path of paths) {
     const ring = simplified(grid.snap(path), tolerance);
     const area = signedArea(ring);

@@ -67,6 +67,9 @@ export function boxAround(paths: readonly Path[]): Box {
   return { left, top, right, bottom };
 }
 
+export const overlap = (a: Box, b: Box) =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
 export function featureOf(traits: Traits, paths: Path[]): TileFeature {
   const { left, top, right, bottom } = boxAround(paths);
   return { traits, paths, left, top, right, bottom };

@@ -5,11 +5,12 @@ import { LabelText } from "../assets/label-text";
 import { writeAssets } from "../assets/write-assets";
 import { writeMetadata } from "../package-metadata";
 import type { BuildContext, PackagePart } from "../package-part";
-import { cutTiles } from "./cut-tiles";
+import { boxOfTile, cutTiles } from "./cut-tiles";
 import { OsmFeatures } from "./features/osm-features";
-import { surroundingFeatures } from "./features/surroundings";
+import { frameAround, surroundingFeatures } from "./features/surroundings";
 import { RegionStore } from "./region-store";
 import { TileEncoder } from "./tile-encoder";
+import { overlap } from "./tile-feature";
 import { TileTable } from "./tile-table";
 
 export const MAX_TILE_BYTES = 200_000;
@@ -44,9 +45,14 @@ export function createTilesPart(context: BuildContext): PackagePart {
   };
 }
 
-async function writeTiles(store: RegionStore, { output, progress }: BuildContext): Promise<void> {
+async function writeTiles(store: RegionStore, { output, area, progress }: BuildContext): Promise<void> {
+  const frame = frameAround(area().bounds);
   const table = new TileTable(output);
   for (const region of store.read()) {
+    // An extract has the whole border of its state, which is of no use at street zooms far from any road.
+    const isOnlyBorders = region.features.every(({ traits }) => traits.layer === "borders");
+    if (isOnlyBorders && region.lastZoom === MAX_TILE_ZOOM && !overlap(boxOfTile(region.tile), frame))
+      continue;
     const encoder = new TileEncoder();
     cutTiles(region.features, region.tile, region.lastZoom, (tile, features) => {
       for (let coarseness = 0; ; coarseness++) {
@@ -59,4 +65,5 @@ async function writeTiles(store: RegionStore, { output, progress }: BuildContext
     // Lets Ctrl-C through.
     await setImmediate();
   }
+  table.finish();
 }

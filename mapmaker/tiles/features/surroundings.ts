@@ -1,7 +1,8 @@
+import type { Bounds } from "@/lib/geo/coordinates";
 import type { LabelText } from "../../assets/label-text";
 import type { BuildContext } from "../../package-part";
 import { ringContains } from "../geometry/paths";
-import { AREA, featureOf, WORLD_UNITS, worldX, worldY, type TileFeature } from "../tile-feature";
+import { AREA, featureOf, WORLD_UNITS, worldX, worldY, type Box, type TileFeature } from "../tile-feature";
 import { backdropFeatures, MAX_BACKDROP_ZOOM } from "./backdrop";
 import { seaPolygons } from "./coastline";
 import type { OsmFeatures } from "./osm-features";
@@ -13,6 +14,15 @@ const SEA_MARGIN = Math.round(0.4 * UNITS_PER_DEGREE);
 const MAX_COAST_GAP = 0.05 * UNITS_PER_DEGREE;
 const MIN_SEA_ZOOM = 7;
 
+export function frameAround({ west, north, east, south }: Bounds, margin = SEA_MARGIN): Box {
+  return {
+    left: worldX(west) - margin,
+    top: worldY(north) - margin,
+    right: worldX(east) + margin,
+    bottom: worldY(south) + margin,
+  };
+}
+
 /** What can be drawn only once the whole area is known: its sea, the world around it, and its name. */
 export function* surroundingFeatures(
   context: BuildContext,
@@ -21,18 +31,7 @@ export function* surroundingFeatures(
 ): Generator<TileFeature> {
   const { name, bounds, center } = context.area();
   const [centerX, centerY] = [worldX(center.lon), worldY(center.lat)];
-  const box = {
-    left: worldX(bounds.west),
-    top: worldY(bounds.north),
-    right: worldX(bounds.east),
-    bottom: worldY(bounds.south),
-  };
-  const frame = {
-    left: box.left - SEA_MARGIN,
-    top: box.top - SEA_MARGIN,
-    right: box.right + SEA_MARGIN,
-    bottom: box.bottom + SEA_MARGIN,
-  };
+  const frame = frameAround(bounds);
 
   let seas = seaPolygons(coastlines, frame, MAX_COAST_GAP);
   if (seas.some((rings) => rings.filter((ring) => ringContains(ring, centerX, centerY)).length === 1)) {
@@ -48,7 +47,7 @@ export function* surroundingFeatures(
   for (const rings of seas)
     yield featureOf({ layer: "water", shape: AREA, minZoom: seaZoom, properties: {} }, rings);
 
-  for (const feature of backdropFeatures(box, seaZoom - 1)) {
+  for (const feature of backdropFeatures(frameAround(bounds, 0), seaZoom - 1)) {
     const { properties } = feature.traits;
     if (properties.name) properties.name = labels.drawable(String(properties.name));
     yield feature;

@@ -3,7 +3,8 @@ import { expect, it } from "vitest";
 import { AREA, featureOf, LINE } from "../tile-feature";
 import { clipFeature } from "./clip";
 import { joinLines } from "./join-lines";
-import { lengthOf, signedArea, simplified } from "./paths";
+import { inNearOrder } from "./near-order";
+import { lengthOf, reversed, signedArea, simplified } from "./paths";
 
 const pathWithin = (max, minLength) =>
   fc.array(fc.tuple(fc.nat(max), fc.nat(max)), { minLength, maxLength: 12 }).map((points) => points.flat());
@@ -31,6 +32,15 @@ it("neither loses, adds nor reverses a segment when joining one-way lines", () =
       .sort();
   check(fc.array(pathWithin(3, 2)), (lines) => {
     expect(segments(joinLines(lines, { keepsDirection: true }))).toEqual(segments(lines));
+  });
+});
+
+it("keeps every line when putting them in order, and turns none round unless it may", () => {
+  const texts = (shapes) => shapes.map(String).sort();
+  const eitherWay = (shapes) => texts(shapes.map(([line]) => texts([line, reversed(line)])));
+  check(fc.array(fc.tuple(pathWithin(100, 2))), (shapes) => {
+    expect(texts(inNearOrder(shapes))).toEqual(texts(shapes));
+    expect(eitherWay(inNearOrder(shapes, true))).toEqual(eitherWay(shapes));
   });
 });
 
