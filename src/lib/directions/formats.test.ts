@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 import { formatDistance, formatDuration, speedInUnits } from "./formats";
 
 it.each([
-  [43, "40 m", "140 ft"],
+  [43, "40 m", "150 ft"],
   [338, "350 m", "0.2 mi"],
   [990, "1 km", "0.6 mi"],
   [1520, "1,5 km", "0.9 mi"],

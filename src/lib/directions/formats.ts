@@ -18,8 +18,9 @@ function roundTo(value: number, step: number): number {
 export function roundDistance(distanceM: number, units: Units): RoundedDistance {
   const isMetric = units === "km";
   const short = Math.max(0, isMetric ? distanceM : distanceM / METRES_PER_FOOT);
-  const roundedShort = roundTo(short, short < 300 ? 10 : 50);
-  if (roundedShort < 1000) return { amount: roundedShort, unit: isMetric ? "m" : "ft" };
+  const roundedShort = roundTo(short, short < (isMetric ? 300 : 100) ? 10 : 50);
+  // 300 m is "1,000 feet", which is easier to picture than "0.2 miles".
+  if (roundedShort < (isMetric ? 1000 : 1001)) return { amount: roundedShort, unit: isMetric ? "m" : "ft" };
   const long = distanceM / (isMetric ? 1000 : METRES_PER_MILE);
   return { amount: long < 10 ? Math.round(long * 10) / 10 : Math.round(long), unit: units };
 }

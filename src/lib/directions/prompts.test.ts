@@ -30,7 +30,7 @@ describe("a maneuver's prompt", () => {
     ],
     [
       { type: "keep", side: "left", streetName: "Túnel Rebouças" },
-      "mantenha-se à esquerda para o Túnel Rebouças",
+      "mantenha-se à esquerda para pegar o Túnel Rebouças",
       "keep left onto Túnel Rebouças",
     ],
     [
@@ -66,8 +66,10 @@ describe("a maneuver's prompt", () => {
     [1000, PT, "Em 1 quilômetro,"],
     [1500, PT, "Em 1,5 quilômetro,"],
     [2000, PT, "Em 2 quilômetros,"],
-    [800, { ...EN, units: "mi" }, "In 0.5 miles,"],
-    [50, { ...EN, units: "mi" }, "In 160 feet,"],
+    [800, { ...EN, units: "mi" }, "In half a mile,"],
+    [50, { ...EN, units: "mi" }, "In 150 feet,"],
+    [300, { ...EN, units: "mi" }, "In 1,000 feet,"],
+    [300, { ...PT, units: "mi" }, "Em mil pés,"],
     [3200, { ...PT, units: "mi" }, "Em duas milhas,"],
   ])("agrees in number at %i m", (distanceM, wording, start) => {
     expect(maneuverPrompt({ maneuver: left, distanceM }, wording).slice(0, start.length)).toBe(start);
@@ -80,6 +82,20 @@ describe("a maneuver's prompt", () => {
     expect(maneuverPrompt({ maneuver: left, then: roundabout, isBrief: true }, PT)).toBe(
       "Vire à esquerda e depois, na rotatória, pegue a segunda saída.",
     );
+  });
+
+  it("says again for a second maneuver like the first", () => {
+    expect(maneuverPrompt({ maneuver: left, then: left, isBrief: true }, PT)).toBe(
+      "Vire à esquerda e depois vire à esquerda de novo.",
+    );
+  });
+
+  it("leaves the moment of a U-turn on the spot to the driver", () => {
+    const maneuver = maneuverOf({ type: "uturn", side: "left", atDistanceM: 0, endDistanceM: 0 });
+    expect([PT, EN].map((wording) => maneuverPrompt({ maneuver }, wording))).toEqual([
+      "Faça o retorno quando possível.",
+      "Make a U-turn when possible.",
+    ]);
   });
 
   it("has no name or sign with street names off, although the screen keeps them", () => {

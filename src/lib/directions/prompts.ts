@@ -60,7 +60,13 @@ export function maneuverPrompt(
     isAhead && !isBrief && distanceM >= LENGTHS_M.laneAdvice ? laneAdviceFor(maneuver) : undefined;
   if (advice) phrase = phrases.withLanes(advice, phrase);
   if (isAhead) phrase = phrases.inDistance(spokenDistance(distanceM, wording), phrase);
-  if (then) phrase = phrases.andThen(phrase, phrases.action(then, {}, true));
+  if (then) {
+    const next = phrases.action(then, {}, true);
+    phrase = phrases.andThen(
+      phrase,
+      next === phrases.action(maneuver, {}, true) ? phrases.again(next) : next,
+    );
+  }
   return sentence(phrase);
 }
 

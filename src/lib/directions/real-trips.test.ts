@@ -12,7 +12,7 @@ const PORTUGUESE_WORDS = new Set(
   estará faça faixa faixas fazer fechada fica frente leste levemente logo mantenha-se manter meio metros na nas no
   nordeste noroeste norte o oeste para pegar pegue primeira principal quarta quatro quinta retorno rotatória
   saia saída se seguir segunda sétima oitava seu sexta siga sudeste sudoeste sul terceira três use via virar vire
-  você`.split(/\s+/),
+  novo possível quando uma você`.split(/\s+/),
 );
 
 const LEFT_TO_THE_VOICE = {

@@ -1,4 +1,5 @@
 import type { Route } from "../directions/route";
+import { isOnTheSpot } from "../directions/wording/phrasebook";
 import { type LatLon, movePoint } from "../geo/coordinates";
 import { pointAlong } from "../geo/measured-line";
 import type { Branch, PathSegment } from "../routing/road-path";
@@ -14,8 +15,8 @@ export interface Origin {
 }
 
 /** Such a route leads back the way that the car came, so it has no junction to go straight on at. */
-export function turnsBackOnTheSpot({ maneuvers: [, turn] }: Route): boolean {
-  return turn.type === "uturn" && turn.atDistanceM === 0;
+export function turnsBackOnTheSpot({ maneuvers }: Route): boolean {
+  return isOnTheSpot(maneuvers[1]);
 }
 
 /** The public road that a driver who hears nothing would take rather than turn by `turnDeg`. */

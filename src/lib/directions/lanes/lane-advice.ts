@@ -8,10 +8,14 @@ function recommendedCount(lanes: Lane[]): number {
 }
 
 /** A maneuver's lanes, less those that would leave no time to get across for the next one. */
-export function narrowedByNext({ lanes, endDistanceM }: Maneuver, next: Maneuver): Lane[] | undefined {
+export function narrowedByNext(maneuver: Maneuver, next: Maneuver): Lane[] | undefined {
+  const { lanes, endDistanceM, type } = maneuver;
   const side = sideOf(next);
   if (!lanes || !side || next.type === "arrive" || next.type === "merge") return lanes;
   if (next.atDistanceM - endDistanceM > (next.approachKmh / 3.6) * LANE_CHANGE_S) return lanes;
+  // Where the arrows do not tell a fork's prongs apart, the lanes on its far side may lead up the other one.
+  const isAcrossFork = (type === "keep" || type === "exit") && (sideOf(maneuver) ?? side) !== side;
+  if (isAcrossFork && recommendedCount(lanes) === lanes.length) return lanes;
   return narrowedTo(
     lanes,
     side,

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { maneuverPrompt } from "../prompts";
 import { drawn, oneWay, PORTUGUESE, road, street } from "../testing/drawn-routes";
+import { narrowedByNext } from "./lane-advice";
 
 const CROSSROADS = `
                       n
@@ -82,6 +83,12 @@ it("narrows the lanes to those that suit a turn just after", async () => {
     },
   });
   expect(["an", "aw", "ae"].map((trip) => lanes(trip)[0])).toEqual(["xx.", "x..", ".x."]);
+});
+
+it("does not narrow a fork's lanes to the side of its other prong", () => {
+  const lanes = [1, 2, 3, 4].map(() => ({ directions: ["through"], recommended: true }));
+  const next = { type: "turnLeft", side: "left", atDistanceM: 100, approachKmh: 50 };
+  expect(narrowedByNext({ type: "keep", side: "right", endDistanceM: 0, lanes }, next)).toEqual(lanes);
 });
 
 it("carries the arrows across the near side of a divided road", async () => {

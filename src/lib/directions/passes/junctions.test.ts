@@ -144,9 +144,9 @@ describe("forks", () => {
       },
     });
     expect(["ac", "ad", "ae"].flatMap((trip) => said(trip))).toEqual([
-      "Mantenha-se à esquerda para a Rua Dois.",
+      "Mantenha-se à esquerda para pegar a Rua Dois.",
       "Siga em frente pela Rua Três.",
-      "Mantenha-se à direita para o Beco Quatro.",
+      "Mantenha-se à direita para pegar o Beco Quatro.",
     ]);
   });
 
@@ -173,7 +173,7 @@ describe("forks", () => {
       ways: { abc: road("secondary", "Avenida Brasil"), bd: street("Rua Dois") },
     });
     expect([...said("ad"), ...said("ac")]).toEqual([
-      "Mantenha-se à esquerda para a Rua Dois.",
+      "Mantenha-se à esquerda para pegar a Rua Dois.",
       "Mantenha-se à direita na Avenida Brasil.",
     ]);
   });
@@ -206,12 +206,12 @@ describe("highways", () => {
     const { said } = await interchange();
     expect(said("aj")).toEqual([
       "Pegue a saída vinte e três à direita para a BR trezentos e setenta e seis, sentido Curitiba.",
-      "Mantenha-se à direita para a BR trezentos e setenta e seis, sentido Curitiba.",
+      "Mantenha-se à direita para pegar a BR trezentos e setenta e seis, sentido Curitiba.",
       "Entre na BR trezentos e setenta e seis.",
     ]);
     expect(said("af")).toEqual([
       "Pegue a saída vinte e três à direita, sentido Registro.",
-      "Mantenha-se à esquerda para a ésse pê cento e trinta e nove, sentido Registro.",
+      "Mantenha-se à esquerda para pegar a ésse pê cento e trinta e nove, sentido Registro.",
     ]);
   });
 });

@@ -5,6 +5,7 @@ import {
   type Labels,
   type Phrasebook,
   ferryName,
+  isOnTheSpot,
   retornoSide,
   type Side,
   sideOf,
@@ -58,7 +59,7 @@ function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
     case "merge":
       return `merge${where("onto", { ...labels, street: labels.street ?? "the main road" })}`;
     case "uturn":
-      return `make a U-turn${onSide(retornoSide(maneuver))}${where(maneuver.staysOnRoad ? "on" : "onto", labels)}`;
+      return `make a U-turn${onSide(retornoSide(maneuver))}${where(maneuver.staysOnRoad ? "on" : "onto", labels)}${isOnTheSpot(maneuver) ? " when possible" : ""}`;
     case "roundabout": {
       if (maneuver.startsInside) return `leave the roundabout${where("onto", labels)}`;
       if (!maneuver.exitNumber) return "enter the roundabout";
@@ -79,11 +80,16 @@ export const ENGLISH: Phrasebook = {
   withLanes({ position, count, skipped }, instruction) {
     if (skipped > 0) return `use the ${ORDINALS[skipped]} lane from the ${position} to ${instruction}`;
     const lanes = count === 1 ? "lane" : `${LANE_COUNTS[count - 2] ?? count} lanes`;
-    return `use the ${position} ${lanes} to ${instruction}`;
+    // The lanes already say the side.
+    return `use the ${position} ${lanes} to ${instruction.replace(` on the ${position}`, "")}`;
   },
   inDistance: (distance, rest) => `in ${distance}, ${rest}`,
   andThen: (first, second) => `${first}, then ${second}`,
-  distance: ({ amount, unit }) => `${formatNumber(amount, "en")} ${UNITS[unit][amount === 1 ? 0 : 1]}`,
+  again: (action) => `${action} again`,
+  distance({ amount, unit }) {
+    if (unit === "mi" && amount === 0.5) return "half a mile";
+    return `${formatNumber(amount, "en")} ${UNITS[unit][amount === 1 ? 0 : 1]}`;
+  },
   fixed: {
     rerouting: "rerouting",
     noRoute: "no new route was found",

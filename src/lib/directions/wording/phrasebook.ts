@@ -25,6 +25,7 @@ export interface Phrasebook {
   withLanes(advice: LaneAdvice, action: string): string;
   inDistance(distance: string, rest: string): string;
   andThen(first: string, second: string): string;
+  again(action: string): string;
   distance(distance: RoundedDistance): string;
   fixed: Record<"rerouting" | "noRoute" | "gpsLost" | "gpsBack", string>;
   hazard(kind: "tollBooth" | "speedBump", distance?: string): string;
@@ -40,6 +41,11 @@ export function sideOf({ side }: Pick<Maneuver, "side">): Side | undefined {
 /** An index into the eight points of the compass, from north. */
 export function compassPoint(bearingDeg = 0): number {
   return Math.round(bearingDeg / 45) % 8;
+}
+
+/** A U-turn where the car now is, at no junction: the driver must choose the moment. */
+export function isOnTheSpot({ type, atDistanceM }: Maneuver): boolean {
+  return type === "uturn" && atDistanceM === 0;
 }
 
 /** A U-turn on the spot has no side worth saying; a retorno's entry does. */

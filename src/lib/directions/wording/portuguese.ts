@@ -7,6 +7,7 @@ import {
   type Labels,
   type Phrasebook,
   ferryName,
+  isOnTheSpot,
   retornoSide,
   type Side,
   sideOf,
@@ -15,14 +16,18 @@ import {
 const SIDES = { left: "esquerda", right: "direita" };
 const COMPASS = ["norte", "nordeste", "leste", "sudeste", "sul", "sudoeste", "oeste", "noroeste"];
 const UNITS: Record<DistanceUnit, string> = { m: "metro", km: "quilômetro", ft: "pé", mi: "milha" };
-const CONTRACTIONS = { em: ["na", "no"], por: ["pela", "pelo"], para: ["para a", "para o"] };
+const CONTRACTIONS = {
+  em: ["na", "no"],
+  por: ["pela", "pelo"],
+  para: ["para a", "para o"],
+  pegar: ["para pegar a", "para pegar o"],
+};
 const INFINITIVES: Record<string, string> = {
   vire: "virar",
   faça: "fazer",
   pegue: "pegar",
   siga: "seguir",
   entre: "entrar",
-  "mantenha-se": "se manter",
 };
 
 function ahead(distance?: string): string {
@@ -45,7 +50,7 @@ function onward({ staysOnRoad }: Maneuver, labels: Labels): string {
 }
 
 function turn(maneuver: Maneuver, side: Side, labels: Labels): string {
-  const verb = { slight: "vire levemente", normal: "vire", sharp: "faça a curva fechada" };
+  const verb = { slight: "vire levemente", normal: "vire", sharp: "faça uma curva fechada" };
   return verb[maneuver.sharpness ?? "normal"] + toSide(side) + onward(maneuver, labels);
 }
 
@@ -60,7 +65,7 @@ function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
       return turn(maneuver, "right", labels);
     case "keep":
       if (!side) return `siga em frente${where("por", labels)}`;
-      return `mantenha-se${toSide(side)}${where(maneuver.staysOnRoad ? "em" : "para", labels)}`;
+      return `mantenha-se${toSide(side)}${where(maneuver.staysOnRoad ? "em" : "pegar", labels)}`;
     case "exit": {
       const exit = `pegue a saída${labels.exitRef ? ` ${labels.exitRef}` : ""}${toSide(side)}`;
       return exit + (maneuver.staysOnRoad ? onward(maneuver, labels) : where("para", labels));
@@ -68,7 +73,7 @@ function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
     case "merge":
       return `entre${where("em", { ...labels, street: labels.street ?? "via principal" })}`;
     case "uturn":
-      return `faça o retorno${toSide(retornoSide(maneuver))}${where("em", labels)}`;
+      return `faça o retorno${toSide(retornoSide(maneuver))}${where("em", labels)}${isOnTheSpot(maneuver) ? " quando possível" : ""}`;
     case "roundabout":
       if (maneuver.startsInside) return `saia da rotatória${where("por", labels)}`;
       if (!maneuver.exitNumber) return "entre na rotatória";
@@ -81,10 +86,11 @@ function action(maneuver: Maneuver, labels: Labels, isAhead: boolean): string {
   }
 }
 
-/** The plural starts at two: "1,5 quilômetro". Milhas are feminine, which a voice can't tell from digits. */
+/** The plural starts at two: "1,5 quilômetro". Milhas are feminine, which a voice can't tell from digits, nor "1.000" from a decimal. */
 function distanceWords({ amount, unit }: RoundedDistance): string {
-  const isFeminine = unit === "mi" && Number.isInteger(amount);
-  const count = isFeminine ? cardinalWords(amount, true) : formatNumber(amount, "pt-BR");
+  if (unit === "mi" && amount === 0.5) return "meia milha";
+  const isInWords = Number.isInteger(amount) && (unit === "mi" || amount >= 1000);
+  const count = isInWords ? cardinalWords(amount, unit === "mi") : formatNumber(amount, "pt-BR");
   return `${count} ${UNITS[unit]}${amount < 2 ? "" : "s"}`;
 }
 
@@ -98,11 +104,13 @@ export const PORTUGUESE: Phrasebook = {
     const side = position === "middle" || skipped > 0 ? undefined : toSide(position);
     if (side && instruction.startsWith(`mantenha-se${side}`))
       return instruction.replace(side, ` n${lanes} ${place}`);
+    if (instruction.startsWith("mantenha-se")) return `use ${lanes} ${place} e ${instruction}`;
     const goal = instruction.replace(/^\S+/, (verb) => INFINITIVES[verb]);
     return `use ${lanes} ${place} para ${side && goal.startsWith("pegar") ? goal.replace(side, "") : goal}`;
   },
   inDistance: (distance, rest) => `em ${distance}, ${rest}`,
   andThen: (first, second) => `${first} e depois${second.startsWith("na ") ? "," : ""} ${second}`,
+  again: (action) => `${action} de novo`,
   distance: distanceWords,
   fixed: {
     rerouting: "recalculando a rota",
