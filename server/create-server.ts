@@ -10,7 +10,8 @@ import { takeTurns } from "./http/take-turns";
 import { addWebApp } from "./http/web-app";
 import { addMapRoutes, packageUrlOf } from "./maps/map-routes";
 import { openMapShelf } from "./maps/map-shelf";
-import { forgetOperatorDoor, openOperatorDoor } from "./operator/operator-door";
+import { forgetOperatorDoor } from "./operator/ask-server";
+import { openOperatorDoor } from "./operator/operator-door";
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;

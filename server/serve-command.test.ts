@@ -1,6 +1,5 @@
 import { expect, it, onTestFinished } from "vitest";
-import { describeWithShared, sharedPath, temporaryFolder } from "../mapmaker/testing";
-import { readCameras } from "./cameras/read-cameras";
+import { temporaryFolder } from "../mapmaker/testing";
 import { apiClient, newDriver, standInReceipt } from "./testing/api-client";
 import { spawnServer, turnbyturn } from "./testing/serve-process";
 import { compileTown, fileWith } from "./testing/test-server";
@@ -75,16 +74,3 @@ it.runIf(databaseUrl)(
     expect((await atTwo.get("/reports")).status).toBe(401);
   },
 );
-
-describeWithShared("ANTT's camera list", () => {
-  it("reads as published", async () => {
-    const cameras = await readCameras(sharedPath("data/antt-speed-cameras-2023.csv"));
-    expect(cameras).toHaveLength(604);
-    expect(cameras).toContainEqual({
-      id: expect.any(String),
-      lat: -23.401335,
-      lon: -46.575964,
-      limitKmh: 80,
-    });
-  });
-});

@@ -1,4 +1,3 @@
-import path from "node:path";
 import { type Command, Option } from "commander";
 import type { LatLon } from "@/lib/geo/coordinates";
 import type { MapChange } from "@/lib/map-package/map-change";
@@ -109,7 +108,10 @@ function addChangeCommands(changes: Command): void {
 
   subcommand(changes, "publish <file>", "publish a JSON list of your own map changes, dated today").action(
     async (file: string, options: OperatorOptions) => {
+      const { checkFileSize, checkRowCount } = await import("../../server/operator/import-limits");
+      await checkFileSize(file);
       const drafts = await (await import("../support/read-changes")).readChanges(file);
+      checkRowCount(file, drafts.length);
       await run(options, "publishChanges", [drafts], ({ length }) => [
         `Published: ${length}. Left out, as their ids were already published: ${drafts.length - length}.`,
       ]);
@@ -130,16 +132,17 @@ const IMPORTS: Record<ImportedSet, string> = {
 function addImportCommand(imports: Command, dataSet: ImportedSet): void {
   subcommand(imports, `${dataSet} <file>`, IMPORTS[dataSet])
     .option("--replace", `drop all ${dataSet} that were imported before`)
-    .action((file: string, options: OperatorOptions & { replace?: boolean }) =>
-      run(
+    .action(async (file: string, options: OperatorOptions & { replace?: boolean }) => {
+      const rows = await (await import("../../server/operator/read-import")).readImport(dataSet, file);
+      await run(
         options,
-        "importFile",
-        [dataSet, path.resolve(file), !!options.replace],
+        "importRows",
+        [dataSet, rows, !!options.replace],
         ({ importedCount, repeatedCount }) => [
           `Imported ${dataSet}: ${importedCount}.${repeatedCount > 0 ? ` Repeats merged: ${repeatedCount}.` : ""}`,
         ],
-      ),
-    );
+      );
+    });
 }
 
 export function addOperatorCommands(program: Command): void {

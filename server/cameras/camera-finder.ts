@@ -1,13 +1,20 @@
-import { sql } from "drizzle-orm";
 import Flatbush from "flatbush";
 import type { Bounds } from "@/lib/geo/coordinates";
 import type { SpeedCamera } from "@/lib/map-package/map-change";
 import type { KeepCurrent } from "../database/data-sets";
 import type { Database } from "../database/database";
-import { queryRows } from "../database/json-sql";
+import { scanTable } from "../database/json-sql";
+import { cameras } from "../database/schema";
 import { createJsonCache } from "../http/json-cache";
 
 type CameraFinder = (box: Bounds) => SpeedCamera[];
+type StoredCamera = typeof cameras.$inferSelect;
+
+const fromStored = ({ heading, limitKmh, ...camera }: StoredCamera): SpeedCamera => ({
+  ...camera,
+  heading: heading ?? undefined,
+  limitKmh: limitKmh ?? undefined,
+});
 
 function indexCameras(all: readonly SpeedCamera[]): CameraFinder {
   if (all.length === 0) return () => [];
@@ -24,17 +31,9 @@ export function createCameraFinder(
   mapped: readonly SpeedCamera[],
 ) {
   const current = keepCurrent("cameras", async () => {
-    const imported = await queryRows<{ camera: SpeedCamera }>(
-      database,
-      sql`
-        SELECT json_strip_nulls(
-          json_build_object('id', id, 'lat', lat, 'lon', lon, 'heading', heading, 'limitKmh', limit_kmh)
-        ) AS camera FROM cameras`,
-    );
-    return {
-      within: indexCameras([...mapped, ...imported.map(({ camera }) => camera)]),
-      asJson: createJsonCache(),
-    };
+    const all = [...mapped];
+    for await (const page of scanTable<StoredCamera>(database, cameras)) all.push(...page.map(fromStored));
+    return { within: indexCameras(all), asJson: createJsonCache() };
   });
   return async (box: Bounds): Promise<Buffer> => {
     const { within, asJson } = await current();

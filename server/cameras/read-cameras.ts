@@ -1,5 +1,7 @@
-import { plainWord, readTable } from "../../mapmaker/input/read-table";
+import { plainWord } from "../../mapmaker/input/read-table";
+import { readDecimal, type TableRow } from "../../mapmaker/input/table-row";
 import type { ImportedRow } from "../database/data-sets";
+import { readImportedTable } from "../operator/import-limits";
 import { contentId, POSITION_COLUMNS, readPosition } from "../operator/imported-position";
 
 const COLUMNS = {
@@ -13,15 +15,21 @@ const COLUMNS = {
 
 const OUT_OF_USE = /^(inativ|desativ|removid|inactive|disabled|removed)/;
 
+/** A number that may carry its unit, as in "60 km/h". */
+function readMeasure<Column extends string>(row: TableRow<Column>, column: Column, unit: RegExp) {
+  const text = row.text(column);
+  return text ? readDecimal(text.replace(unit, "")) : undefined;
+}
+
 /** Reads our own columns, and ANTT's as published. ANTT's `sentido` is no bearing, so its cameras watch both ways. */
 export async function readCameras(file: string): Promise<ImportedRow<"cameras">[]> {
-  const rows = (await readTable(file, COLUMNS)).filter(
+  const rows = (await readImportedTable(file, COLUMNS)).filter(
     (row) => !OUT_OF_USE.test(plainWord(row.text("status"))),
   );
   const cameras = rows.map((row) => {
     const { lat, lon } = readPosition(row);
-    const headingDeg = row.optionalNumber("heading");
-    const limitKmh = row.optionalNumber("limit_kmh");
+    const headingDeg = readMeasure(row, "heading", /[°º]$/);
+    const limitKmh = readMeasure(row, "limit_kmh", /km\/?h$/i);
     if (headingDeg !== undefined && !(headingDeg >= 0 && headingDeg <= 360)) {
       row.refuse("heading", "a bearing from 0 to 360");
     }

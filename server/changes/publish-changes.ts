@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { MapChange } from "@/lib/map-package/map-change";
 import { mapChangeSchema } from "@/types/map-change-schema";
 import { markEdited } from "../database/data-sets";
 import type { Database } from "../database/database";
+import { chunksOf, insertSql, queryRows } from "../database/json-sql";
 import { changes } from "../database/schema";
 import { parseInput } from "../http/api-error";
 
@@ -16,10 +17,14 @@ export function publishChanges(database: Database, drafts: readonly object[]): P
     await markEdited(transaction, "changes");
     const publishedDate = new Date().toISOString().slice(0, 10);
     const published: MapChange[] = [];
-    for (const draft of drafts) {
-      const change = parseInput(mapChangeSchema, { ...draft, publishedDate });
-      const added = await transaction.insert(changes).values(change).onConflictDoNothing().returning();
-      if (added.length > 0) published.push(change);
+    for (const chunk of chunksOf(drafts)) {
+      const dated = chunk.map((draft) => parseInput(mapChangeSchema, { ...draft, publishedDate }));
+      const added = await queryRows<{ id: string }>(
+        transaction,
+        sql`${insertSql(changes, dated)} ON CONFLICT DO NOTHING RETURNING id`,
+      );
+      const addedIds = new Set(added.map(({ id }) => id));
+      published.push(...dated.filter(({ id }) => addedIds.delete(id)));
     }
     return published;
   });
@@ -35,11 +40,9 @@ export async function reopenRoad(database: Database, closureId: string): Promise
 }
 
 /** In the order that they apply. */
-export async function listChanges(database: Database): Promise<MapChange[]> {
-  const { id, publishedDate, type, geometry, attrs, sequence } = changes;
-  const rows = await database
-    .select({ id, publishedDate, type, geometry, attrs })
-    .from(changes)
-    .orderBy(publishedDate, sequence);
-  return rows as MapChange[];
+export function listChanges(database: Database): Promise<MapChange[]> {
+  return queryRows(
+    database,
+    sql`SELECT id, published_date AS "publishedDate", type, geometry, attrs FROM changes ORDER BY published_date, sequence`,
+  );
 }

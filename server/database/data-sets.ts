@@ -1,13 +1,11 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
-import { sql } from "drizzle-orm";
+import { lte, sql } from "drizzle-orm";
 import type { Database } from "./database";
-import { upsertSql } from "./json-sql";
+import { chunksOf, upsertSql } from "./json-sql";
 import { cameras, incidents, places, revisions } from "./schema";
 
 type DataSet = typeof revisions.$inferSelect.dataSet;
 
 const IMPORTED_TABLES = { places, cameras, incidents };
-const ROWS_PER_INSERT = 1_000;
 /** How long another process's edit may go unseen. */
 const RECHECK_MS = 1_000;
 
@@ -27,19 +25,17 @@ export async function importRows<Name extends ImportedSet>(
   dataSet: Name,
   rows: readonly ImportedRow<Name>[],
   replace: boolean,
-): Promise<number> {
+): Promise<{ importedCount: number; repeatedCount: number }> {
   const table: (typeof IMPORTED_TABLES)[ImportedSet] = IMPORTED_TABLES[dataSet];
   const distinct = [...new Map(rows.map((row) => [row.id, row])).values()];
   await database.transaction(async (transaction) => {
     // First, because it also makes two imports of one data set take turns.
     await markEdited(transaction, dataSet);
     if (replace) await transaction.delete(table);
-    for (let first = 0; first < distinct.length; first += ROWS_PER_INSERT) {
-      await transaction.execute(upsertSql(table, distinct.slice(first, first + ROWS_PER_INSERT)));
-      await nextTurn();
-    }
+    for (const chunk of chunksOf(distinct)) await transaction.execute(upsertSql(table, chunk));
+    await transaction.delete(incidents).where(lte(incidents.validUntil, new Date()));
   });
-  return distinct.length;
+  return { importedCount: distinct.length, repeatedCount: rows.length - distinct.length };
 }
 
 /** Keeps something built from a data set in memory, and builds it again after each edit by any instance. */

@@ -5,13 +5,22 @@ import type { Database } from "./database";
 
 // The drivers spend their time by the parameter and by the cell, so bulk data crosses as one JSON text.
 
-const list = (parts: SQL[]) => sql.join(parts, sql`, `);
-const columnNames = (table: PgTable) =>
-  Object.keys(getTableColumns(table)).map((key) => sql`${sql.identifier(toSnakeCase(key))}`);
+const ROWS_PER_QUERY = 1_000;
 
-/** A column that a row lacks is null, not its default. */
+const list = (parts: SQL[]) => sql.join(parts, sql`, `);
+const givenColumns = (table: PgTable) =>
+  Object.entries(getTableColumns(table)).filter(([, { hasDefault }]) => !hasDefault);
+const columnNames = (table: PgTable) =>
+  givenColumns(table).map(([key]) => sql`${sql.identifier(toSnakeCase(key))}`);
+
+export function* chunksOf<Row>(rows: readonly Row[]): Generator<Row[]> {
+  for (let first = 0; first < rows.length; first += ROWS_PER_QUERY)
+    yield rows.slice(first, first + ROWS_PER_QUERY);
+}
+
+/** A column with a default always gets it. Any other that a row lacks is null. */
 export function insertSql<Table extends PgTable>(table: Table, rows: readonly Table["$inferInsert"][]): SQL {
-  const fields = Object.entries(getTableColumns(table)).map(
+  const fields = givenColumns(table).map(
     ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
   );
   return sql`
@@ -39,4 +48,22 @@ export async function queryRows<Row>(database: Database, query: SQL): Promise<Ro
     sql`WITH found AS (${query}) SELECT json_agg(found)::text AS list FROM found`,
   );
   return JSON.parse(list ?? "[]");
+}
+
+/** All of a table, a page at a time, so that other queries and requests get their turns in between. */
+export async function* scanTable<Row extends { id: string }>(
+  database: Database,
+  table: PgTable,
+): AsyncGenerator<Row[]> {
+  const fields = Object.keys(getTableColumns(table)).map(
+    (key) => sql`${sql.identifier(toSnakeCase(key))} AS ${sql.identifier(key)}`,
+  );
+  for (let lastId: string | undefined = ""; lastId !== undefined;) {
+    const page: Row[] = await queryRows(
+      database,
+      sql`SELECT ${list(fields)} FROM ${table} WHERE id > ${lastId} ORDER BY id LIMIT ${ROWS_PER_QUERY}`,
+    );
+    yield page;
+    lastId = page.at(ROWS_PER_QUERY - 1)?.id;
+  }
 }

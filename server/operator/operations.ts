@@ -1,38 +1,9 @@
-import { DrizzleQueryError, lte } from "drizzle-orm";
+import { DrizzleQueryError } from "drizzle-orm";
 import type { ReviewStatus } from "@/types/api";
-import { readCameras } from "../cameras/read-cameras";
 import { listChanges, publishChanges, reopenRoad } from "../changes/publish-changes";
 import { type ImportedRow, type ImportedSet, importRows } from "../database/data-sets";
 import type { Database } from "../database/database";
-import { incidents } from "../database/schema";
-import { readPlaces } from "../places/read-places";
 import { acceptReport, listReports, rejectReport, type ReviewDetails } from "../reports/report-review";
-import { readIncidents } from "../traffic/read-incidents";
-
-const READERS: { [Name in ImportedSet]: (file: string) => Promise<ImportedRow<Name>[]> } = {
-  places: readPlaces,
-  cameras: readCameras,
-  incidents: readIncidents,
-};
-
-const MOST_IMPORTED_ROWS = 100_000;
-
-async function importFile<Name extends ImportedSet>(
-  database: Database,
-  dataSet: Name,
-  file: string,
-  replace: boolean,
-) {
-  const rows = await READERS[dataSet](file);
-  if (rows.length > MOST_IMPORTED_ROWS) {
-    throw new Error(
-      `${file} has ${rows.length} ${dataSet}, over the limit of ${MOST_IMPORTED_ROWS} a file: split it`,
-    );
-  }
-  const importedCount = await importRows(database, dataSet, rows, replace);
-  await database.delete(incidents).where(lte(incidents.validUntil, new Date()));
-  return { importedCount, repeatedCount: rows.length - importedCount };
-}
 
 /** All that the operator can do. Arguments and results are JSON, so that a running server can be asked to do it. */
 export function createOperations(database: Database) {
@@ -43,8 +14,8 @@ export function createOperations(database: Database) {
     listChanges: () => listChanges(database),
     publishChanges: (drafts: object[]) => publishChanges(database, drafts),
     reopenRoad: (closureId: string) => reopenRoad(database, closureId),
-    importFile: (dataSet: ImportedSet, file: string, replace: boolean) =>
-      importFile(database, dataSet, file, replace),
+    importRows: (dataSet: ImportedSet, rows: ImportedRow<ImportedSet>[], replace: boolean) =>
+      importRows(database, dataSet, rows, replace),
   };
 }
 

@@ -2,8 +2,8 @@ import { existsSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 import { type DatabaseLocation, openDatabase } from "../database/database";
 import { tryLockFolder } from "../database/folder-lock";
+import { askRunningServer, forgetOperatorDoor } from "./ask-server";
 import type { OperationCall, OperationName, Operations } from "./operations";
-import { askRunningServer, forgetOperatorDoor } from "./operator-door";
 
 const LONGEST_WAIT_MS = 60_000;
 const RETRY_MS = 100;
@@ -16,7 +16,7 @@ async function runHere(location: DatabaseLocation, call: OperationCall): Promise
 
 async function runOnEmbedded(dataDir: string, call: OperationCall): Promise<unknown> {
   // A mistyped folder would otherwise be a new database with no reports in it.
-  if (call.name !== "importFile" && call.name !== "publishChanges" && !existsSync(dataDir)) {
+  if (call.name !== "importRows" && call.name !== "publishChanges" && !existsSync(dataDir)) {
     throw new Error(`${dataDir} does not exist: give the server's data folder with --data`);
   }
   for (const endMs = Date.now() + LONGEST_WAIT_MS; Date.now() < endMs; await sleep(RETRY_MS)) {

@@ -1,29 +1,21 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
-import { sql } from "drizzle-orm";
 import type { MapEngine } from "@/lib/engine/engine-api";
 import type { LatLon } from "@/lib/geo/coordinates";
 import type { OnlinePlace } from "@/types/api";
 import type { KeepCurrent } from "../database/data-sets";
 import type { Database } from "../database/database";
-import { queryRows } from "../database/json-sql";
+import { scanTable } from "../database/json-sql";
+import { places } from "../database/schema";
 import { createJsonCache } from "../http/json-cache";
 import { createMapPlaceSearch } from "./map-places";
 import { WordIndex } from "./word-index";
 
 const MOST_RESULTS = 10;
-const ROWS_PER_READ = 1_000;
 
 /** In memory, because a query would hold up the embedded database's one connection at every keystroke. */
 async function indexImportedPlaces(database: Database): Promise<WordIndex> {
   const index = new WordIndex();
-  for (let lastId: string | undefined = ""; lastId !== undefined; await nextTurn()) {
-    const page: OnlinePlace[] = await queryRows(
-      database,
-      sql`SELECT * FROM places WHERE id > ${lastId} ORDER BY id LIMIT ${ROWS_PER_READ}`,
-    );
+  for await (const page of scanTable<OnlinePlace>(database, places))
     for (const place of page) index.add(place);
-    lastId = page.at(-1)?.id;
-  }
   return index;
 }
 

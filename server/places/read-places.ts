@@ -1,5 +1,5 @@
 import { type OnlinePlace, storableText } from "@/types/api";
-import { readTable } from "../../mapmaker/input/read-table";
+import { readImportedTable } from "../operator/import-limits";
 import { contentId, POSITION_COLUMNS, readPosition } from "../operator/imported-position";
 
 const MOST_CHARS = 300;
@@ -15,7 +15,7 @@ export function identifyPlace({ name, address, lat, lon }: Omit<OnlinePlace, "id
 }
 
 export async function readPlaces(file: string): Promise<OnlinePlace[]> {
-  return (await readTable(file, COLUMNS)).map((row) => {
+  return (await readImportedTable(file, COLUMNS)).map((row) => {
     const [name, address] = (["name", "address"] as const).map((column) => {
       const text = row.text(column).normalize().replace(/\s+/g, " ");
       return (

@@ -1,15 +1,16 @@
 import Flatbush from "flatbush";
 import type { LatLon } from "@/lib/geo/coordinates";
 import type { OnlinePlace } from "@/types/api";
-import { plainWord } from "../../mapmaker/input/read-table";
 
 const SMALL_WORDS = new Set(["", "da", "das", "de", "do", "dos", "e"]);
 const KEY_CHARS = 3;
 
 function wordsOf(text: string): string[] {
   return text
+    .normalize("NFD")
+    .toLowerCase()
+    .replace(/[^a-z0-9\s,;/-]/g, "")
     .split(/[\s,;/-]+/)
-    .map(plainWord)
     .filter((word) => !SMALL_WORDS.has(word));
 }
 
@@ -40,13 +41,14 @@ function treeOf(entries: readonly Entry[]): Flatbush {
 export class WordIndex {
   private readonly shelves = new Map<string, Shelf>();
 
+  /** All places are added before the first search. */
   add(place: OnlinePlace): void {
     const words = wordsOf(`${place.name} ${place.address}`);
     const entry = { place, words: ["", ...words, ""].join(" ") };
     for (const start of new Set(words.map((word) => word.slice(0, KEY_CHARS)))) {
-      const entries = this.shelves.get(start)?.entries ?? [];
-      entries.push(entry);
-      this.shelves.set(start, { entries });
+      const shelf = this.shelves.get(start);
+      if (shelf) shelf.entries.push(entry);
+      else this.shelves.set(start, { entries: [entry] });
     }
   }
 

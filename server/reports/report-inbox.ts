@@ -15,7 +15,7 @@ export const REPORT_FIELDS = sql`id, type, lat, lon, note, status,
 
 /** The drivers' side of reports. */
 export function createReportInbox(database: Database) {
-  const insertIfNew = batched(async (rows: (typeof reports.$inferSelect)[]) => {
+  const insertIfNew = batched(async (rows: (typeof reports.$inferInsert)[]) => {
     const query = sql`${insertSql(reports, rows)} ON CONFLICT DO NOTHING RETURNING id, user_id AS "userId"`;
     const added = await queryRows<{ id: string; userId: string }>(database, query);
     const authors = new Map(added.map(({ id, userId }) => [id, userId]));
@@ -30,9 +30,8 @@ export function createReportInbox(database: Database) {
     ): Promise<ReportResponse> {
       // A phone's clock may be anywhere.
       const createdAtMs = Math.max(0, Math.min(Date.now(), createdAt ? Date.parse(createdAt) : Infinity));
-      const status = "sent";
-      if (await insertIfNew({ ...report, id, userId, status, createdAt: new Date(createdAtMs) }))
-        return { id, status };
+      if (await insertIfNew({ ...report, id, userId, createdAt: new Date(createdAtMs) }))
+        return { id, status: "sent" };
 
       const [earlier] = await database
         .select()

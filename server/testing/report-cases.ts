@@ -83,7 +83,9 @@ export function reportCases(context) {
       expect(reopening).toMatchObject({ geometry: closing.geometry, attrs: { reopened: true } });
       expect(await changesSince(renaming.publishedDate)).toEqual([renaming, closing, reopening]);
       expect(await changesSince("2999-01-01")).toEqual([]);
-      expect(await operate("publishChanges", [renaming])).toEqual([]);
+      const own = ["z", "a", "m"].map((id) => ({ ...closing, id }));
+      expect(await operate("publishChanges", [renaming, ...own, own[0]])).toEqual(own);
+      expect((await changesSince(renaming.publishedDate)).slice(3)).toEqual(own);
 
       const statuses = Object.fromEntries(
         (await author.get("/reports")).body.map(({ id, status }) => [id, status]),

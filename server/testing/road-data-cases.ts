@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { openMapEngines } from "../maps/map-engines";
+import { readImport } from "../operator/read-import";
 import { apiClient, newDriver } from "./api-client";
 import { fileWith } from "./test-server";
 
@@ -16,8 +17,8 @@ export function incidentFeature(points, properties = {}) {
 }
 
 export function roadDataCases(context) {
-  const importFile = (dataSet, contents, replace = false) =>
-    context.server.operate("importFile", dataSet, fileWith(contents), replace);
+  const importFile = async (dataSet, contents, replace = false) =>
+    context.server.operate("importRows", dataSet, await readImport(dataSet, fileWith(contents)), replace);
 
   describe("places", () => {
     const namesFor = async (query) =>
@@ -66,6 +67,13 @@ export function roadDataCases(context) {
         expect((await within(bbox)).status).toBe(400);
       }
     });
+  });
+
+  it("serves every row of an import that takes several queries", async () => {
+    const driver = await newDriver(context.server.url, "speedCameras");
+    const rows = Array.from({ length: 2_000 }, (_, index) => `${-10 + index / 1_000},-40\n`);
+    await importFile("cameras", `lat,lon\n${rows.join("")}`);
+    expect((await driver.get("/speed-cameras?bbox=-41,-11,-39,-7")).body).toHaveLength(2_000);
   });
 
   describe("traffic", () => {

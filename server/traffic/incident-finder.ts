@@ -1,11 +1,11 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { gt } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import type { MapEngine } from "@/lib/engine/engine-api";
 import type { Bounds, LatLon } from "@/lib/geo/coordinates";
 import type { LiveIncident } from "@/types/api";
 import type { KeepCurrent } from "../database/data-sets";
 import type { Database } from "../database/database";
+import { scanTable } from "../database/json-sql";
 import { incidents } from "../database/schema";
 import { ApiError } from "../http/api-error";
 import { createJsonCache } from "../http/json-cache";
@@ -30,11 +30,16 @@ interface Incident {
   validUntil?: Date;
 }
 
+type StoredIncident = Omit<typeof incidents.$inferSelect, "validUntil"> & { validUntil: string };
+
 const located = (incident: Incident) => ({
   ...incident,
   bounds: boundsOf(incident.points),
   shape: contentId(incident.points),
 });
+
+const fromStored = ({ geometry, validUntil, ...row }: StoredIncident) =>
+  located({ ...row, points: pointsOf(geometry), validUntil: new Date(validUntil) });
 
 /** Incidents are stored as geometry, and matched to the segments of whichever map version a driver has. */
 export function createIncidentFinder(
@@ -44,9 +49,10 @@ export function createIncidentFinder(
   withSamples: boolean,
 ) {
   const current = keepCurrent("incidents", async () => {
-    const rows = await database.select().from(incidents).where(gt(incidents.validUntil, new Date()));
-    const imported = rows.map(({ geometry, ...row }) => ({ ...row, points: pointsOf(geometry) }));
-    const all = [...imported, ...(withSamples ? sampleIncidents(engines.current) : [])].map(located);
+    const all: ReturnType<typeof located>[] = [];
+    for await (const page of scanTable<StoredIncident>(database, incidents))
+      all.push(...page.map(fromStored));
+    if (withSamples) all.push(...sampleIncidents(engines.current).map(located));
     return { all, asJson: createJsonCache(ANSWER_LIFE_MS) };
   });
 

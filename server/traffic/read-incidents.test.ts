@@ -30,3 +30,24 @@ it.each(["2027-01-06T18:00:00", "2027-01-06", "06/01/2027 18:00-03:00"])(
 
 it("refuses a position given as latitude, longitude", () =>
   expect(read("2027-01-06T21:00Z", [-25.43, -49.27])).rejects.toThrow("swapped"));
+
+it("reads a feature as GIS tools export it", async () => {
+  const line = [
+    [-49.27, -25.43],
+    [-49.28, -25.43],
+  ];
+  const exported = (coordinates) =>
+    readIncidents(
+      fileWith({
+        type: "Feature",
+        geometry: { type: "MultiLineString", coordinates },
+        properties: { DELAY_S: "60", valid_until: "2027-01-06T21:00Z" },
+      }),
+    );
+  expect(await exported([line])).toMatchObject([
+    { delayS: 60, geometry: { type: "LineString", coordinates: line } },
+  ]);
+  await expect(exported([line, line])).rejects.toThrow(
+    "feature 1, geometry.type: expected one LineString or Point",
+  );
+});

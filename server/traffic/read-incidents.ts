@@ -1,8 +1,10 @@
 import { z } from "zod";
 import { storableText } from "@/types/api";
 import { lineOrPointSchema } from "@/types/map-change-schema";
+import { plainWord } from "../../mapmaker/input/read-table";
 import { readText } from "../../mapmaker/input/read-text";
 import type { ImportedRow } from "../database/data-sets";
+import { checkRowCount } from "../operator/import-limits";
 import { contentId, looksSwapped } from "../operator/imported-position";
 import { pointsOf } from "./incident-geometry";
 
@@ -28,43 +30,69 @@ const zonedTimeSchema = z
     }),
   );
 
+/** GIS tools export a single line or point as a list of one. */
+function unwrapSinglePart(geometry: unknown): unknown {
+  const { type, coordinates } = (geometry ?? {}) as { type?: unknown; coordinates?: unknown[] };
+  const partType = /^Multi(Point|LineString)$/.exec(String(type))?.[1];
+  return partType && coordinates?.length === 1 ? { type: partType, coordinates: coordinates[0] } : geometry;
+}
+
+const propertiesSchema = z.object({
+  id: idSchema,
+  // A table turned into GeoJSON has text in every column.
+  delayS: z.preprocess(
+    (value) => (typeof value === "string" && /^\s*\d+\s*$/.test(value) ? Number(value) : value),
+    z.number().min(1).max(LONGEST_DELAY_S),
+  ),
+  validUntil: zonedTimeSchema,
+  description: storableText(200).nullish(),
+});
+const PROPERTY_NAMES = new Map(Object.keys(propertiesSchema.shape).map((name) => [plainWord(name), name]));
+
+/** Databases write `valid_until` or `VALIDUNTIL`. */
+function withOwnNames(properties: unknown): unknown {
+  const given = Object.entries(properties ?? {});
+  return Object.fromEntries(given.map(([key, value]) => [PROPERTY_NAMES.get(plainWord(key)) ?? key, value]));
+}
+
 const featureSchema = z.object({
   id: idSchema,
-  geometry: lineOrPointSchema.refine(
-    (geometry) => !pointsOf(geometry).some(looksSwapped),
-    "expected [lon, lat]: these look swapped",
-  ),
-  properties: z.object({
-    id: idSchema,
-    delayS: z.number().min(1).max(LONGEST_DELAY_S),
-    validUntil: zonedTimeSchema,
-    description: storableText(200).nullish(),
-  }),
+  geometry: z
+    .preprocess(unwrapSinglePart, lineOrPointSchema)
+    .refine((geometry) => !pointsOf(geometry).some(looksSwapped), "expected [lon, lat]: these look swapped"),
+  properties: z.preprocess(withOwnNames, propertiesSchema),
 });
 
-const fileSchema = z.object({ features: z.array(featureSchema) });
-
-/** Reads a GeoJSON FeatureCollection, or one Feature. A line runs in the direction of the delayed traffic. */
-export async function readIncidents(file: string): Promise<ImportedRow<"incidents">[]> {
+async function readFeatures(file: string): Promise<unknown[]> {
   const text = await readText(file);
-  let json: { type?: unknown } | null;
+  if (!text.trim()) throw new Error(`${file} is empty`);
+  let json: { type?: unknown; features?: unknown } | null;
   try {
     json = JSON.parse(text);
   } catch (error) {
     throw new Error(`${file} is not GeoJSON: ${(error as Error).message}`, { cause: error });
   }
-  const { data, error } = fileSchema.safeParse(json?.type === "Feature" ? { features: [json] } : json);
-  if (error) {
-    const [{ path, message }] = error.issues;
-    const [, index, ...field] = path;
-    if (typeof index !== "number") throw new Error(`${file} is not a GeoJSON FeatureCollection`);
-    throw new Error(`${file}, feature ${index + 1}, ${field.join(".")}: ${message}`);
-  }
-  return data.features.map(({ id, geometry, properties }) => ({
-    id: String(id ?? properties.id ?? contentId(geometry)),
-    geometry,
-    delayS: Math.round(properties.delayS),
-    validUntil: new Date(properties.validUntil),
-    description: properties.description ?? "",
-  }));
+  const features = json?.type === "Feature" ? [json] : json?.features;
+  if (!Array.isArray(features)) throw new Error(`${file} is not a GeoJSON FeatureCollection`);
+  checkRowCount(file, features.length);
+  return features;
+}
+
+/** Reads a GeoJSON FeatureCollection, or one Feature. A line runs in the direction of the delayed traffic. */
+export async function readIncidents(file: string): Promise<ImportedRow<"incidents">[]> {
+  return (await readFeatures(file)).map((feature, index) => {
+    const { data, error } = featureSchema.safeParse(feature);
+    if (error) {
+      const [{ path, message }] = error.issues;
+      throw new Error(`${file}, feature ${index + 1}${path.length ? `, ${path.join(".")}` : ""}: ${message}`);
+    }
+    const { id, geometry, properties } = data;
+    return {
+      id: String(id ?? properties.id ?? contentId(geometry)),
+      geometry,
+      delayS: Math.round(properties.delayS),
+      validUntil: new Date(properties.validUntil),
+      description: properties.description ?? "",
+    };
+  });
 }

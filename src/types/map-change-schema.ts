@@ -14,7 +14,9 @@ const line = z.object({
   type: z.literal("LineString"),
   coordinates: z.array(position).min(2).max(MOST_LINE_POINTS),
 });
-export const lineOrPointSchema = z.discriminatedUnion("type", [line, point]);
+export const lineOrPointSchema = z.discriminatedUnion("type", [line, point], {
+  error: "expected one LineString or Point",
+});
 
 const name = z.string().trim().min(1).max(200);
 const limitKmh = z.number().int().min(5).max(160);
