@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from "react";
 import { SignInRedirect } from "@/components/account/sign-in-redirect";
 import { ObstacleScreen } from "@/components/frame/obstacle-screen";
 import { SaveFailureBanner } from "@/components/frame/save-failure-banner";
+import { RerouteCount } from "@/components/trip/reroute-count";
 import { TripDialogs } from "@/components/trip/trip-dialogs";
 import { RootProviders } from "@/providers/root-providers";
 import { startApp, useStartUpStore } from "@/providers/start-up";
@@ -26,6 +27,7 @@ export default function RootLayout(): ReactElement {
         <>
           <Stack screenOptions={{ headerShown: false }} />
           <TripDialogs />
+          <RerouteCount />
           <SignInRedirect />
           <SaveFailureBanner />
         </>

@@ -1,4 +1,5 @@
-import type { LatLon } from "../geo/coordinates";
+import { distanceM, type LatLon } from "../geo/coordinates";
+import { pointAlong } from "../geo/measured-line";
 import type { RoadPath } from "../routing/road-path";
 import { narrowedByNext } from "./lanes/lane-advice";
 import { arrival, departure, describeStep, turningBack } from "./maneuvers";
@@ -25,6 +26,8 @@ export interface RouteOptions {
   isAlternative: boolean;
   /** The car's direction of travel; a path that starts against it begins with a U-turn. */
   headingDeg?: number;
+  /** Where the car is. Its heading says nothing about a path that starts on another road. */
+  from?: LatLon;
 }
 
 /** From what the map draws to what the driver perceives. Larger patterns go first. */
@@ -40,15 +43,20 @@ const PASSES: Pass[] = [
 ];
 
 /** The first and last segments that are really driven. A moving car is on its first one, however little is left of it. */
-function drivenRange({ segments, distanceM }: RoadPath, isMoving: boolean): [first: number, last: number] {
+function drivenRange(
+  { segments, distanceM: lengthM }: RoadPath,
+  isMoving: boolean,
+): [first: number, last: number] {
   let first = 0;
   let last = segments.length - 1;
-  while (last > 0 && distanceM - segments[last].startM < LENGTHS_M.stub) last--;
+  while (last > 0 && lengthM - segments[last].startM < LENGTHS_M.stub) last--;
   while (!isMoving && first < last && endM(segments[first]) < LENGTHS_M.stub) first++;
   return [first, last];
 }
 
-function findManeuvers(path: RoadPath, { destination, headingDeg }: RouteOptions): Maneuver[] {
+function findManeuvers(path: RoadPath, { destination, headingDeg: carDeg, from }: RouteOptions): Maneuver[] {
+  const startsElsewhere = from && distanceM(from, pointAlong(path.line, 0)) > LENGTHS_M.otherRoad;
+  const headingDeg = startsElsewhere ? undefined : carDeg;
   const [first, last] = drivenRange(path, headingDeg !== undefined);
   const steps = PASSES.reduce((found, pass) => pass(found, path), findDecisions(path, first, last));
   const uturn = turningBack(path, headingDeg);

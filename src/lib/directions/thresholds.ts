@@ -25,6 +25,8 @@ export const OBVIOUS_MARGINS_DEG = { minor: -40, lesser: -8, lookalike: 12, equa
 export const LENGTHS_M = {
   /** Less of a road than this, at either end of a route, is an accident of snapping. */
   stub: 5,
+  /** A route that starts farther than this from the car does not start on its road. */
+  otherRoad: 40,
   /** Two turns this close are one junction to the driver. */
   junction: 25,
   /** Streets no further out of line than this are seen to face each other. */

@@ -1,61 +1,15 @@
 import { maneuverPrompt, noticePrompt, roundaboutExitPrompt, speakingTimeS } from "../directions/prompts";
-import type { Route } from "../directions/route";
-import { turnsBackOnTheSpot } from "./first-turn";
 import { doneMarkM, LAST_MARK_M, marksOf, reachedMarkM, roomToSpeakS, type Spot } from "./prompt-marks";
-import { chainedManeuverIndex, maneuverIndexAt, segmentAt, segmentIndexAt } from "./route-lookup";
+import { type Announcement, wordingsOf } from "./prompt-wordings";
+import { maneuverIndexAt, segmentAt } from "./route-lookup";
 import { isVoiceBusy, speak } from "./speak";
 import { MOTION, PROMPTS } from "./thresholds";
 import type { Step } from "./trip";
 
 /** Told this little before a mark, a maneuver would be heard twice in a row. */
 const REPEAT_RATIO = 1.5;
-const STRAY_M = 10;
-
-interface Announcement {
-  index: number;
-  leftM: number;
-  /** The mark that this prompt settles. */
-  markM: number;
-  spokenM?: number;
-}
-
-/** "Turn right" with no distance must not be heard while there is an earlier street to turn into. */
-function isImminent(route: Route, atM: number, { alongM, speedMps }: Spot): boolean {
-  if (atM - alongM <= PROMPTS.nowM) return true;
-  if (atM - alongM > PROMPTS.nowS * speedMps) return false;
-  return route.segments
-    .slice(segmentIndexAt(route, alongM), segmentIndexAt(route, atM - STRAY_M))
-    .every(({ branches }) => branches.every(({ canEnter, road }) => !canEnter || road.isLocalAccess));
-}
-
-/** The ways to say it, fullest first. */
-function wordings({ trip }: Step, spot: Spot, { index, markM, spokenM }: Announcement) {
-  const { route } = trip.course;
-  const maneuver = route.maneuvers[index];
-  const isLast = markM === LAST_MARK_M;
-  const chains = isLast || (markM < PROMPTS.fastMarksM[0] && maneuver.approachKmh > PROMPTS.fastRoadKmh);
-  const thenIndex = chains ? chainedManeuverIndex(route, index, spot.speedMps) : undefined;
-  const then = thenIndex === undefined ? undefined : route.maneuvers[thenIndex];
-  const distanceM = isLast && isImminent(route, maneuver.atDistanceM, spot) ? undefined : spokenM;
-  const fullest = { text: maneuverPrompt({ maneuver, distanceM, then }, trip.wording), thenIndex };
-  if (isLast) {
-    // A whole sentence may delay the next turn's prompt, and in a run of turns each would fall further behind.
-    const { chainedIndex, maneuverIndex } = trip.speech;
-    const isKnown = maneuverIndex === index || turnsBackOnTheSpot(route);
-    const delaysNext = then !== undefined && then.atDistanceM - maneuver.endDistanceM > LAST_MARK_M;
-    if (!then || !(chainedIndex === index || (isKnown && delaysNext))) return [fullest];
-    const brief = maneuverPrompt({ maneuver, distanceM, then, isBrief: true }, trip.wording);
-    return [fullest, { text: brief, thenIndex }];
-  }
-  const plain = [{ maneuver }, { maneuver: { ...maneuver, lanes: undefined } }, { maneuver, isBrief: true }];
-  return [
-    fullest,
-    ...plain.map((each) => ({
-      text: maneuverPrompt({ ...each, distanceM }, trip.wording),
-      thenIndex: undefined,
-    })),
-  ];
-}
+/** A car that is less far past a mark is still at it. */
+const AT_MARK_M = 5;
 
 function say(step: Step, { index, leftM, markM }: Announcement, text: string, chainedIndex?: number): void {
   const distanceToManeuverM = Math.max(0, leftM);
@@ -76,7 +30,7 @@ function mayCutIn({ trip }: Step, { speedMps }: Spot, { index, leftM, markM }: A
 
 function announceMark(step: Step, spot: Spot, announcement: Announcement): void {
   if (isVoiceBusy(step) && !mayCutIn(step, spot, announcement)) return;
-  const choices = wordings(step, spot, announcement);
+  const choices = wordingsOf(step.trip, spot, announcement);
   const roomS = roomToSpeakS(step.trip, spot);
   const { text, thenIndex } =
     choices.find((each) => speakingTimeS(each.text) <= roomS) ?? choices[choices.length - 1];
@@ -92,7 +46,7 @@ function announceBetweenMarks(step: Step, spot: Spot, announcement: Announcement
   const isOwed = trip.speech.owes === "instruction";
   if (!isOwed && (trip.speech.chainedIndex === index || leftM < nextMarkM * REPEAT_RATIO)) return;
   const roomS = isOwed && spot.speedMps < MOTION.standingMps ? Infinity : roomToSpeakS(trip, spot);
-  const [{ text, thenIndex }] = wordings(step, spot, announcement);
+  const [{ text, thenIndex }] = wordingsOf(step.trip, spot, announcement);
   if (speakingTimeS(text) + PROMPTS.pauseS <= roomS) say(step, announcement, text, thenIndex);
 }
 
@@ -148,7 +102,7 @@ export function announceManeuvers(step: Step, spot: Spot): void {
   reopenMarks(step, spot, index, leftM);
   const markM = reachedMarkM(maneuver, spot) ?? Infinity;
   const isNew = markM < doneMarkM(trip, index);
-  const isAtMark = isNew && leftM >= markM - STRAY_M / 2;
+  const isAtMark = isNew && leftM >= markM - AT_MARK_M;
   const isOwed = trip.speech.owes === "instruction";
   if (isAtMark || (markM === LAST_MARK_M && (isNew || isOwed))) {
     return announceMark(step, spot, { index, leftM, markM, spokenM: isAtMark ? markM : leftM });

@@ -6,7 +6,7 @@ import { angleBetweenDeg } from "./motion";
 import { LAST_MARK_M, reachedMarkM, roomToSpeakS, type Spot } from "./prompt-marks";
 import { maneuverIndexAt } from "./route-lookup";
 import { isVoiceBusy, oweInstruction, speak, speakNotice } from "./speak";
-import { GPS, MATCHING, PROMPTS, REROUTE } from "./thresholds";
+import { GPS, MATCHING, MOTION, PROMPTS, REROUTE } from "./thresholds";
 import type { Step, Trip } from "./trip";
 
 /** A car that runs on past a turn is still matched to the corner, and must not hear what follows it. */
@@ -23,7 +23,10 @@ function spotNow({ trip, nowMs }: Step): Spot | undefined {
   const { speedMps: lastMps = 0, brakingMps2 = 0 } = motion ?? {};
   const ageS = (nowMs - trip.lastSignalMs) / 1000;
   if (ageS > GPS.coastS) return undefined;
-  if (ageS < GPS.overdueS) return { alongM: match.alongM, speedMps: lastMps, leadM: PROMPTS.leadS * lastMps };
+  if (ageS < GPS.overdueS) {
+    const sureMps = Math.max(0, lastMps - (motion?.fix.speedMps === undefined ? MOTION.measuredNoiseMps : 0));
+    return { alongM: match.alongM, speedMps: lastMps, leadM: PROMPTS.leadS * sureMps };
+  }
   const movingS = brakingMps2 > 0 ? Math.min(ageS, lastMps / brakingMps2) : ageS;
   const speedMps = lastMps - brakingMps2 * movingS;
   const alongM = match.alongM + ((lastMps + speedMps) / 2) * movingS;

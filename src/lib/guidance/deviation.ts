@@ -50,9 +50,10 @@ function hasLasted(timerS: number | undefined, limitS: number): boolean {
 
 function isOnOtherRoad(last: Deviation, { match, motion, road }: Observation): boolean {
   if (!road) return false;
-  const mayBeDrift =
-    last.isOnRoute && angleBetweenDeg(road.bearingDeg, match.bearingDeg) < MATCHING.partingDeg;
-  const errorM = (motion.fix.accuracyM ?? 0) * (mayBeDrift ? MATCHING.worstDriftRatio : 1);
+  const runsAlong = (towardsDeg = match.bearingDeg): boolean =>
+    angleBetweenDeg(towardsDeg, match.bearingDeg) < MATCHING.partingDeg;
+  const mayBeDrift = last.isOnRoute && (runsAlong(road.bearingDeg) || runsAlong(motion.headingDeg));
+  const errorM = mayBeDrift ? MATCHING.worstDriftRatio * motion.driftM : (motion.fix.accuracyM ?? 0);
   return misfitM(match, motion) - road.misfitM > Math.max(MATCHING.otherRoadMarginM, errorM);
 }
 

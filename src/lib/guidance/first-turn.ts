@@ -14,11 +14,6 @@ export interface Origin {
   headingDeg?: number;
 }
 
-/** Such a route leads back the way that the car came, so it has no junction to go straight on at. */
-export function turnsBackOnTheSpot({ maneuvers }: Route): boolean {
-  return isOnTheSpot(maneuvers[1]);
-}
-
 /** The public road that a driver who hears nothing would take rather than turn by `turnDeg`. */
 function wayStraightOn({ branches, endBearingDeg }: PathSegment, turnDeg: number): Branch | undefined {
   const bend = ({ bearingDeg }: Branch): number => angleBetweenDeg(endBearingDeg, bearingDeg);
@@ -33,9 +28,14 @@ function originAlong(route: Route, alongM: number): Origin {
 }
 
 /** Where the car will be, if a new route's first turn is behind it, may be so, or comes too soon to take. */
-export function beyondFirstTurn(route: Route, motion: Motion, leadInM: number): Origin | undefined {
+export function beyondFirstTurn(
+  route: Route,
+  motion: Motion,
+  leadInM: number,
+  mayGoStraightOn: boolean,
+): Origin | undefined {
   const turn = route.maneuvers[1];
-  if (turn.type === "arrive" || turnsBackOnTheSpot(route)) return undefined;
+  if (turn.type === "arrive" || isOnTheSpot(turn)) return undefined;
   const { alongM, offsetM } = matchToRoute(route, AT_ROUTE_START, motion, leadInM);
   if (alongM > turn.endDistanceM + PROMPTS.passedM && offsetM <= DEVIATION.offM)
     return originAlong(route, alongM);
@@ -46,7 +46,9 @@ export function beyondFirstTurn(route: Route, motion: Motion, leadInM: number): 
   if (speedMps < MOTION.movingMps || leftM > Math.max(doubtM, REROUTE.reactionS * speedMps)) return undefined;
   const wayIn = segmentAt(route, turn.atDistanceM - 0.01);
   const junctionM = wayIn.startM + wayIn.lengthM;
-  const headingDeg = wayStraightOn(wayIn, Math.abs(turn.turnAngleDeg))?.bearingDeg;
+  const headingDeg = mayGoStraightOn
+    ? wayStraightOn(wayIn, Math.abs(turn.turnAngleDeg))?.bearingDeg
+    : undefined;
   if (headingDeg !== undefined) {
     return {
       from: movePoint(pointAlong(route.line, junctionM), headingDeg, REROUTE.pastJunctionM),

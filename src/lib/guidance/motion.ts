@@ -8,6 +8,8 @@ export interface Motion {
   fix: Fix;
   speedMps: number;
   brakingMps2: number;
+  /** The worst recent accuracy, fading: an error outlasts the bad reception that caused it. */
+  driftM: number;
   /** Only while the car moves fast enough for it to mean something. */
   headingDeg?: number;
   /** The fixes before this one, oldest first. */
@@ -58,7 +60,15 @@ export function nextMotion(last: Motion | undefined, fix: Fix): Motion {
     speedMps,
     brakingMps2: last ? Math.max(0, (last.speedMps - speedMps) / secondsBetween(last.fix, fix)) : 0,
     headingDeg: speedMps >= MOTION.movingMps ? (fix.headingDeg ?? measured.headingDeg) : undefined,
+    driftM: Math.max(
+      fix.accuracyM ?? 0,
+      last ? last.driftM * Math.exp(-secondsBetween(last.fix, fix) / GPS.driftS) : 0,
+    ),
     earlier,
-    steadyCount: !last ? firstCount : outrunsSpeed(last, fix) ? 0 : last.steadyCount + 1,
+    steadyCount: !last
+      ? firstCount
+      : outrunsSpeed(last, fix) || followsGap(last, fix)
+        ? 0
+        : last.steadyCount + 1,
   };
 }

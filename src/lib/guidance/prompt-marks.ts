@@ -1,4 +1,4 @@
-import type { Maneuver } from "../directions/route";
+import type { Maneuver, Route } from "../directions/route";
 import { maneuverIndexAt, segmentAt } from "./route-lookup";
 import { PROMPTS } from "./thresholds";
 import type { Trip } from "./trip";
@@ -31,6 +31,15 @@ export function doneMarkM({ speech }: Trip, maneuverIndex: number): number {
   return speech.maneuverIndex > maneuverIndex ? 0 : Infinity;
 }
 
+/** The first mark of the following maneuver that lies beyond this one. */
+export function nextOwnMarkAtM({ maneuvers }: Route, index: number): number | undefined {
+  const next: Maneuver | undefined = maneuvers[index + 1];
+  if (!next) return undefined;
+  return marksOf(next)
+    .map((markM) => next.atDistanceM - markM)
+    .find((atM) => atM > maneuvers[index].endDistanceM);
+}
+
 /** The least time that the car needs, speeding up to what the road allows. */
 export function soonestS(trip: Trip, { alongM, speedMps }: Spot, aheadM: number): number {
   const { road, freeFlowKmh } = segmentAt(trip.course.route, alongM);
@@ -52,9 +61,7 @@ export function roomToSpeakS(trip: Trip, spot: Spot): number {
   const ownMarkM = marksOf(maneuver).find((markM) => markM < doneM);
   if (ownMarkM !== undefined) return soonestS(trip, spot, maneuver.atDistanceM - ownMarkM - spot.alongM) - 1;
 
-  const next: Maneuver | undefined = route.maneuvers[index + 1];
-  if (!next) return Infinity;
-  const markM = marksOf(next).find((each) => next.atDistanceM - each > maneuver.endDistanceM);
-  const dueAtM = markM === undefined ? maneuver.endDistanceM : next.atDistanceM - markM;
+  if (index === route.maneuvers.length - 1) return Infinity;
+  const dueAtM = nextOwnMarkAtM(route, index) ?? maneuver.endDistanceM;
   return soonestS(trip, spot, Math.max(0, dueAtM - spot.alongM)) - 1;
 }

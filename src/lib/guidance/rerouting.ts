@@ -1,7 +1,8 @@
 import type { Maneuver, Route } from "../directions/route";
+import { isOnTheSpot } from "../directions/wording/phrasebook";
 import { distanceM, type LatLon } from "../geo/coordinates";
 import { pointAlong } from "../geo/measured-line";
-import { beyondFirstTurn, type Origin, turnsBackOnTheSpot } from "./first-turn";
+import { beyondFirstTurn, type Origin } from "./first-turn";
 import { progressOf } from "./progress";
 import { LAST_MARK_M } from "./prompt-marks";
 import { maneuverIndexAt } from "./route-lookup";
@@ -125,14 +126,14 @@ export function receiveRoute(step: Step, found: Route | undefined): void {
   const { trip, nowMs } = step;
   if (!trip.replanning) return;
   const { reason, skippedTurns, fallback } = trip.replanning;
-  const route = found ?? fallback;
+  // Driving on only to turn back there is no better than the turn that was passed up.
+  const isDeadEnd = fallback !== undefined && (!found || isOnTheSpot(found.maneuvers[1]));
+  const route = isDeadEnd ? fallback : found;
   if (route) {
     const isSameWay = reason === "update" && keepsNextManeuver(route, trip);
-    // Driving on only to turn back there is no better than the turn that was passed up.
-    if (fallback && turnsBackOnTheSpot(route)) return adoptRoute(step, fallback, false);
-    const maySkip = found && !isSameWay && skippedTurns < REROUTE.mostSkippedTurns;
+    const maySkip = !isSameWay && skippedTurns < REROUTE.mostSkippedTurns;
     const beyond =
-      maySkip && trip.motion ? beyondFirstTurn(route, trip.motion, leadInTo(route, trip)) : undefined;
+      maySkip && trip.motion && beyondFirstTurn(route, trip.motion, leadInTo(route, trip), !isDeadEnd);
     if (beyond) findRoute(step, beyond, { reason, skippedTurns: skippedTurns + 1, fallback: route });
     else adoptRoute(step, route, isSameWay);
     return;

@@ -120,15 +120,15 @@ function steadied({ line }: RoadPath, found: Match, anchor: Anchor | undefined, 
     alongM !== found.alongM && distanceM(fix, pointAlong(line, alongM)) <= offRouteM(fix)
       ? alongM
       : found.alongM;
-  // A car that has not moved yet is at the start, and must not lose a first turn to noise.
-  if (!anchor) return speedMps < MOTION.standingMps ? heldIfLikely(Math.min(0, found.alongM)) : found.alongM;
+  const facesBack = headingDeg !== undefined && angleBetweenDeg(headingDeg, found.bearingDeg) > 90;
+  const isGettingOn = speedMps >= MOTION.standingMps && !facesBack;
+  // A car that has not set off, or has yet to turn round, must not lose a first turn to noise.
+  if (!anchor) return isGettingOn ? found.alongM : heldIfLikely(Math.min(0, found.alongM));
   const elapsedS = secondsBetween(anchor.fix, fix);
   if (elapsedS > GPS.coastS && speedMps >= MOTION.standingMps) return found.alongM;
-  if (headingDeg !== undefined) {
-    const backM = angleBetweenDeg(headingDeg, found.bearingDeg) > 90 ? 0 : DRIFT_M;
-    if (found.alongM < anchor.alongM - backM) return found.alongM;
-  }
-  if (speedMps < MOTION.standingMps || found.alongM < anchor.alongM) return heldIfLikely(anchor.alongM);
+  if (headingDeg !== undefined && found.alongM < anchor.alongM - (facesBack ? 0 : DRIFT_M))
+    return found.alongM;
+  if (!isGettingOn || found.alongM < anchor.alongM) return heldIfLikely(anchor.alongM);
   const movedM = fix.speedMps === undefined ? distanceM(anchor.fix, fix) : 0;
   const mostM = CATCH_UP_RATIO * Math.max(movedM, Math.max(speedMps, anchor.speedMps) * elapsedS);
   return heldIfLikely(Math.min(found.alongM, anchor.alongM + mostM));
@@ -150,8 +150,8 @@ function spotFromAnchor(path: RoadPath, last: Match, motion: Motion, leadInM: nu
 
 /** A spike, or the first fix after a gap, can lead the match onto the wrong stretch. This finds the right one. */
 function spotFromSurePlace(path: RoadPath, last: Match, motion: Motion, found: Match): Match | undefined {
-  const { sure, anchor } = last;
-  if (!sure || sure === anchor || motion.headingDeg === undefined || fits(found, motion)) return undefined;
+  const { sure } = last;
+  if (!sure || motion.headingDeg === undefined || fits(found, motion)) return undefined;
   const other = bestSpot(path, last, motion, windowFrom(sure, motion, secondsBetween(sure.fix, motion.fix)));
   return fits(other, motion) && misfitM(other, motion) + MATCHING.doubtM < misfitM(found, motion)
     ? other

@@ -3,6 +3,7 @@
 export const GPS = {
   worstAccuracyM: 50,
   usualAccuracyM: 10,
+  driftS: 60,
   silenceS: 10,
   /** An older fix still moves the trip on, but nothing is said for it. */
   staleS: 3,
@@ -24,6 +25,7 @@ export const MOTION = {
   /** Where a fix has no speed or heading, they are measured over this long, and longer at a crawl. */
   baselineS: 2,
   longestBaselineS: 5,
+  measuredNoiseMps: 1,
   /** A fix this much further on than the speed allows is a spike, unless the next ones agree with it. */
   spikeM: 35,
   spikeS: 3,

@@ -1,10 +1,10 @@
 import type { Route } from "../../directions/route";
-import { movePoint } from "../../geo/coordinates";
+import { distanceM, movePoint } from "../../geo/coordinates";
 import { pointAlong, pointIndexAt, projectOnLine } from "../../geo/measured-line";
-import type { Branch, PathSegment, RoadPath } from "../../routing/road-path";
+import type { Branch, PathRequest, PathSegment, RoadPath } from "../../routing/road-path";
 import { angleBetweenDeg } from "../motion";
 import { maneuverIndexAt, onwardBearingDeg, segmentAt, segmentIndexAt } from "../route-lookup";
-import { DEVIATION } from "../thresholds";
+import { DEVIATION, MATCHING } from "../thresholds";
 import type { TripMap } from "../trip-runner";
 
 export interface WrongTurn {
@@ -21,8 +21,8 @@ const SAMPLE_STEP_M = 20;
 const AWAY_FOR_M = 200;
 const AWAY_WITHIN_M = 200;
 
-function getsAway({ line, distanceM }: Route, atM: number, detour: RoadPath): boolean {
-  if (projectOnLine(detour.line, pointAlong(line, distanceM)).offsetM <= DEVIATION.farOffM) return false;
+function getsAway({ line, distanceM: lengthM }: Route, atM: number, detour: RoadPath): boolean {
+  if (projectOnLine(detour.line, pointAlong(line, lengthM)).offsetM <= DEVIATION.farOffM) return false;
   if (detour.distanceM < AWAY_WITHIN_M + AWAY_FOR_M) return false;
   const [first, last] = [pointIndexAt(line, atM - 1000), pointIndexAt(line, atM + 2000) + 1];
   for (let alongM = AWAY_WITHIN_M; alongM <= AWAY_WITHIN_M + AWAY_FOR_M; alongM += SAMPLE_STEP_M) {
@@ -32,24 +32,29 @@ function getsAway({ line, distanceM }: Route, atM: number, detour: RoadPath): bo
   return true;
 }
 
+/** At the edge of a map, a one-way street can have no way out, and the router then starts on another road. */
+async function routeFromRoad(map: TripMap, request: PathRequest): Promise<Route | undefined> {
+  const route = await map.findRoute(request);
+  return route && distanceM(request.from, pointAlong(route.line, 0)) <= MATCHING.onRoadM ? route : undefined;
+}
+
 async function detourBy(
   map: TripMap,
   route: Route,
   atM: number,
   { bearingDeg }: Branch,
 ): Promise<RoadPath | undefined> {
+  const { departAtMs } = route;
   const junction = pointAlong(route.line, atM);
   const from = movePoint(junction, bearingDeg, INTO_BRANCH_M);
   for (const aimM of AIMS_M) {
     const to = movePoint(junction, bearingDeg, aimM);
-    const detour = await map.findRoute({ from, to, headingDeg: bearingDeg, departAtMs: route.departAtMs });
+    const detour = await routeFromRoad(map, { from, to, headingDeg: bearingDeg, departAtMs });
     const takesBranch =
       detour && angleBetweenDeg(onwardBearingDeg(detour, 0), bearingDeg) < DEVIATION.headingDeg;
     if (!takesBranch || !getsAway(route, atM, detour)) continue;
-    // At the edge of a map, a one-way street can have no way back.
     const end = pointAlong(detour.line, detour.distanceM);
-    if (await map.findRoute({ from: end, to: route.destination, departAtMs: route.departAtMs }))
-      return detour;
+    if (await routeFromRoad(map, { from: end, to: route.destination, departAtMs })) return detour;
   }
   return undefined;
 }
