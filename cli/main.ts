@@ -8,8 +8,10 @@ import { addSearchCommand } from "./commands/search";
 import { addServeCommand } from "./commands/serve";
 import { errorLine } from "./support/error-line";
 
+let mapFile: string | undefined;
+
 function fail(error: unknown): void {
-  process.stderr.write(errorLine(error));
+  process.stderr.write(errorLine(error, mapFile));
   if (process.env.TURNBYTURN_DEBUG) console.error(error);
   process.exitCode = 1;
 }
@@ -23,6 +25,7 @@ process.on("uncaughtException", (error: NodeJS.ErrnoException) => {
 const program = new Command("turnbyturn")
   .description("Builds offline maps, routes and guides on them, and serves them to the app.")
   .version(version)
+  .hook("preAction", (_, command) => void (mapFile = command.opts<{ map?: string }>().map))
   .configureOutput({ outputError: (text, write) => write(errorLine(text.replace(/^error: /, ""))) });
 
 addBuildCommand(program);

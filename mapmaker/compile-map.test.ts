@@ -47,7 +47,7 @@ describe("compiling", () => {
     await expect(compile({ outFile: source })).rejects.toThrow("is also an input");
     const other = join(folder, "other.osm.pbf");
     writeSampleTown(other);
-    await expect(compile({ outFile: other })).rejects.toThrow("is named like OpenStreetMap data");
+    await expect(compile({ outFile: other })).rejects.toThrow("exists and is not a map package");
   });
 
   it("refuses data with no road for a car", async () => {

@@ -4,6 +4,7 @@ import Database from "better-sqlite3";
 import { PACKAGE_FORMAT_VERSION, type PackageInfo } from "@/lib/map-package/package-info";
 import { fetchSources } from "./fetch-sources";
 import { readOsm } from "./osm/read-osm";
+import { openPackageFile } from "./package-file";
 import { createMetadataTable, digestFiles, versionName, writePackageInfo } from "./package-metadata";
 import type { BuildContext } from "./package-part";
 import { PACKAGE_PARTS, type PartName } from "./parts";
@@ -24,6 +25,8 @@ export interface CompileOptions {
   /** Writes only these parts, for tests and benchmarks. */
   only?: readonly PartName[];
   onProgress?(stage: string, doneShare: number): void;
+  /** Names the working folder, for a caller that may have to stop the build and remove it. */
+  onScratchDir?(path: string): void;
 }
 
 export interface CompileResult {
@@ -41,6 +44,7 @@ export async function compileMap(options: CompileOptions): Promise<CompileResult
   const scratchDir = mkdtempSync(`${outFile}.building-`);
   const removeScratch = () => rmSync(scratchDir, { recursive: true, force: true });
   process.once("exit", removeScratch);
+  options.onScratchDir?.(scratchDir);
 
   const draftFile = join(scratchDir, "package");
   const output = new Database(draftFile);
@@ -107,6 +111,7 @@ async function fillPackage(options: CompileOptions, tools: Omit<BuildContext, "a
 function checkPaths({ sources, outFile, speedsFile }: CompileOptions): void {
   const statsOf = (path: string) => statSync(path, { throwIfNoEntry: false, bigint: true });
   if (sources.length === 0) throw new Error("name at least one OpenStreetMap file");
+  if (!outFile) throw new Error("name the package to write");
   if (speedsFile && !statsOf(speedsFile)?.isFile()) throw new Error(`${speedsFile} does not exist`);
   const existing = statsOf(outFile);
   if (!existing) return;
@@ -115,7 +120,11 @@ function checkPaths({ sources, outFile, speedsFile }: CompileOptions): void {
   if (inputs.some((input) => input?.ino === existing.ino && input.dev === existing.dev)) {
     throw new Error(`${outFile} is also an input: name another file to write`);
   }
-  // `build --out a.osm.pbf b.osm.pbf`, with the package's name forgotten, must not cost a download.
-  if (/\.(osm|pbf)$/i.test(outFile))
-    throw new Error(`${outFile} is named like OpenStreetMap data: name the package FILE.mbtiles`);
+  // `build --out a.osm.pbf b.osm.pbf`, with the package's name forgotten, must not cost a file.
+  if (existing.size === 0n || /\.mbtiles$/i.test(outFile)) return;
+  try {
+    openPackageFile(outFile).close();
+  } catch {
+    throw new Error(`${outFile} exists and is not a map package: name the package FILE.mbtiles`);
+  }
 }

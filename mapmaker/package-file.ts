@@ -39,7 +39,11 @@ export function openPackageFile(path: string): PackageFile {
 
 function describeFault(error: Error): string {
   const isSqlite = error instanceof Database.SqliteError;
-  if (error instanceof SyntaxError || (isSqlite && error.code === "SQLITE_CORRUPT")) {
+  if (
+    error instanceof SyntaxError ||
+    error instanceof TypeError ||
+    (isSqlite && error.code === "SQLITE_CORRUPT")
+  ) {
     return "the package is cut off or damaged: build or download it again";
   }
   return isSqlite ? "this is not a turnbyturn map package" : error.message;

@@ -1,5 +1,5 @@
-import { compileMap } from "../../mapmaker/compile-map";
 import { printJson, printLine } from "../support/output";
+import { compileInWorker } from "./compile-in-worker";
 import { createProgressBar } from "./progress-bar";
 
 export interface BuildOptions {
@@ -11,16 +11,11 @@ export interface BuildOptions {
 
 export async function runBuild(sources: string[], { out, speeds, name, json }: BuildOptions): Promise<void> {
   const bar = createProgressBar(process.stderr, json ?? false);
-  // Leaving through `exit` lets the compiler remove its half-built files.
+  // Leaving through `exit` removes the half-built files.
   process.once("SIGINT", () => process.exit(130)).once("SIGTERM", () => process.exit(143));
+  const job = { sources, outFile: out, speedsFile: speeds, areaName: name };
   const startedMs = performance.now();
-  const { info, sizeBytes, skipped } = await compileMap({
-    sources,
-    outFile: out,
-    speedsFile: speeds,
-    areaName: name,
-    onProgress: bar.show,
-  }).finally(bar.clear);
+  const { info, sizeBytes, skipped } = await compileInWorker(job, bar.show).finally(bar.clear);
   const elapsedMs = Math.round(performance.now() - startedMs);
 
   if (json) return printJson({ file: out, ...info, sizeBytes, elapsedMs, skipped });

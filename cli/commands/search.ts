@@ -2,6 +2,7 @@ import type { Command } from "commander";
 import type { LatLon } from "@/lib/geo/coordinates";
 import { formatCoordinates } from "@/lib/search/coordinates-text";
 import type { SearchResult } from "@/lib/search/search-result";
+import { oneLine } from "../support/error-line";
 import { numberParser, parseLatLon } from "../support/option-parsers";
 import { printJson, printLine, roundTo } from "../support/output";
 
@@ -15,7 +16,7 @@ interface SearchOptions {
 
 function resultText(result: SearchResult): string {
   const name = result.isApproximate ? `${result.name} (approximate)` : result.name;
-  return `${name}\n  ${[result.address, formatCoordinates(result)].filter(Boolean).join("  ")}`;
+  return `${oneLine(name)}\n  ${oneLine(`${result.address}  ${formatCoordinates(result)}`)}`;
 }
 
 async function runSearch(words: string[], options: SearchOptions, command: Command): Promise<void> {

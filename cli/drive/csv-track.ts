@@ -1,5 +1,5 @@
 import { parseTable } from "../../mapmaker/input/read-table";
-import type { TrackPoint } from "./track-point";
+import { MOST_TRACK_POINTS, type TrackPoint } from "./track-point";
 
 const COLUMNS = {
   required: {
@@ -24,6 +24,7 @@ const COLUMNS = {
     heading_deg: ["heading", "bearing", "course", "rumo", "direcao"],
     accuracy_m: ["accuracy", "precisao", "precisao_m"],
   },
+  mostRows: MOST_TRACK_POINTS,
 };
 
 /** Loggers write -1 for what they do not know. */

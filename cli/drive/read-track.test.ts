@@ -72,7 +72,8 @@ describe("a GPX track", () => {
     ]);
   });
 
-  it("is refused when it is cut off or has no times", () => {
+  it("is refused when it is cut off, has no times or is other XML", () => {
+    expect(() => parseTrack("t.kml", "<kml/>")).toThrow(/begins with <kml>, not <gpx>/);
     expect(() => parseTrack("t.gpx", gpx(point).slice(0, -30))).toThrow(/cut off/);
     expect(() => parseTrack("t.gpx", gpx(`<trkpt lat="-25" lon="-49"/>`))).toThrow(/has no time/);
   });

@@ -12,11 +12,6 @@ const DAY_MS = 86_400_000;
 function findDateOrder(file: string, points: readonly TrackPoint[]): DateOrder {
   let doubtful: TrackPoint | undefined;
   for (const point of points) {
-    const stray = points.find((point) => !isOnEarth(point));
-    if (stray)
-      throw new Error(
-        `${file}, line ${stray.line}: ${stray.lat},${stray.lon} is not a latitude and a longitude`,
-      );
     const order = dateOrderOf(point.time);
     if (order === "either") doubtful ??= point;
     else if (order) return order;

@@ -5,3 +5,6 @@ export interface TrackPoint extends Omit<Fix, "timeMs"> {
   line: number;
   time: string;
 }
+
+/** Over five days at a fix a second. */
+export const MOST_TRACK_POINTS = 500_000;

@@ -7,7 +7,7 @@ import { printJson, printLine, roundTo } from "../support/output";
 import { routeJson } from "../support/route-json";
 import { tripRequest, type TripOptions } from "../support/trip-options";
 import { routeText } from "./route-text";
-import { parseTripLine, type TripError } from "./trip-line";
+import { startsWithTrips, tripsIn, type TripError } from "./trip-line";
 
 export interface RouteOptions extends TripOptions {
   batch?: string;
@@ -38,14 +38,13 @@ function resultJson(result: TimedRoutes | TripError) {
 }
 
 async function routeBatch(batchFile: string, options: RouteOptions): Promise<void> {
-  const lines = (await readText(batchFile)).split(/\r\n|\n|\r/);
-  const trips = lines.flatMap((text, index) => (text.trim() ? [parseTripLine(text, index + 1)] : []));
-  if (trips.every((trip) => "error" in trip && trip.error.code === "badTrip")) {
+  const text = await readText(batchFile);
+  if (!startsWithTrips(text)) {
     throw new Error(`${batchFile} has no trips: expected lines of {"from":[lat,lon],"to":[lat,lon]}`);
   }
   const engine = await openEngineFile(options.map, options.changes);
   const nowMs = Date.now();
-  for (const trip of trips) {
+  for (const trip of tripsIn(text)) {
     const result =
       "error" in trip
         ? trip

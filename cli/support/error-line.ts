@@ -12,6 +12,14 @@ export function oneLine(text: string): string {
   return text.replace(/\s*\p{Cc}[\s\p{Cc}]*/gu, " ").trim();
 }
 
-export function errorLine(error: unknown): string {
-  return `turnbyturn: ${oneLine(causeOf(error))}\n`;
+/** Damage deep in a package shows only when that part is read, as a fault of SQLite or of a decoder. */
+function isDecodingFault(error: unknown): boolean {
+  return error instanceof Error && /^(Sqlite|Range|Type|Syntax)Error$/.test(error.name);
+}
+
+export function errorLine(error: unknown, mapFile?: string): string {
+  const cause = causeOf(error);
+  const blamesMap = mapFile !== undefined && isDecodingFault(error);
+  const text = blamesMap ? `${mapFile} may be damaged: build or download it again (${cause})` : cause;
+  return `turnbyturn: ${oneLine(text)}\n`;
 }

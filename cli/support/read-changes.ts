@@ -2,9 +2,13 @@ import type { MapChange } from "@/lib/map-package/map-change";
 import { mapChangeSchema } from "@/types/map-change-schema";
 import { readText } from "../../mapmaker/input/read-text";
 
+/** About 100,000 changes. Parsed JSON takes many times its size in memory. */
+const CHANGES_LIMIT_MB = 20;
+
 /** Reads a JSON list of map changes. An error names the change and its field. */
 export async function readChanges(file: string): Promise<MapChange[]> {
-  const text = await readText(file);
+  const text = await readText(file, CHANGES_LIMIT_MB);
+  if (!text.trim()) throw new Error(`${file} is empty`);
   let list: unknown;
   try {
     list = JSON.parse(text);

@@ -6,11 +6,15 @@ import { TableRow } from "./table-row";
 export interface TableColumns<Required extends string, Optional extends string> {
   required: Record<Required, readonly string[]>;
   optional?: Record<Optional, readonly string[]>;
+  /** A longer file is refused as soon as it passes this. */
+  mostRows?: number;
 }
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const MOST_TITLE_LINES = 30;
+const MOST_ROWS = 4_000_000;
 const LONGEST_HEADER_CHARS = 10_000;
+const LONGEST_LINE_CHARS = 1_000_000;
 const LENIENT: Options = {
   relax_column_count: true,
   relax_quotes: true,
@@ -53,7 +57,7 @@ function findHeader(file: string, text: string, required: Record<string, readonl
 export function parseTable<Required extends string, Optional extends string = never>(
   file: string,
   text: string,
-  { required, optional }: TableColumns<Required, Optional>,
+  { required, optional, mostRows = MOST_ROWS }: TableColumns<Required, Optional>,
 ): TableRow<Required | Optional>[] {
   const { header, delimiter, headerLine } = findHeader(file, text, required);
   const indexes = Object.fromEntries(
@@ -74,13 +78,19 @@ export function parseTable<Required extends string, Optional extends string = ne
     if (cells.slice(header.length).some((cell) => cell.trim())) {
       throw new Error(`line ${line} has ${cells.length} cells, and the header has ${header.length}`);
     }
+    if (rows.length === mostRows)
+      throw new Error(`it is over the limit of ${mostRows.toLocaleString("en")} rows`);
     rows.push(new TableRow(file, line, cells, indexes));
     return null;
+  }
+  for (const [line] of text.matchAll(/[^\r\n]+/g)) {
+    if (line.length > LONGEST_LINE_CHARS) throw new Error(`${file} has a line of over a million characters`);
   }
   try {
     parse(text, {
       ...LENIENT,
       delimiter,
+      skip_empty_lines: true,
       from_line: headerLine + 1,
       on_record: (cells, { lines }) => addRow(cells, lines),
     });
