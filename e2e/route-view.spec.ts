@@ -8,6 +8,8 @@ import {
   startGuidance,
   waitUntilDrawn,
 } from "./route-view/drive";
+import { layoutFaults } from "./route-view/layout-faults";
+import { watchRenders } from "./route-view/renders";
 import { CURITIBA_START, expect, test } from "./support";
 
 const DESTINATION = { lat: -25.424, lon: -49.261 };
@@ -78,6 +80,7 @@ test("the map follows the car heading up, fades the route behind it, and lets th
     ({ atDistanceM }, i) => i > 0 && atDistanceM - route.maneuvers[i - 1].endDistanceM > 150,
   );
   const car = fixAlong(route, turn.atDistanceM - 70, 3);
+  const newRenders = await watchRenders(page);
   await driver.install({
     position: fixAlong(route, turn.atDistanceM - 140),
     path: destinationPath(DESTINATION),
@@ -108,6 +111,21 @@ test("the map follows the car heading up, fades the route behind it, and lets th
   expect(await drawnAt(100)).toEqual(["route-travelled", "route-travelled-casing"]);
   expect(await drawnAt(45)).toContain("route-near-ahead");
   expect(await drawnAt(3)).toContain("arrow-shaft");
+
+  expect(await layoutFaults(page, 48)).toEqual([]);
+
+  await test.step("a fix renders only what it changes", async () => {
+    expect(await newRenders()).toBeGreaterThan(500);
+    await expect(async () => {
+      await newRenders();
+      await driver.sendFix({ ...car, speedMps: 5 });
+      await expect(page.getByTestId("speed")).toContainText("18");
+      const renders = await newRenders();
+      await driver.sendFix(car);
+      await expect(page.getByTestId("speed")).toContainText("11");
+      expect(renders).toBeLessThan(80);
+    }).toPass({ timeout: 20_000 });
+  });
 
   await test.step("north up", async () => {
     await page.getByRole("button", { name: "North up" }).click();
@@ -148,6 +166,7 @@ test("the preview offers alternatives, steps and a departure time", async ({ dri
       );
   await waitUntilDrawn(page, "preview");
   const fastest = await lineOf("route");
+  expect(await layoutFaults(page, 44)).toEqual([]);
 
   await choices.nth(1).click();
   await expect(choices.nth(1)).toBeChecked();

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { CHIP_SIZE, CompassChip, ViewModeChip } from "@/components/map/map-controls";
+import { MapChip } from "@/components/map/map-chip";
+import { CompassChip, ViewModeChip } from "@/components/map/map-controls";
 import { FLOATING_SHADOW } from "@/components/map/map-look";
 import { MapText } from "@/components/map/map-text";
 import type { MapCamera } from "@/components/map/use-map-camera";
 import { openReport } from "@/components/report/open-report";
-import { Button, Icon, MapChip, Tappable } from "@/components/ui";
+import { Button, Icon, Tappable } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { guidanceMessages, mapMessages } from "@/i18n/route-view";
 import { SIMULATION_SPEEDS, useTripStore } from "@/store/trip/trip-store";
@@ -32,19 +33,12 @@ export function DrivingChips({ camera, isNorthUp, onCompass }: ChipsProps): Reac
       <ViewModeChip />
       <MapChip
         testID="mute"
-        size={CHIP_SIZE}
         icon={isMuted ? "volume-mute" : "volume-high"}
         label={isMuted ? texts.unmute : texts.mute}
         isActive={isMuted}
         onPress={() => useTripStore.getState().setMuted(!isMuted)}
       />
-      <MapChip
-        testID="report"
-        size={CHIP_SIZE}
-        icon="md:message-alert"
-        label={texts.report}
-        onPress={reportHere}
-      />
+      <MapChip testID="report" icon="md:message-alert" label={texts.report} onPress={reportHere} />
     </View>
   );
 }
@@ -90,7 +84,16 @@ export function SimulationControls(): ReactElement | null {
 
 const { hairline } = PALETTES.dark;
 const styles = StyleSheet.create({
-  chips: { gap: SPACE.sm, paddingBottom: SPACE.xs, pointerEvents: "box-none" },
+  // Where large cards leave too little height, they wrap into a second column.
+  chips: {
+    flex: 1,
+    flexWrap: "wrap-reverse",
+    justifyContent: "flex-end",
+    alignContent: "flex-start",
+    gap: SPACE.sm,
+    paddingBottom: SPACE.xs,
+    pointerEvents: "box-none",
+  },
   recenter: { borderRadius: RADIUS.pill, boxShadow: FLOATING_SHADOW },
   simulation: { flexDirection: "row", borderBottomWidth: 1, borderColor: hairline },
   control: {

@@ -14,16 +14,22 @@ import { MapShapes } from "@/platform/map-view";
 import { useTripStore } from "@/store/trip/trip-store";
 import { useProgress } from "./use-progress";
 
-const ARROW_LAYERS = roadArrowLayers("arrow");
+interface ArrowProps {
+  route: Route;
+  rig: CameraRig;
+  scheme: MapScheme;
+  isTilted: boolean;
+}
 
-function RoadArrow({ route, rig }: { route: Route; rig: CameraRig }): ReactElement | null {
+function RoadArrow({ route, rig, scheme, isTilted }: ArrowProps): ReactElement | null {
   const maneuver = useProgress(({ maneuverIndex }) => route.maneuvers[maneuverIndex]);
   const zoom = useStore(rig, (state) => state.zoom);
   const data = useMemo(
-    () => maneuver && roadArrowShapes(route.line, maneuver, zoom),
-    [route, maneuver, zoom],
+    () => maneuver && roadArrowShapes(route.line, maneuver, zoom, isTilted),
+    [route, maneuver, zoom, isTilted],
   );
-  return data ? <MapShapes id="arrow" data={data} layers={ARROW_LAYERS} /> : null;
+  const layers = useMemo(() => roadArrowLayers("arrow", scheme), [scheme]);
+  return data ? <MapShapes id="arrow" data={data} layers={layers} /> : null;
 }
 
 function Car(): ReactElement {
@@ -54,18 +60,18 @@ export const GuidanceMap = memo(function GuidanceMap({ route, camera, view, sche
     return useTripStore.subscribe(follow);
   }, [follower, view, mode]);
 
+  const isTilted = view.is3d && mode !== "overview";
   const { width, height, covered } = view.viewport;
   return (
     <MapCanvas
-      testID="guidance-map"
+      purpose="guidance"
       {...{ camera, scheme, width, height }}
-      isTilted={view.is3d && mode !== "overview"}
-      isDriving
+      isTilted={isTilted}
       coveredTop={covered.top}
       marker={<Car />}
     >
       <FadingRouteLine route={route} fade={follower} scheme={scheme} />
-      <RoadArrow route={route} rig={rig} />
+      <RoadArrow {...{ route, rig, scheme, isTilted }} />
       <DestinationPin point={route.destination} />
     </MapCanvas>
   );

@@ -5,11 +5,11 @@ import { useStore } from "zustand";
 import { useIs3d } from "@/components/map/map-controls";
 import { MapCredit } from "@/components/map/map-credit";
 import { useMapCamera } from "@/components/map/use-map-camera";
-import { useHeight, useMapFrame } from "@/components/map/use-map-frame";
+import { useClearViewport, useHeight, useMapFrame } from "@/components/map/use-map-frame";
 import { daylightAt } from "@/lib/camera/daylight";
 import type { Route } from "@/lib/directions/route";
 import { useTripStore } from "@/store/trip/trip-store";
-import { SIZE, SPACE } from "@/theme";
+import { SPACE } from "@/theme";
 import type { Place } from "@/types/place";
 import { ArrivalCard } from "./arrival-card";
 import { DrivingChips, RecenterButton, SimulationControls } from "./driving-controls";
@@ -22,6 +22,8 @@ import { TripBar } from "./trip-bar";
 import { useProgress } from "./use-progress";
 
 const SHORT_SCREEN_HEIGHT = 700;
+/** The speed and the chips in the corners, and Recenter between them. */
+const CONTROLS = { width: 56, height: 176, rowHeight: 56 };
 
 interface Props {
   route: Route;
@@ -32,7 +34,8 @@ interface Props {
 /** Lays the cards around the map: above and below it in portrait, and in a column at its left in landscape. */
 export function GuidanceScreen({ route, destination, onEnd }: Props): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const { width, height, margin, columnWidth, onLayout } = useMapFrame();
+  const frame = useMapFrame();
+  const { height, margin, isLandscape, column, onLayout } = frame;
   const camera = useMapCamera({ recentersItself: true });
   const { rig } = camera;
   const mode = useStore(rig, (state) => state.mode);
@@ -42,18 +45,13 @@ export function GuidanceScreen({ route, destination, onEnd }: Props): ReactEleme
   const is3d = useIs3d();
   const [wantsNorthUp, setWantsNorthUp] = useState(false);
   const isNorthUp = wantsNorthUp && !is3d;
-  const [cardHeight, measureCard] = useHeight(110);
+  const [topHeight, measureTop] = useHeight(110);
   const [barHeight, measureBar] = useHeight(76);
 
-  const cardWidth = columnWidth ?? Math.min(SIZE.contentWidth, width - margin.left - margin.right);
-  const column = { width: cardWidth, left: columnWidth ? margin.left : (width - cardWidth) / 2 };
-  const top = margin.top + (columnWidth ? 0 : cardHeight);
-  const bottom = margin.bottom + (columnWidth ? 0 : barHeight);
-  const left = columnWidth ? margin.left + columnWidth : 0;
-  const right = columnWidth ? margin.right : 0;
+  const viewport = useClearViewport(frame, isDriving ? topHeight : 0, barHeight);
   const view = useMemo(
-    () => ({ viewport: { width, height, covered: { top, right, bottom, left } }, is3d, isNorthUp }),
-    [width, height, top, right, bottom, left, is3d, isNorthUp],
+    () => ({ viewport, is3d, isNorthUp, controls: isDriving ? CONTROLS : undefined }),
+    [viewport, is3d, isNorthUp, isDriving],
   );
   const toggleOverview = useCallback(
     () => rig.setMode(rig.getState().mode === "overview" ? "follow" : "overview"),
@@ -63,13 +61,25 @@ export function GuidanceScreen({ route, destination, onEnd }: Props): ReactEleme
   useEffect(() => {
     if (!isDriving) rig.setMode("overview");
   }, [isDriving, rig]);
-  // On a small upright phone a two-line name would reach the car.
-  const hasRoomForStreet = height >= SHORT_SCREEN_HEIGHT || columnWidth !== undefined;
+  const { covered } = viewport;
+  const mapWidth = frame.width - covered.left - covered.right;
+  // On a small phone a two-line name would reach the car.
+  const hasRoomForStreet = isLandscape ? mapWidth >= 380 : height >= SHORT_SCREEN_HEIGHT;
   const mapFoot = {
-    left: columnWidth ? left + SPACE.sm : margin.left,
+    top: covered.top + SPACE.sm,
+    left: isLandscape ? covered.left + SPACE.sm : margin.left,
     right: margin.right,
-    bottom: bottom + (columnWidth ? 0 : SPACE.xs),
+    bottom: covered.bottom + (isLandscape ? 0 : SPACE.xs),
   };
+  // In landscape, what doesn't fit above the trip bar flows on to the top of the map.
+  const topCards = isLandscape
+    ? ({
+        left: column.left,
+        right: margin.right,
+        bottom: margin.bottom + barHeight + 6,
+        flexWrap: "wrap",
+      } as const)
+    : column;
 
   return (
     <View style={styles.screen} onLayout={onLayout}>
@@ -92,21 +102,21 @@ export function GuidanceScreen({ route, destination, onEnd }: Props): ReactEleme
         )}
       </View>
       {isDriving && (
-        <View style={[styles.stack, column, { top: margin.top }]}>
-          <View onLayout={measureCard}>
+        <View style={[styles.stack, topCards, { top: margin.top }]} onLayout={measureTop}>
+          <View style={{ width: column.width }}>
             {isRerouting ? (
-              <ReroutingCard minHeight={Math.min(cardHeight, 110)} />
+              <ReroutingCard />
             ) : (
               <ManeuverCard
                 route={route}
                 destinationName={destination.name}
-                width={cardWidth}
+                width={column.width}
                 isCompact={height < SHORT_SCREEN_HEIGHT}
               />
             )}
           </View>
-          <GpsBanner />
-          <View style={styles.notes}>
+          <View style={[styles.notes, { maxWidth: isLandscape ? mapWidth - 6 : undefined }]}>
+            <GpsBanner />
             {!isRerouting && <ThenChip route={route} />}
             <CameraWarning />
           </View>
@@ -130,16 +140,14 @@ export function GuidanceScreen({ route, destination, onEnd }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden" },
-  stack: { position: "absolute", gap: 6, pointerEvents: "box-none" },
+  stack: { position: "absolute", alignContent: "flex-start", gap: 6, pointerEvents: "box-none" },
   notes: { flexDirection: "row", flexWrap: "wrap", gap: 6, pointerEvents: "box-none" },
   foot: {
     position: "absolute",
     flexDirection: "row",
-    alignItems: "flex-end",
-    justifyContent: "space-between",
     pointerEvents: "box-none",
   },
-  side: { alignItems: "flex-start", gap: SPACE.xs, pointerEvents: "none" },
+  side: { justifyContent: "flex-end", alignItems: "flex-start", gap: SPACE.xs, pointerEvents: "none" },
   middle: {
     position: "absolute",
     left: 70,

@@ -10,13 +10,14 @@ import Animated, {
 } from "react-native-reanimated";
 import { MapCard } from "@/components/map/map-card";
 import { SIGNAL } from "@/components/map/map-look";
-import { MapText } from "@/components/map/map-text";
+import { MapText, useGrownSize } from "@/components/map/map-text";
 import { useMessages } from "@/i18n";
 import { guidanceMessages } from "@/i18n/route-view";
 import { formatDistance } from "@/lib/directions/formats";
 import { maneuverText } from "@/lib/directions/prompts";
 import type { Maneuver, Route } from "@/lib/directions/route";
 import { ROUTE_COLORS } from "@/lib/route-drawing/route-layers";
+import { fitStreetName } from "@/lib/route-drawing/text-fit";
 import { useWording } from "@/store/settings-store";
 import { FONT, SPACE } from "@/theme";
 import { ManeuverArt } from "./arrow-art";
@@ -24,9 +25,10 @@ import { ExitSign } from "./exit-sign";
 import { LaneDiagram } from "./lane-diagram";
 import { useProgress } from "./use-progress";
 
+const PADDING = 12;
 const NOW_M = 15;
 const IMMINENT_S = 5;
-const LONG_NAME_LENGTH = 22;
+const LEAST_STREET_SIZE = 19;
 
 /** Lanes shown too early would be read as those of the road that the car is on. */
 function laneReachM({ approachKmh }: Maneuver): number {
@@ -73,16 +75,10 @@ function Distance({ isCompact }: { isCompact: boolean }): ReactElement {
       testID="maneuver-distance"
       variant="display"
       numberOfLines={1}
-      maxFontSizeMultiplier={1.15}
       style={isCompact ? styles.compactDistance : styles.distance}
     >
       {amount}
-      {unit && (
-        <MapText maxFontSizeMultiplier={1.15} style={styles.unit}>
-          {" "}
-          {unit}
-        </MapText>
-      )}
+      {unit && <MapText style={styles.unit}> {unit}</MapText>}
     </MapText>
   );
 }
@@ -97,6 +93,7 @@ interface Props {
 
 export const ManeuverCard = memo(function ManeuverCard({ route, destinationName, width, isCompact }: Props) {
   const wording = useWording();
+  const streetSize = useGrownSize(isCompact ? 22 : 24);
   const shown = useProgress(({ maneuverIndex, distanceToManeuverM, speedMps }) => ({
     maneuver: route.maneuvers[maneuverIndex],
     areLanesNear: distanceToManeuverM <= laneReachM(route.maneuvers[maneuverIndex]),
@@ -108,22 +105,28 @@ export const ManeuverCard = memo(function ManeuverCard({ route, destinationName,
   // The sign below says where an exit leads, so the line above it only says what to do.
   const bareInstruction = maneuverText({ ...maneuver, sign: undefined, streetName: undefined }, wording);
   const street = maneuver.type === "arrive" ? destinationName : (maneuver.streetName ?? bareInstruction);
-  const isSmall = isCompact || street.length > LONG_NAME_LENGTH;
+  const arrowSize = isCompact ? 68 : 84;
+  const { text, fontSize } = fitStreetName(street, width - arrowSize - 3 * PADDING, {
+    least: LEAST_STREET_SIZE,
+    most: streetSize,
+  });
 
   return (
     <MapCard testID="maneuver-card">
       <View style={[styles.main, isCompact && styles.compactMain]}>
         <View accessible role="img" aria-label={instruction} aria-live="polite">
-          <AnimatedArrow maneuver={maneuver} size={isCompact ? 68 : 84} isImminent={isImminent} />
+          <AnimatedArrow maneuver={maneuver} size={arrowSize} isImminent={isImminent} />
         </View>
         <View style={styles.words}>
           <Distance isCompact={isCompact} />
           <MapText
             testID="maneuver-street"
-            numberOfLines={3}
-            style={isSmall ? styles.smallStreet : styles.street}
+            aria-label={street}
+            allowFontScaling={false}
+            numberOfLines={4}
+            style={{ fontFamily: FONT.medium, fontSize, lineHeight: Math.round(1.18 * fontSize) }}
           >
-            {street}
+            {text}
           </MapText>
         </View>
       </View>
@@ -134,18 +137,10 @@ export const ManeuverCard = memo(function ManeuverCard({ route, destinationName,
 });
 
 const styles = StyleSheet.create({
-  main: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 14,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: 12,
-  },
-  compactMain: { gap: 12, paddingHorizontal: 12, paddingVertical: SPACE.sm },
+  main: { flexDirection: "row", alignItems: "center", gap: PADDING, padding: PADDING },
+  compactMain: { paddingVertical: SPACE.sm },
   words: { flex: 1 },
   distance: { lineHeight: 52, fontVariant: ["tabular-nums"] },
   compactDistance: { fontSize: 40, lineHeight: 44, fontVariant: ["tabular-nums"] },
-  unit: { fontFamily: FONT.medium, fontSize: 26, lineHeight: 44, color: SIGNAL.softText },
-  street: { fontFamily: FONT.medium, fontSize: 24, lineHeight: 29 },
-  smallStreet: { fontFamily: FONT.medium, fontSize: 21, lineHeight: 25 },
+  unit: { fontFamily: FONT.medium, fontSize: 26, lineHeight: 32, color: SIGNAL.softText },
 });

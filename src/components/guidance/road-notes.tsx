@@ -10,6 +10,7 @@ import { formatDistance, speedInUnits } from "@/lib/directions/formats";
 import { maneuverText } from "@/lib/directions/prompts";
 import type { Route } from "@/lib/directions/route";
 import { segmentAt } from "@/lib/guidance/route-lookup";
+import { shortStreetName } from "@/lib/map-style/short-street-name";
 import { useWording } from "@/store/settings-store";
 import { ManeuverArt } from "./arrow-art";
 import { LimitSign } from "./speed-panel";
@@ -72,8 +73,8 @@ export function CurrentStreet({ route }: { route: Route }): ReactElement | null 
   if (!name) return null;
   return (
     <MapCard testID="current-street" style={styles.street}>
-      <MapText variant="label" isCentered numberOfLines={2} maxFontSizeMultiplier={1.15}>
-        {name}
+      <MapText variant="label" isCentered aria-label={name} numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        {shortStreetName(name)}
       </MapText>
     </MapCard>
   );

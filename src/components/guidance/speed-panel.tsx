@@ -55,7 +55,11 @@ export function SpeedPanel(): ReactElement | null {
         testID="speed"
         accessible
         role="img"
-        aria-label={texts.speed(speed ?? 0, unit) + (isOver ? `, ${texts.overLimit}` : "")}
+        aria-label={
+          speed === undefined
+            ? texts.unknownSpeed
+            : texts.speed(speed, unit) + (isOver ? `, ${texts.overLimit}` : "")
+        }
         style={styles.dial}
       >
         <MapText allowFontScaling={false} style={styles.speed}>

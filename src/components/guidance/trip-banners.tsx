@@ -9,11 +9,11 @@ import { useTripStore } from "@/store/trip/trip-store";
 import { OVER_MAP, PALETTES, SPACE } from "@/theme";
 
 /** Takes the maneuver's place: the old route's next turn would now mislead. */
-export function ReroutingCard({ minHeight }: { minHeight: number }): ReactElement {
+export function ReroutingCard(): ReactElement {
   const texts = useMessages(guidanceMessages);
   const hasNoNewRoute = useTripStore(({ banner }) => banner === "noNewRoute");
   return (
-    <MapCard testID="rerouting" role="alert" style={[styles.rerouting, { minHeight }]}>
+    <MapCard testID="rerouting" role="alert" style={styles.rerouting}>
       {hasNoNewRoute ? (
         <Icon name="md:map-marker-question" size={40} tone="onAccent" />
       ) : (
@@ -46,12 +46,14 @@ const styles = StyleSheet.create({
   rerouting: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACE.lg,
+    gap: SPACE.md,
+    minHeight: 88,
     paddingHorizontal: SPACE.lg,
     paddingVertical: 12,
     backgroundColor: PALETTES.dark.accent,
   },
   gps: {
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: 12,

@@ -30,20 +30,20 @@ function Remaining(): ReactElement | null {
   const arrival = clockText(shown.arrivalMs);
   return (
     <View style={styles.remaining}>
-      <MapText testID="remaining-time" variant="title" style={styles.time}>
+      <MapText testID="remaining-time" variant="title" isCentered style={styles.time}>
         {shown.time}
       </MapText>
-      <MapText isCentered style={styles.details}>
+      <View style={styles.figures}>
         <MapText testID="remaining-distance" style={styles.details}>
           {shown.distance}
         </MapText>
-        {"  ·  "}
+        <View style={styles.dot} />
         <MapText testID="arrival-time" aria-label={arrive(arrival)} style={styles.details}>
           {arrival}
         </MapText>
-      </MapText>
+      </View>
       {shown.delay && (
-        <MapText testID="traffic-delay" variant="label" tone="danger">
+        <MapText testID="traffic-delay" variant="label" tone="danger" isCentered>
           {traffic(shown.delay)}
         </MapText>
       )}
@@ -102,6 +102,14 @@ const styles = StyleSheet.create({
   active: { backgroundColor: PALETTES.dark.accent },
   caption: { fontFamily: FONT.medium, fontSize: 13, lineHeight: 16 },
   remaining: { flex: 1, alignItems: "center" },
+  figures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: 6,
+  },
+  dot: { width: 4, height: 4, borderRadius: 2, backgroundColor: PALETTES.dark.secondary },
   time: { lineHeight: 32 },
   details: { fontFamily: FONT.medium, fontSize: 18, lineHeight: 24, color: SIGNAL.softText },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { PermissionBanner } from "@/components/permission/permission-banner";
 import { dropPin } from "@/components/places/open-destination";
-import { Banner, MapChip } from "@/components/ui";
+import { Banner } from "@/components/ui";
 import { useTabBarClearance } from "@/hooks/use-tab-bar-clearance";
 import { useMessages } from "@/i18n";
 import { mapMessages } from "@/i18n/route-view";
@@ -17,7 +17,8 @@ import { usePositionStore } from "@/store/position-store";
 import { isTripActive, useTripStore } from "@/store/trip/trip-store";
 import { SPACE } from "@/theme";
 import { MapCanvas, useDeviceMapScheme } from "./map-canvas";
-import { CHIP_SIZE, CompassChip, useIs3d, ViewModeChip } from "./map-controls";
+import { MapChip } from "./map-chip";
+import { CompassChip, useIs3d, ViewModeChip } from "./map-controls";
 import { MapCredit } from "./map-credit";
 import { PositionArt } from "./marker-art";
 import { SearchBar } from "./search-bar";
@@ -45,7 +46,7 @@ function PositionDot(): ReactElement {
 /** The Map screen. */
 export function HomeMap({ info }: { info: PackageInfo }): ReactElement {
   const texts = useMessages(mapMessages);
-  const { width, height, margin, columnWidth, onLayout } = useMapFrame();
+  const { width, height, margin, column, onLayout } = useMapFrame();
   const bottom = useTabBarClearance();
   const camera = useMapCamera({ recentersItself: false });
   const { rig } = camera;
@@ -76,7 +77,7 @@ export function HomeMap({ info }: { info: PackageInfo }): ReactElement {
       {/* Under a trip's own map, this one would only hold memory. */}
       {(isFocused || !isDriving) && (
         <MapCanvas
-          testID="home-map"
+          purpose="home"
           {...{ camera, scheme, width, height }}
           isTilted={is3d}
           coveredTop={top}
@@ -86,12 +87,7 @@ export function HomeMap({ info }: { info: PackageInfo }): ReactElement {
           <AccuracyDisc />
         </MapCanvas>
       )}
-      <View
-        style={[
-          styles.top,
-          { top: margin.top, left: margin.left, width: columnWidth ?? width - margin.left - margin.right },
-        ]}
-      >
+      <View style={[styles.top, column, { top: margin.top }]}>
         <SearchBar />
         <PermissionBanner />
         {isDriving && (
@@ -114,7 +110,6 @@ export function HomeMap({ info }: { info: PackageInfo }): ReactElement {
         <ViewModeChip />
         <MapChip
           testID="recenter"
-          size={CHIP_SIZE}
           icon="locate"
           label={texts.recenter}
           isActive={isFree}

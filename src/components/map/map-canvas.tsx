@@ -9,7 +9,7 @@ import { mapMessages } from "@/i18n/route-view";
 import { SWING_MS } from "@/lib/camera/camera-rig";
 import type { LatLon } from "@/lib/geo/coordinates";
 import { MAP_COLORS } from "@/lib/map-style/map-style";
-import { buildingsLayer, routeViewStyle, withoutDistractions } from "@/lib/route-drawing/map-layers";
+import { buildingsLayer, type MapPurpose, routeViewStyle } from "@/lib/route-drawing/map-layers";
 import type { MapScheme } from "@/lib/route-drawing/route-layers";
 import { MapLayer, MapView } from "@/platform/map-view";
 import { useMapPackageStore } from "@/store/map-package/map-package-store";
@@ -23,13 +23,12 @@ import type { MapCamera } from "./use-map-camera";
 export const useDeviceMapScheme = (): MapScheme => (useScheme() === "dark" ? "night" : "day");
 
 interface Props {
-  testID: string;
+  purpose: MapPurpose;
   camera: MapCamera;
   scheme: MapScheme;
   width: number;
   height: number;
   isTilted?: boolean;
-  isDriving?: boolean;
   /** How much of the top edge cards cover. The haze of the horizon reaches below them. */
   coveredTop?: number;
   /** What is drawn at the rig's marker. */
@@ -47,7 +46,7 @@ export const MapCanvas = memo(function MapCanvas(props: Props) {
     width,
     height,
     isTilted = false,
-    isDriving,
+    purpose,
     coveredTop = 0,
     marker,
     children,
@@ -58,10 +57,7 @@ export const MapCanvas = memo(function MapCanvas(props: Props) {
   const isFocused = useIsFocused();
   const urls = useMapPackageStore((state) => state.urls);
   const firstPose = useStore(rig, (state) => state.isAimed) ? rig.pose() : undefined;
-  const mapStyle = useMemo(() => {
-    const style = urls && routeViewStyle(scheme, urls);
-    return style && isDriving ? withoutDistractions(style) : style;
-  }, [isDriving, scheme, urls]);
+  const mapStyle = useMemo(() => urls && routeViewStyle(scheme, purpose, urls), [purpose, scheme, urls]);
   const buildings = useMemo(() => buildingsLayer(scheme), [scheme]);
 
   useEffect(() => tilt.set(withTiming(isTilted ? 1 : 0, { duration: SWING_MS })), [isTilted, tilt]);
@@ -72,6 +68,7 @@ export const MapCanvas = memo(function MapCanvas(props: Props) {
       {mapStyle && firstPose && (
         <MapView
           {...viewProps}
+          testID={`${purpose}-map`}
           key={`${scheme} ${urls?.tilesUrl}`}
           mapStyle={mapStyle}
           initialPose={firstPose}
@@ -85,7 +82,7 @@ export const MapCanvas = memo(function MapCanvas(props: Props) {
           }}
         >
           {isTilted && <MapLayer layer={buildings} />}
-          <RoadAlertShapes scheme={scheme} />
+          <RoadAlertShapes scheme={scheme} rig={rig} />
           {children}
           {marker && <LooseMarker camera={camera}>{marker}</LooseMarker>}
         </MapView>

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { FixedScheme, OVER_MAP } from "@/theme";
-import { FLOATING_SHADOW } from "./map-look";
+import { FixedScheme } from "@/theme";
+import { GLASS } from "./map-look";
 
-/** A dark card over the map. It is opaque: streets showing through would cost contrast. */
 export function MapCard({ style, ...rest }: ViewProps): ReactElement {
   return (
     <FixedScheme value="dark">
@@ -12,13 +11,4 @@ export function MapCard({ style, ...rest }: ViewProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    backgroundColor: OVER_MAP.solid,
-    // Brighter than a hairline, to stand out from the night map.
-    borderColor: "rgba(255,255,255,0.22)",
-    borderWidth: 1,
-    borderRadius: 22,
-    boxShadow: FLOATING_SHADOW,
-  },
-});
+const styles = StyleSheet.create({ card: { ...GLASS, borderRadius: 22 } });

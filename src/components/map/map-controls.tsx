@@ -1,14 +1,12 @@
 import type { ReactElement } from "react";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
-import { MapChip } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { mapMessages } from "@/i18n/route-view";
 import { changeSettings, useSettingsStore } from "@/store/settings-store";
+import { MapChip } from "./map-chip";
 import { SIGNAL } from "./map-look";
 import type { MapCamera } from "./use-map-camera";
-
-export const CHIP_SIZE = 52;
 
 export const useIs3d = (): boolean => useSettingsStore(({ viewMode }) => viewMode === "3D");
 
@@ -19,7 +17,6 @@ export function ViewModeChip(): ReactElement {
   return (
     <MapChip
       testID="view-mode"
-      size={CHIP_SIZE}
       label={switchTo(viewMode)}
       text={viewMode}
       onPress={() => changeSettings({ viewMode })}
@@ -38,12 +35,7 @@ export function CompassChip({ camera: { bearingDeg }, isNorthUp, onPress }: Comp
   const texts = useMessages(mapMessages);
   const needle = useAnimatedStyle(() => ({ transform: [{ rotate: `${-bearingDeg.get()}deg` }] }));
   return (
-    <MapChip
-      testID="compass"
-      size={CHIP_SIZE}
-      label={isNorthUp ? texts.headingUp : texts.northUp}
-      onPress={onPress}
-    >
+    <MapChip testID="compass" label={isNorthUp ? texts.headingUp : texts.northUp} onPress={onPress}>
       <Animated.View style={needle}>
         <Svg width={36} height={36} viewBox="-18 -18 36 36">
           <Path d="M0 -16L6.5 0H-6.5Z" fill="#ff5a4f" />

@@ -1,4 +1,5 @@
 import { POSITION_BLUE } from "@/lib/route-drawing/map-layers";
+import { OVER_MAP } from "@/theme";
 
 /** Colours that mean something on a map or a road sign, the same by day and by night. */
 export const SIGNAL = {
@@ -16,5 +17,10 @@ export const SIGNAL = {
 
 export const FLOATING_SHADOW = "0 4px 16px rgba(12,10,9,0.28)";
 
-/** The driving cards are large already; beyond this, larger system text would cover the road. */
-export const MAX_TEXT_SCALE = 1.35;
+/** Cards and chips. It is dense, as streets showing through would cost contrast, and a blur would cost frames. */
+export const GLASS = {
+  backgroundColor: OVER_MAP.glass,
+  borderColor: "rgba(255,255,255,0.2)",
+  borderWidth: 1,
+  boxShadow: FLOATING_SHADOW,
+} as const;

@@ -74,7 +74,7 @@ export function PositionArt({
 export function DestinationPin({ point }: { point: LatLon }): ReactElement {
   const gold = PALETTES.dark.accent;
   return (
-    <MapMarker point={point} anchor="bottom">
+    <MapMarker point={point} anchor="bottom" isOnTop>
       <View testID="destination-pin" style={{ width: 40, height: 50 }}>
         <Svg width={40} height={50} viewBox="0 0 40 50">
           <Ellipse cx={20} cy={47} rx={7} ry={3} fill={SIGNAL.ink} fillOpacity={0.3} />

@@ -25,7 +25,7 @@ function GpsDot(): ReactElement {
   return (
     <View testID="gps-status" accessible role="status" aria-label={gps[status]} style={styles.gps}>
       <View style={[styles.dot, { backgroundColor: DOT_COLORS[status] }]} />
-      <MapText variant="label" maxFontSizeMultiplier={1.1} style={styles.status}>
+      <MapText variant="label" maxFontSizeMultiplier={1.3} style={styles.status}>
         {status === "fixed" ? "GPS" : gps[status]}
       </MapText>
     </View>

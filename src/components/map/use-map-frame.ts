@@ -1,16 +1,17 @@
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import type { Insets } from "@/lib/camera/pose";
-import { SPACE } from "@/theme";
+import { clamp, type Insets, type Viewport } from "@/lib/camera/pose";
+import { SIZE, SPACE } from "@/theme";
 
 export interface MapFrame {
   width: number;
   height: number;
   /** The safe area, and at least a small gap, along each edge. */
   margin: Insets;
-  /** In landscape the cards stand in a column this wide at the left. Undefined in portrait. */
-  columnWidth?: number;
+  /** The cards stand in a column at the left, and not above and below the map. */
+  isLandscape: boolean;
+  column: { left: number; width: number };
   onLayout(event: LayoutChangeEvent): void;
 }
 
@@ -29,8 +30,25 @@ export function useMapFrame(): MapFrame {
     bottom: Math.max(safe.bottom, SPACE.sm),
     left: safe.left + SPACE.sm,
   };
-  const columnWidth = width > height ? Math.round(Math.min(400, Math.max(300, width * 0.42))) : undefined;
-  return { width, height, margin, columnWidth, onLayout };
+  const isLandscape = width > height;
+  const columnWidth = isLandscape
+    ? Math.round(clamp(width * (window.fontScale > 1.2 ? 0.48 : 0.42), 300, 420))
+    : Math.min(SIZE.contentWidth, width - margin.left - margin.right);
+  const column = { width: columnWidth, left: isLandscape ? margin.left : (width - columnWidth) / 2 };
+  return { width, height, margin, isLandscape, column, onLayout };
+}
+
+/** What is left of the map by cards of these heights at its top and bottom, or by their column. */
+export function useClearViewport(frame: MapFrame, topHeight: number, bottomHeight: number): Viewport {
+  const { width, height, margin, isLandscape, column } = frame;
+  const top = margin.top + (isLandscape ? 0 : topHeight);
+  const bottom = margin.bottom + (isLandscape ? 0 : bottomHeight);
+  const left = isLandscape ? column.left + column.width : 0;
+  const right = isLandscape ? margin.right : 0;
+  return useMemo(
+    () => ({ width, height, covered: { top, right, bottom, left } }),
+    [width, height, top, right, bottom, left],
+  );
 }
 
 /** The height of a view, and the `onLayout` that measures it. */

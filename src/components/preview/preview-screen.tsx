@@ -1,25 +1,29 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDeviceMapScheme } from "@/components/map/map-canvas";
 import { MapCard } from "@/components/map/map-card";
 import { MapCredit } from "@/components/map/map-credit";
 import { MapText } from "@/components/map/map-text";
-import { useHeight, useMapFrame } from "@/components/map/use-map-frame";
+import { useClearViewport, useHeight, useMapFrame } from "@/components/map/use-map-frame";
 import { PermissionBanner } from "@/components/permission/permission-banner";
 import { goBack, IconButton } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { commonMessages } from "@/i18n/common";
 import { previewMessages } from "@/i18n/route-view";
 import { useTripStore } from "@/store/trip/trip-store";
-import { SIZE, SPACE } from "@/theme";
+import { SPACE } from "@/theme";
 import type { Place } from "@/types/place";
 import { PreviewMap } from "./preview-map";
 import { PreviewSheet } from "./preview-sheet";
 
+/** In portrait, large text scrolls within this share of the height, and leaves the rest to the map. */
+const SHEET_SHARE = 0.56;
+
 export function PreviewScreen({ destination }: { destination: Place }): ReactElement {
   const texts = useMessages(previewMessages);
   const { back } = useMessages(commonMessages);
-  const { width, height, margin, columnWidth, onLayout } = useMapFrame();
+  const frame = useMapFrame();
+  const { height, margin, isLandscape, column, onLayout } = frame;
   const scheme = useDeviceMapScheme();
   const routes = useTripStore((trip) => trip.routes);
   const chosenIndex = useTripStore((trip) => trip.routeIndex);
@@ -29,21 +33,8 @@ export function PreviewScreen({ destination }: { destination: Place }): ReactEle
   const [headHeight, measureHead] = useHeight(60);
   const [sheetHeight, measureSheet] = useHeight(200);
 
-  const cardWidth = columnWidth ?? Math.min(SIZE.contentWidth, width - margin.left - margin.right);
-  const column = {
-    width: cardWidth,
-    left: columnWidth ? margin.left : (width - cardWidth) / 2,
-    top: margin.top,
-    bottom: margin.bottom,
-  };
-  const top = margin.top + (columnWidth ? 0 : headHeight);
   // The list of steps covers the map without squeezing the route out of it.
-  const bottom = margin.bottom + (columnWidth ? 0 : Math.min(sheetHeight, height * 0.48));
-  const left = columnWidth ? margin.left + columnWidth : 0;
-  const viewport = useMemo(
-    () => ({ width, height, covered: { top, right: 0, bottom, left } }),
-    [width, height, top, bottom, left],
-  );
+  const viewport = useClearViewport(frame, headHeight, Math.min(sheetHeight, height * SHEET_SHARE));
 
   return (
     <View style={styles.screen} onLayout={onLayout}>
@@ -51,26 +42,30 @@ export function PreviewScreen({ destination }: { destination: Place }): ReactEle
         {...{ routes, chosenIndex, destination, hasStandInStart, viewport, scheme }}
         onChoose={chooseRoute}
       />
-      <View style={[styles.credit, { right: margin.right, bottom: bottom + SPACE.xs }]}>
+      <View style={[styles.credit, { right: margin.right, bottom: viewport.covered.bottom + SPACE.xs }]}>
         <MapCredit scheme={scheme} />
       </View>
-      <View style={[styles.column, column]}>
+      <View style={[styles.column, column, { top: margin.top, bottom: margin.bottom }]}>
         <View style={styles.head} onLayout={measureHead}>
-          <MapCard style={styles.title}>
+          <MapCard testID="preview-title" style={styles.title}>
             <IconButton icon="arrow-back" label={back} onPress={goBack} />
             <View className="flex-1">
               <MapText role="heading" variant="strong" numberOfLines={2} style={styles.name}>
                 {destination.name}
               </MapText>
-              <MapText variant="caption" tone={hasStandInStart ? "accentText" : "secondary"}>
+              <MapText
+                variant="caption"
+                tone={hasStandInStart ? "accentText" : "secondary"}
+                maxFontSizeMultiplier={1.5}
+              >
                 {hasStandInStart ? texts.fromStartPoint(startLabel) : texts.fromPosition}
               </MapText>
             </View>
           </MapCard>
           <PermissionBanner />
         </View>
-        <MapCard style={styles.sheet} onLayout={measureSheet}>
-          <PreviewSheet />
+        <MapCard testID="preview-sheet" style={styles.sheet} onLayout={measureSheet}>
+          <PreviewSheet mostHeight={isLandscape ? undefined : height * SHEET_SHARE} />
         </MapCard>
       </View>
     </View>
@@ -86,7 +81,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.xs,
-    paddingVertical: 6,
+    paddingVertical: SPACE.sm,
     paddingLeft: SPACE.xs,
     paddingRight: SPACE.md,
   },

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
-import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { MapText } from "@/components/map/map-text";
-import { Button, Icon, Pill } from "@/components/ui";
+import { Button, Icon, Pill, Tappable } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { commonMessages } from "@/i18n/common";
 import { previewMessages } from "@/i18n/route-view";
 import { useStartBlocker, useTripStore } from "@/store/trip/trip-store";
-import { PALETTES, SPACE } from "@/theme";
+import { FONT, PALETTES, RADIUS, SPACE } from "@/theme";
 import { DeparturePicker } from "./departure-picker";
 import { RouteChoices, RouteSummary } from "./route-choices";
 import { StepList } from "./step-list";
@@ -26,7 +26,8 @@ function Trouble({ text }: { text: string }): ReactElement {
   );
 }
 
-export function PreviewSheet(): ReactElement {
+/** The list of steps may be taller than `mostHeight`. */
+export function PreviewSheet({ mostHeight }: { mostHeight?: number }): ReactElement {
   const texts = useMessages(previewMessages);
   const { needsMap } = useMessages(commonMessages);
   const { routes, route, routeIndex, departAtMs, routingError, ...trip } = useTripStore();
@@ -36,13 +37,10 @@ export function PreviewSheet(): ReactElement {
   if (routingError)
     return <Trouble text={routingError === "noMap" ? needsMap : texts.errors[routingError]} />;
   return (
-    <View style={styles.content}>
+    <View style={[styles.content, !showsSteps && { maxHeight: mostHeight }]}>
       {route ? (
-        <>
-          <ScrollView
-            style={showsSteps ? styles.whole : styles.shrinking}
-            contentContainerStyle={styles.choices}
-          >
+        <StepList route={route} isOpen={showsSteps}>
+          <View style={styles.choices}>
             <RouteSummary route={route} />
             {!showsSteps && (
               <RouteChoices routes={routes} chosenIndex={routeIndex} onChoose={trip.chooseRoute} />
@@ -56,9 +54,8 @@ export function PreviewSheet(): ReactElement {
                 onPress={() => setShowsSteps(!showsSteps)}
               />
             </View>
-          </ScrollView>
-          {showsSteps && <StepList route={route} />}
-        </>
+          </View>
+        </StepList>
       ) : (
         <View role="status" style={styles.finding}>
           <ActivityIndicator color={PALETTES.dark.accent} />
@@ -66,14 +63,17 @@ export function PreviewSheet(): ReactElement {
         </View>
       )}
       <View className="flex-row gap-2">
-        <Button
+        <Tappable
           testID="simulate"
-          variant="secondary"
-          label={texts.simulate}
+          aria-label={texts.simulate}
           disabled={!route}
           onPress={trip.simulate}
-          style={styles.shrinking}
-        />
+          style={styles.simulate}
+        >
+          <MapText isCentered maxFontSizeMultiplier={1.3} style={styles.simulateText}>
+            {texts.simulate}
+          </MapText>
+        </Tappable>
         <Button
           testID="start"
           icon="navigate"
@@ -90,8 +90,15 @@ export function PreviewSheet(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexShrink: 1, gap: 10, padding: 14 },
   choices: { gap: 10 },
-  whole: { flexGrow: 0, flexShrink: 0 },
-  shrinking: { flexGrow: 0, flexShrink: 1 },
+  // Its text grows less than a button's, so that Start keeps its room.
+  simulate: {
+    flexShrink: 1,
+    justifyContent: "center",
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.button,
+    backgroundColor: PALETTES.dark.selected,
+  },
+  simulateText: { fontFamily: FONT.bold },
   growing: { flex: 1 },
   start: { flexGrow: 1 },
   finding: {

@@ -8,15 +8,24 @@ import type { Route } from "@/lib/directions/route";
 import { useWording } from "@/store/settings-store";
 import { PALETTES, SPACE } from "@/theme";
 
+interface Props {
+  route: Route;
+  isOpen: boolean;
+  /** Comes first, and scrolls with the steps. */
+  children: ReactElement;
+}
+
 /** Each step with the distance driven to reach it. */
-export function StepList({ route: { maneuvers } }: { route: Route }): ReactElement {
+export function StepList({ route: { maneuvers }, isOpen, children }: Props): ReactElement {
   const wording = useWording();
   return (
     <FlatList
       testID="steps"
-      role="list"
+      role={isOpen ? "list" : undefined}
       style={styles.list}
-      data={maneuvers}
+      ListHeaderComponent={children}
+      ListHeaderComponentStyle={isOpen && styles.header}
+      data={isOpen ? maneuvers : []}
       extraData={wording}
       renderItem={({ item, index }) => (
         <View role="listitem" accessible style={styles.step}>
@@ -35,6 +44,7 @@ export function StepList({ route: { maneuvers } }: { route: Route }): ReactEleme
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 1 },
+  header: { paddingBottom: 10 },
   step: {
     flexDirection: "row",
     alignItems: "center",

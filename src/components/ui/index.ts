@@ -10,7 +10,6 @@ export { Icon, type IconName } from "./icon";
 export { IconButton } from "./icon-button";
 export { IconDisc } from "./icon-disc";
 export { ListRow } from "./list-row";
-export { MapChip } from "./map-chip";
 export { Pill, PillChoice } from "./pills";
 export { ProgressMeter } from "./progress-meter";
 export { goBack, Screen } from "./screen";

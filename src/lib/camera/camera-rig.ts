@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { LatLon } from "../geo/coordinates";
+import { distanceM, type LatLon } from "../geo/coordinates";
 import type { CameraMove, CameraPose, MoveCamera, ScreenPoint, SeenPose } from "./pose";
 
 export const SWING_MS = 700;
 export const AUTO_RECENTER_MS = 15_000;
 const SETTLE_MS = 300;
 const ZOOM_NOTCH = 0.25;
+const AREA_NOTCH_M = 5000;
 
 export interface RigState {
   /** In "free" the user holds the map, and nothing moves it. */
@@ -18,6 +19,8 @@ export interface RigState {
   pinnedAt?: ScreenPoint;
   /** In notches, so that what is sized by it is seldom rebuilt. */
   zoom: number;
+  /** Within 5 km of the map's center, for the same reason. */
+  area?: LatLon;
 }
 
 export interface CameraRig extends StoreApi<RigState> {
@@ -84,7 +87,7 @@ export function createCameraRig({ recentersItself, reducesMotion }: RigOptions):
     },
     swingTo(pose) {
       target = pose;
-      if (!store.getState().isAimed) store.setState({ isAimed: true, zoom: pose.zoom });
+      if (!store.getState().isAimed) store.setState({ isAimed: true, zoom: pose.zoom, area: pose.center });
       cancelSwing();
       if (!moveCamera || reducesMotion) {
         send(0, "ease");
@@ -107,9 +110,10 @@ export function createCameraRig({ recentersItself, reducesMotion }: RigOptions):
       if (swingTimer === undefined) send(durationMs, "linear");
     },
     noteSeen(seen) {
-      const { mode, zoom } = store.getState();
+      const { mode, zoom, area } = store.getState();
       if (mode === "free" && target && swingTimer === undefined) target = { ...target, ...seen };
       if (Math.abs(seen.zoom - zoom) >= ZOOM_NOTCH) store.setState({ zoom: seen.zoom });
+      if (!area || distanceM(area, seen.center) > AREA_NOTCH_M) store.setState({ area: seen.center });
     },
     stop() {
       cancelSwing();

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { movePoint } from "../geo/coordinates";
 import { daylightAt } from "./daylight";
-import { boundsAround, fitBounds } from "./fit-camera";
+import { boundsAround, fitAroundControls, fitBounds } from "./fit-camera";
 import { followCar, PITCH_3D_DEG } from "./follow-camera";
 import { isInClear, paddingFor, toScreen } from "./pose";
 import { ORIGIN, PHONE, routeOfLegs } from "./testing/drive";
@@ -56,6 +56,12 @@ describe("the camera behind the car", () => {
     );
   });
 
+  it("backs off to show the way out of a wide roundabout", () => {
+    const exit = movePoint(ahead(70).point, 300, 110);
+    const shows = (maneuver) => isInClear(followCar(car(40), maneuver, flat), PHONE, exit, 40);
+    expect([shows(ahead(70)), shows({ ...ahead(70), wayOut: [exit] })]).toEqual([false, true]);
+  });
+
   it("changes the zoom gradually", () => {
     expect(followCar(car(110), undefined, flat, { zoom: 17, elapsedS: 1 }).zoom).toBeCloseTo(16.6);
   });
@@ -76,6 +82,21 @@ describe("framing", () => {
     const rise = (distanceM) => pose.focus.y - toScreen(pose, PHONE.height, ahead(distanceM).point).y;
     expect(rise(800)).toBeLessThan(2 * rise(400));
     expect(toScreen(pose, PHONE.height, ahead(5000, 210).point)).toBeUndefined();
+  });
+
+  it.each([0, 90])("keeps an overview of a route at %i° off the controls in the corners", (bearing) => {
+    const { line, destination } = routeOfLegs([
+      [bearing, 5000],
+      [bearing + 90, 1500],
+    ]);
+    const pose = fitAroundControls(boundsAround([line], []), PHONE, {
+      width: 60,
+      height: 180,
+      rowHeight: 50,
+    });
+    for (const { x, y } of [ORIGIN, destination].map((point) => toScreen(pose, PHONE.height, point))) {
+      expect((x > 90 && x < 300) || y < 744 - 210).toBe(true);
+    }
   });
 
   it("fits any route clear of the cards", () => {

@@ -73,7 +73,7 @@ export function buildingExtrusionLayer(scheme: MapScheme): FillExtrusionLayerSpe
       "fill-extrusion-height": byZoom({ 14: 0, 15: ["get", "height"] }),
       "fill-extrusion-base": byZoom({ 14: 0, 15: ["coalesce", ["get", "base"], 0] }),
       // See-through, so that the side streets behind a tower still show.
-      "fill-extrusion-opacity": 0.8,
+      "fill-extrusion-opacity": 0.65,
     },
   };
 }

@@ -15,7 +15,7 @@ const WIDTHS: Partial<Record<RoadKind, number[]>> = {
   pedestrian: [0, 0, 0, 0, 1.4, 4.5, 14, 44],
   service: [0, 0, 0, 0, 0.8, 3.5, 11, 36],
 };
-const CASING_WIDTHS = [0, 0, 0.6, 0.75, 0.85, 1.2, 1.7, 2.5];
+const CASING_WIDTHS = [0, 0, 0.6, 0.6, 0.6, 1.2, 1.7, 2.5];
 const LINK_WIDTH_SHARE = 0.65;
 
 const isCarriageway = isKind(...Object.keys(WIDTHS));

@@ -2,15 +2,9 @@ import { validateStyleMin } from "@maplibre/maplibre-gl-style-spec";
 import reference from "@maplibre/maplibre-gl-style-spec/src/reference/v8.json";
 import { describe, expect, it } from "vitest";
 import { NO_SHAPES } from "./geojson";
-import {
-  accuracyLayers,
-  buildingsLayer,
-  cameraLayers,
-  changeLayers,
-  routeViewStyle,
-  withoutDistractions,
-} from "./map-layers";
+import { accuracyLayers, buildingsLayer, cameraLayers, changeLayers, routeViewStyle } from "./map-layers";
 import { slotLayerId } from "./overlay-slots";
+import { flagClearingLayers } from "./route-flags";
 import { aheadLayers, alternativeLayers, roadArrowLayers, travelledLayers } from "./route-layers";
 
 const urls = {
@@ -19,16 +13,20 @@ const urls = {
   spriteUrl: "file:///sprite",
 };
 
-describe.each(["day", "night"])("the %s style with every overlay", (scheme) => {
-  const style = withoutDistractions(routeViewStyle(scheme, urls));
+describe.each([
+  ["day", "preview"],
+  ["night", "guidance"],
+])("the %s style of the %s with every overlay", (scheme, purpose) => {
+  const style = routeViewStyle(scheme, purpose, urls);
   const overlays = [
-    ...roadArrowLayers("arrow"),
+    ...roadArrowLayers("arrow", scheme),
     ...travelledLayers("route", scheme),
     ...aheadLayers("route", scheme, 3),
     ...alternativeLayers("alternatives", scheme),
     ...changeLayers("changes", scheme),
     ...cameraLayers("cameras"),
     ...accuracyLayers("accuracy"),
+    ...flagClearingLayers("flags"),
     buildingsLayer(scheme),
   ];
   const indexOf = (id) => style.layers.findIndex((layer) => layer.id === id);
@@ -42,7 +40,7 @@ describe.each(["day", "night"])("the %s style with every overlay", (scheme) => {
   });
 
   it("uses only what MapLibre Native has released", () => {
-    for (const { spec } of overlays) {
+    for (const spec of style.layers) {
       for (const group of ["layout", "paint"]) {
         for (const [name, value] of Object.entries(spec[group] ?? {})) {
           const feature = JSON.stringify(value).includes('"get"')

@@ -1,5 +1,5 @@
 import type {
-  FilterSpecification,
+  LayerSpecification,
   StyleSpecification,
   SymbolLayerSpecification,
 } from "@maplibre/maplibre-gl-style-spec";
@@ -12,40 +12,43 @@ import {
   MAP_FONTS,
   type MapScheme,
 } from "../map-style/map-style";
+import { byZoom, type Expression } from "../map-style/style-parts";
 import { type OverlayLayer, withOverlaySlots } from "./overlay-slots";
-import { isKind, strokes } from "./route-layers";
+import { clearingLayer, isKind, strokes } from "./route-layers";
 import { routeWidth } from "./route-width";
 
 const CLOSED_RED = "#d21f26";
 export const POSITION_BLUE = "#1667e8";
 
-export function routeViewStyle(
-  scheme: MapScheme,
-  urls: { tilesUrl: string; glyphsUrl: string; spriteUrl: string },
-): StyleSpecification {
-  const { tilesUrl, glyphsUrl, spriteUrl } = urls;
-  return withOverlaySlots(
-    buildMapStyle({ scheme, tiles: tilesUrl, glyphsUrl, spriteUrl }),
-    FIRST_LABEL_LAYER_ID,
-  );
-}
+/** The screen that a map is on. */
+export type MapPurpose = "home" | "preview" | "guidance";
 
 /** Most places only get in a driver's way. These help, as stops or landmarks. */
 const PLACES_FOR_DRIVERS = ["fuel", "charging", "toll", "hospital", "airport"];
 
-export function withoutDistractions(style: StyleSpecification): StyleSpecification {
-  const layers = style.layers.map((layer) => {
-    if (layer.type !== "symbol" || layer["source-layer"] !== "pois") return layer;
-    return {
-      ...layer,
-      filter: [
-        "all",
-        layer.filter,
-        ["match", ["get", "kind"], PLACES_FOR_DRIVERS, true, false],
-      ] as FilterSpecification,
-    };
-  });
-  return { ...style, layers };
+function suitedTo(purpose: MapPurpose, layer: LayerSpecification): LayerSpecification {
+  if (layer.type !== "symbol" || purpose === "home") return layer;
+  if (layer["source-layer"] === "pois") {
+    const isUseful: Expression = ["match", ["get", "kind"], PLACES_FOR_DRIVERS, true, false];
+    return { ...layer, filter: ["all", layer.filter as Expression, isUseful] };
+  }
+  if (layer["source-layer"] !== "places" || purpose !== "preview") return layer;
+  // A town's name steps aside from a flag or the pin, where it would otherwise be dropped.
+  const layout: SymbolLayerSpecification["layout"] = {
+    "text-variable-anchor": ["center", "top", "bottom", "left", "right"],
+    "text-radial-offset": 1.2,
+  };
+  return { ...layer, layout: { ...layer.layout, ...layout } };
+}
+
+export function routeViewStyle(
+  scheme: MapScheme,
+  purpose: MapPurpose,
+  { tilesUrl, glyphsUrl, spriteUrl }: { tilesUrl: string; glyphsUrl: string; spriteUrl: string },
+): StyleSpecification {
+  const style = buildMapStyle({ scheme, tiles: tilesUrl, glyphsUrl, spriteUrl });
+  const layers = style.layers.map((layer) => suitedTo(purpose, layer));
+  return withOverlaySlots({ ...style, layers }, FIRST_LABEL_LAYER_ID);
 }
 
 export function buildingsLayer(scheme: MapScheme): OverlayLayer {
@@ -57,25 +60,13 @@ function mark(source: string, id: string, rest: Partial<SymbolLayerSpecification
 }
 
 export function cameraLayers(source: string): OverlayLayer[] {
-  return [mark(source, "marks", { layout: { "icon-image": ALERT_ICONS.speedCamera } })];
+  return [mark(source, "marks", { minzoom: 14, layout: { "icon-image": ALERT_ICONS.speedCamera } })];
 }
 
-/** Our names are placed before the tiles' own, so a corrected name pushes the old one aside. */
+/** A clearing along a renamed road keeps the tiles' old name off it. */
 export function changeLayers(source: string, scheme: MapScheme): OverlayLayer[] {
   const { avenue, text, halo } = MAP_COLORS[scheme];
   const road = { slot: "ground", minzoom: 11 } as const;
-  const name = (placement: "point" | "line"): Partial<SymbolLayerSpecification> => ({
-    minzoom: 14,
-    layout: {
-      "symbol-placement": placement,
-      "text-field": ["get", "name"],
-      "text-font": [MAP_FONTS.medium],
-      "text-size": 13,
-      "text-padding": placement === "point" ? 12 : 2,
-      "symbol-spacing": 120,
-    },
-    paint: { "text-color": text, "text-halo-color": halo, "text-halo-width": 2 },
-  });
   return [
     ...strokes(source, [
       {
@@ -105,8 +96,23 @@ export function changeLayers(source: string, scheme: MapScheme): OverlayLayer[] 
         paint: { "line-color": CLOSED_RED, "line-width": routeWidth(0.45), "line-dasharray": [1.2, 0.8] },
       },
     },
-    mark(source, "new-names", { ...name("line"), filter: isKind("newRoad") }),
-    mark(source, "names", { ...name("point"), filter: isKind("name") }),
+    clearingLayer(source, {
+      minzoom: 13,
+      filter: isKind("renamed"),
+      layout: { "symbol-placement": "line", "symbol-spacing": 24, "text-size": 6, "text-max-angle": 180 },
+    }),
+    mark(source, "names", {
+      minzoom: 15,
+      filter: isKind("name"),
+      layout: {
+        "symbol-placement": "line-center",
+        "text-pitch-alignment": "viewport",
+        "text-field": ["get", "name"],
+        "text-font": [MAP_FONTS.regular],
+        "text-size": byZoom({ 15: 12, 18: 15 }),
+      },
+      paint: { "text-color": text, "text-halo-color": halo, "text-halo-width": 1.4 },
+    }),
     mark(source, "barriers", { filter: isKind("barrier"), layout: { "icon-image": ALERT_ICONS.roadClosed } }),
   ];
 }

@@ -10,7 +10,7 @@ const SLOTS_UNDER_LABELS = [
   "route",
   "jams",
 ] as const;
-const SLOTS_OVER_LABELS = ["arrow", "marks"] as const;
+const SLOTS_OVER_LABELS = ["clearings", "marks", "arrow"] as const;
 
 export type OverlaySlot = (typeof SLOTS_UNDER_LABELS)[number] | (typeof SLOTS_OVER_LABELS)[number];
 

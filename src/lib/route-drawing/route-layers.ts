@@ -16,22 +16,25 @@ export const ROUTE_COLORS = {
     casing: "#4a2e0c",
     travelled: "#e9dcc6",
     travelledCasing: "#c3b297",
-    alternative: "#a9b8cf",
-    alternativeCasing: "#4a5870",
+    alternative: "#fde6bb",
+    alternativeCasing: "#8a6430",
+    // A white arrow would be lost on white streets.
+    arrow: "#1a1208",
+    arrowOutline: "#ffffff",
   },
   night: {
     gold: "#f2b14e",
     casing: "#1a1208",
     travelled: "#7a6848",
     travelledCasing: "#2a231a",
-    alternative: "#aebbd0",
-    alternativeCasing: "#0e1116",
+    alternative: "#a08a68",
+    alternativeCasing: "#1a1208",
+    arrow: "#ffffff",
+    arrowOutline: "#1a1208",
   },
 } as const;
 
 const JAM_COLOR: ExpressionSpecification = ["case", ["get", "isHeavy"], "#a3121a", "#ef4a35"];
-const ARROW_FILL = "#ffffff";
-const ARROW_OUTLINE = "#1a1208";
 const CASING_POINTS = 2;
 const ARROW_OUTLINE_POINTS = 2.5;
 
@@ -98,7 +101,8 @@ export function alternativeLayers(source: string, scheme: MapScheme): OverlayLay
   ]);
 }
 
-export function roadArrowLayers(source: string): OverlayLayer[] {
+export function roadArrowLayers(source: string, scheme: MapScheme): OverlayLayer[] {
+  const { arrow, arrowOutline } = ROUTE_COLORS[scheme];
   const part = (name: string) =>
     ({
       slot: "arrow",
@@ -111,15 +115,15 @@ export function roadArrowLayers(source: string): OverlayLayer[] {
       {
         ...part("shaft"),
         id: "shaft-outline",
-        color: ARROW_OUTLINE,
-        width: routeWidth(0.85, ARROW_OUTLINE_POINTS),
+        color: arrowOutline,
+        width: routeWidth(0.75, ARROW_OUTLINE_POINTS),
       },
-      { ...part("head"), id: "head-outline", color: ARROW_OUTLINE, width: 2 * ARROW_OUTLINE_POINTS },
-      { ...part("shaft"), id: "shaft", color: ARROW_FILL, width: routeWidth(0.85) },
+      { ...part("head"), id: "head-outline", color: arrowOutline, width: 2 * ARROW_OUTLINE_POINTS },
+      { ...part("shaft"), id: "shaft", color: arrow, width: routeWidth(0.75) },
     ]),
     {
       slot,
-      spec: { ...head, id: `${source}-head`, type: "fill", source, paint: { "fill-color": ARROW_FILL } },
+      spec: { ...head, id: `${source}-head`, type: "fill", source, paint: { "fill-color": arrow } },
     },
     clearingLayer(source, { minzoom: ARROW_MIN_ZOOM, filter: part("clearing").filter }),
   ];
@@ -131,7 +135,7 @@ export function clearingLayer(
   { layout, ...rest }: Pick<SymbolLayerSpecification, "minzoom" | "filter" | "layout">,
 ): OverlayLayer {
   return {
-    slot: "arrow",
+    slot: "clearings",
     spec: {
       ...rest,
       id: `${source}-clearing`,

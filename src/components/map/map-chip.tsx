@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { FixedScheme, FONT, OVER_MAP, PALETTES, SIZE } from "@/theme";
-import { AppText } from "./app-text";
-import { GoldFill } from "./gold-fill";
-import { Icon, type IconName } from "./icon";
-import { Tappable, type Action } from "./tappable";
+import { type Action, GoldFill, Icon, type IconName, Tappable } from "@/components/ui";
+import { FixedScheme, FONT } from "@/theme";
+import { GLASS } from "./map-look";
+import { MapText } from "./map-text";
+
+export const CHIP_SIZE = 52;
 
 interface Props extends Action {
   icon?: IconName;
@@ -12,20 +13,11 @@ interface Props extends Action {
   text?: string;
   children?: ReactNode;
   isActive?: boolean;
-  size?: number;
   testID?: string;
 }
 
 /** A round control over the map. The label is for screen readers. */
-export function MapChip({
-  label,
-  icon,
-  text,
-  children,
-  isActive,
-  size = SIZE.target,
-  ...rest
-}: Props): ReactElement {
+export function MapChip({ label, icon, text, children, isActive, ...rest }: Props): ReactElement {
   const tone = isActive ? "onAccent" : "text";
   return (
     <FixedScheme value="dark">
@@ -33,14 +25,14 @@ export function MapChip({
         {...rest}
         aria-label={label}
         className="items-center justify-center overflow-hidden rounded-full"
-        style={[styles.chip, { width: size, height: size }]}
+        style={styles.chip}
       >
         {isActive && <GoldFill />}
         {icon && <Icon name={icon} size={24} tone={tone} />}
         {text !== undefined && (
-          <AppText tone={tone} maxFontSizeMultiplier={1.2} style={{ fontFamily: FONT.bold }}>
+          <MapText tone={tone} maxFontSizeMultiplier={1.5} style={{ fontFamily: FONT.bold }}>
             {text}
-          </AppText>
+          </MapText>
         )}
         {children}
       </Tappable>
@@ -49,9 +41,5 @@ export function MapChip({
 }
 
 const styles = StyleSheet.create({
-  chip: {
-    backgroundColor: OVER_MAP.glass,
-    borderColor: PALETTES.dark.hairline,
-    borderWidth: StyleSheet.hairlineWidth,
-  },
+  chip: { ...GLASS, width: CHIP_SIZE, height: CHIP_SIZE },
 });
