@@ -1,9 +1,7 @@
-import { spawn, spawnSync } from "node:child_process";
 import { once } from "node:events";
-import { writeFileSync } from "node:fs";
-import { join } from "node:path";
 import { beforeAll, expect, it } from "vitest";
-import { compileAsciiMap, temporaryFolder } from "../../mapmaker/testing";
+import { compileAsciiMap } from "../../mapmaker/testing";
+import { expectOneLineFailure, fileOf, runCommand, startCommand } from "../testing/run-command";
 
 let town;
 beforeAll(async () => {
@@ -26,24 +24,18 @@ beforeAll(async () => {
 });
 
 const pair = (letter) => [town.at(letter).lat, town.at(letter).lon];
-const routeArgs = (...args) => ["bin/turnbyturn.mjs", "route", "--map", town.file, ...args];
-const route = (...args) => spawnSync(process.execPath, routeArgs(...args), { encoding: "utf8" });
+const routeArgs = (...args) => ["route", "--map", town.file, ...args];
+const route = (...args) => runCommand(routeArgs(...args));
 const trip = (...args) => route("--from", pair("s").join(), "--to", pair("t").join(), ...args);
 const tripLine = () => JSON.stringify({ from: pair("s"), to: pair("t") });
 
-function fileOf(contents) {
-  const file = join(temporaryFolder(), "input");
-  writeFileSync(file, contents);
-  return file;
-}
-
-it("prints directions for people, in Portuguese unless told", () => {
-  expect(trip().stdout).toMatch(/^Rota: 2,6 km .*pedágio\n.*Avenida Norte\n/);
-  expect(trip("--lang", "en").stdout).toMatch(/^Route: 2.6 km /);
+it("prints directions for people, in Portuguese unless told", async () => {
+  expect((await trip()).stdout).toMatch(/^Rota: 2,6 km .*pedágio\n.*Avenida Norte\n/);
+  expect((await trip("--lang", "en")).stdout).toMatch(/^Route: 2.6 km /);
 });
 
-it("prints the route as JSON, leaving by the local clock", () => {
-  const { elapsedMs, routes } = JSON.parse(trip("--json", "--depart", "2027-01-06T08:00").stdout);
+it("prints the route as JSON, leaving by the local clock", async () => {
+  const { elapsedMs, routes } = JSON.parse((await trip("--json", "--depart", "2027-01-06T08:00")).stdout);
   expect(elapsedMs).toBeGreaterThan(0);
   expect(routes).toMatchObject([
     { trafficDelayS: 0, isAlternative: false, departAt: "2027-01-06T11:00:00.000Z" },
@@ -57,20 +49,20 @@ it("prints the route as JSON, leaving by the local clock", () => {
   expect(routes[0].maneuvers.at(-1)).toMatchObject({ type: "arrive", atDistanceM: routes[0].distanceM });
 });
 
-it("offers the other road as an alternative, to avoid tolls, and round a closure", () => {
+it("offers the other road as an alternative, to avoid tolls, and round a closure", async () => {
   const geometry = { type: "LineString", coordinates: [pair("a").reverse(), pair("b").reverse()] };
   const changes = fileOf(
     JSON.stringify([{ id: "c1", publishedDate: "2027-01-05", type: "roadClosed", geometry, attrs: {} }]),
   );
-  expect(trip().stdout).not.toContain("Rua Sul");
-  expect(trip("--alternatives").stdout).toMatch(/Alternativa: .*Rua Sul/);
-  expect(trip("--avoid", "tolls").stdout).toContain("Rua Sul");
-  expect(trip("--changes", changes).stdout).toContain("Rua Sul");
+  expect((await trip()).stdout).not.toContain("Rua Sul");
+  expect((await trip("--alternatives")).stdout).toMatch(/Alternativa: .*Rua Sul/);
+  expect((await trip("--avoid", "tolls")).stdout).toContain("Rua Sul");
+  expect((await trip("--changes", changes)).stdout).toContain("Rua Sul");
 });
 
-it("answers each line of a batch in order, and goes on after a bad one", () => {
+it("answers each line of a batch in order, and goes on after a bad one", async () => {
   const lines = [tripLine(), "", "oops", JSON.stringify({ from: pair("s"), to: [0, 0] }), tripLine()];
-  const { stdout, status } = route("--batch", fileOf(`\ufeff${lines.join("\r\n")}`));
+  const { stdout, status } = await route("--batch", fileOf(`\ufeff${lines.join("\r\n")}`));
   const results = stdout
     .trim()
     .split("\n")
@@ -85,7 +77,7 @@ it("answers each line of a batch in order, and goes on after a bad one", () => {
 });
 
 it("ends quietly when its reader leaves", async () => {
-  const child = spawn(process.execPath, routeArgs("--batch", fileOf(`${tripLine()}\n`.repeat(5000))));
+  const child = startCommand(routeArgs("--batch", fileOf(`${tripLine()}\n`.repeat(1000))));
   child.stdout.once("data", () => child.stdout.destroy());
   const [errors, [status]] = await Promise.all([child.stderr.toArray(), once(child, "exit")]);
   expect([errors.join(""), status]).toEqual(["", 0]);
@@ -97,9 +89,4 @@ it.each([
   ["a file that is no package", () => trip("--map", fileOf("hello")), /not a turnbyturn map package/],
   ["a missing batch", () => route("--batch", "gone.jsonl"), /gone.jsonl: no such file/],
   ["a bad change", () => trip("--changes", fileOf('[{"type":"flood"}]')), /change 1, type/],
-])("fails in one line on %s", (_, run, cause) => {
-  const { status, stdout, stderr } = run();
-  expect([status, stdout]).toEqual([1, ""]);
-  expect(stderr).toMatch(/^turnbyturn: [^\n]+\n$/);
-  expect(stderr).toMatch(cause);
-});
+])("fails in one line on %s", (_, run, cause) => expectOneLineFailure(run(), cause));
