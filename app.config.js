@@ -1,9 +1,10 @@
 const { withCleartextBackend } = require("./app-config/cleartext");
+const guidance = require("./app-config/guidance");
+const imports = require("./app-config/imports");
+const { permissionTexts } = require("./app-config/permission-texts");
 const { version } = require("./package.json");
 
-const AREAS = [require("./app-config/guidance"), require("./app-config/imports")];
-const listed = (field) => AREAS.flatMap((area) => area[field] ?? []);
-
+const LANGUAGES = ["pt-BR", "en"];
 const APP_ID = "app.turnbyturn";
 const NIGHT = "#0c0a09";
 
@@ -15,19 +16,17 @@ module.exports = withCleartextBackend({
   orientation: "default",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: permissionTexts(language) }])),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: Object.assign(
-      {
-        CFBundleDevelopmentRegion: "pt-BR",
-        ITSAppUsesNonExemptEncryption: false,
-        // For speech with the screen locked. The plugins add the other modes.
-        UIBackgroundModes: ["audio"],
-        NSLocalNetworkUsageDescription: "Permite baixar o mapa de um servidor na sua rede local.",
-      },
-      ...listed("infoPlist"),
-    ),
+    infoPlist: {
+      CFBundleDevelopmentRegion: LANGUAGES[0],
+      ITSAppUsesNonExemptEncryption: false,
+      // For speech with the screen locked. The plugins add the other modes.
+      UIBackgroundModes: ["audio"],
+      ...permissionTexts(LANGUAGES[0]),
+    },
   },
   android: {
     package: APP_ID,
@@ -36,24 +35,25 @@ module.exports = withCleartextBackend({
       monochromeImage: "./assets/adaptive-icon.png",
       backgroundColor: NIGHT,
     },
-    permissions: listed("androidPermissions"),
+    permissions: guidance.androidPermissions,
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.VIBRATE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
-      ...listed("blockedPermissions"),
+      ...imports.blockedPermissions,
     ],
-    intentFilters: listed("intentFilters"),
+    intentFilters: imports.intentFilters,
   },
   web: { output: "single", favicon: "./assets/favicon.png", themeColor: NIGHT },
   plugins: [
     "expo-router",
     ["expo-dev-client", { addGeneratedScheme: false }],
     ["expo-splash-screen", { image: "./assets/adaptive-icon.png", imageWidth: 240, backgroundColor: NIGHT }],
-    ["expo-localization", { supportedLocales: ["pt-BR", "en"] }],
+    ["expo-localization", { supportedLocales: LANGUAGES }],
     "@maplibre/maplibre-react-native",
     "expo-background-task",
     ["expo-secure-store", { faceIDPermission: false }],
-    ...listed("plugins"),
+    ...guidance.plugins,
+    ...imports.plugins,
   ],
 });

@@ -1,5 +1,3 @@
-const PHOTOS_TEXT = "Permite usar como destino o local onde uma foto foi tirada.";
-
 // Since Android 12 a web link opens here only once the user has turned it on in the app's settings.
 const MAP_SITES = [
   { host: "maps.google.com" },
@@ -14,23 +12,12 @@ const opens = (data) => ({ action: "VIEW", category: ["DEFAULT", "BROWSABLE"], d
 
 module.exports = {
   plugins: [
-    ["expo-contacts", { contactsPermission: "Permite usar o endereço de um contato como destino." }],
-    [
-      "expo-calendar",
-      { calendarPermission: "Permite usar o local de um evento como destino.", remindersPermission: false },
-    ],
-    [
-      "expo-image-picker",
-      { photosPermission: PHOTOS_TEXT, cameraPermission: false, microphonePermission: false },
-    ],
+    "expo-contacts",
+    ["expo-calendar", { remindersPermission: false }],
+    ["expo-image-picker", { cameraPermission: false, microphonePermission: false }],
     [
       "expo-media-library",
-      {
-        photosPermission: PHOTOS_TEXT,
-        savePhotosPermission: false,
-        isAccessMediaLocationEnabled: true,
-        granularPermissions: [],
-      },
+      { savePhotosPermission: false, isAccessMediaLocationEnabled: true, granularPermissions: [] },
     ],
     [
       "expo-sharing",

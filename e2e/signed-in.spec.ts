@@ -2,33 +2,13 @@ import { writeFileSync } from "node:fs";
 import { distanceM } from "../src/lib/geo/coordinates";
 import { bearingAlongDeg, lineThrough, pointAlong } from "../src/lib/geo/measured-line";
 import { oneMonthAfter } from "../src/lib/subscriptions/calendar-month";
-import { apiClient, newDriver as newAccount, PASSWORD, standInReceipt } from "../server/testing/api-client";
+import { newDriver as newAccount, PASSWORD, standInReceipt } from "../server/testing/api-client";
 import { turnbyturn } from "../server/testing/serve-process";
+import { bearerOf, button, fillSignIn, installSignedIn, operate } from "./signed-in/account-steps";
 import { CURITIBA_START, expect, test } from "./support";
 
 const DESTINATION = { lat: -25.424, lon: -49.261 };
 const DAY_MS = 86_400_000;
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-const operate = async ({ dataDir }, ...args) =>
-  JSON.parse(await turnbyturn([...args, "--data", dataDir, "--json"]));
-const bearerOf = async ({ page, serverUrl }) =>
-  apiClient(serverUrl, await page.evaluate(() => localStorage["turnbyturn.token"]));
-
-async function fillSignIn(page, { email, password }, action = "Sign in") {
-  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
-  await page.getByLabel("Password", { exact: true }).fill(password);
-  await button(page, action).last().click();
-}
-
-/** A new account on an installed app, left on the map. */
-async function installSignedIn(driver, options, ...products) {
-  const account = await newAccount(driver.serverUrl, ...products);
-  await driver.install({ ...options, path: "/sign-in" });
-  await fillSignIn(driver.page, account.credentials);
-  await expect(driver.page.getByTestId("search-bar")).toBeVisible();
-  return account;
-}
 
 async function previewTo(driver, { lat, lon }) {
   await driver.open(`/destination?lat=${lat}&lon=${lon}&name=Test`);
@@ -36,20 +16,13 @@ async function previewTo(driver, { lat, lon }) {
   await expect(driver.page.getByTestId("route-summary")).toBeVisible();
 }
 
-async function routeLine({ mapFile }, from, to) {
-  const args = [
-    "route",
-    "--map",
-    mapFile,
-    "--from",
-    `${from.lat},${from.lon}`,
-    "--to",
-    `${to.lat},${to.lon}`,
-    "--json",
-  ];
-  return lineThrough(
-    JSON.parse(await turnbyturn(args)).routes[0].polyline.map(([lat, lon]) => ({ lat, lon })),
-  );
+async function routeOf({ mapFile }, from, to, ...flags) {
+  const ends = ["--from", `${from.lat},${from.lon}`, "--to", `${to.lat},${to.lon}`];
+  return JSON.parse(await turnbyturn(["route", "--map", mapFile, ...ends, ...flags, "--json"])).routes[0];
+}
+
+async function routeLine(backend, from, to) {
+  return lineThrough((await routeOf(backend, from, to)).polyline.map(([lat, lon]) => ({ lat, lon })));
 }
 
 /** Cuts the network during guidance, and reports the road closed. */
@@ -138,10 +111,19 @@ test("check 10: expired traffic adds no delay, and the Store shows Expired", asy
   await expect(page.getByTestId("traffic-delay")).toContainText("Traffic +");
 
   await driver.goOffline();
-  await page.clock.setSystemTime(Date.now() + 32 * DAY_MS);
+  const laterMs = Date.now() + 32 * DAY_MS;
+  await page.clock.setSystemTime(laterMs);
   await previewTo(driver, DESTINATION);
   await expect(page.getByTestId("traffic-delay")).toHaveCount(0);
-  await expect(page.getByTestId("route-time")).toHaveText(/^\d+\smin$/);
+  const clear = await routeOf(
+    backend,
+    CURITIBA_START,
+    DESTINATION,
+    "--depart",
+    new Date(laterMs).toISOString(),
+  );
+  const shownMin = parseInt(await page.getByTestId("route-time").innerText());
+  expect(Math.abs(shownMin - clear.durationS / 60)).toBeLessThanOrEqual(1);
   await driver.open("/store");
   await expect(page.getByTestId("product-traffic")).toContainText(/Traffic \(1 month\).*Expired/);
 });

@@ -20,17 +20,22 @@ beforeAll(async () => {
   const { isSuccess, output } = await runNode([tool("expo"), "prebuild", project, "--no-install"], { env });
   expect(isSuccess, output).toBe(true);
   ({ manifest } = await readAndroidManifestAsync(join(project, "android/app/src/main/AndroidManifest.xml")));
-  infoPlist = (plist.default ?? plist).parse(readFileSync(join(project, "ios/TurnByTurn/Info.plist"), "utf8"));
+  infoPlist = (plist.default ?? plist).parse(
+    readFileSync(join(project, "ios/TurnByTurn/Info.plist"), "utf8"),
+  );
 });
 
 it("asks Android for only what the app uses, counting what the libraries merge in", async () => {
   const libraryFiles = Object.keys(devDependencies)
     .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
     .filter(existsSync);
-  const libraries = await Promise.all(libraryFiles.map(async (file) => (await readAndroidManifestAsync(file)).manifest));
+  const libraries = await Promise.all(
+    libraryFiles.map(async (file) => (await readAndroidManifestAsync(file)).manifest),
+  );
   const entries = [manifest, ...libraries].flatMap((each) => each["uses-permission"] ?? []).map(({ $ }) => $);
   const permissions = new Set(entries.map((entry) => entry["android:name"]));
-  for (const entry of entries) if (entry["tools:node"] === "remove") permissions.delete(entry["android:name"]);
+  for (const entry of entries)
+    if (entry["tools:node"] === "remove") permissions.delete(entry["android:name"]);
   expect([...permissions].map((name) => name.replace("android.permission.", "")).sort()).toEqual([
     "ACCESS_BACKGROUND_LOCATION",
     "ACCESS_COARSE_LOCATION",
@@ -69,12 +74,15 @@ it("opens only its own links, map links and shared text on Android", () => {
 it("allows no plain HTTP beyond the local network, and keeps the map out of Android's backups", () => {
   const application = manifest.application[0].$;
   expect(application["android:usesCleartextTraffic"]).toBeUndefined();
-  expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true });
+  expect(infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
   // These rules back up shared preferences and no files.
   expect(application["android:dataExtractionRules"]).toBe("@xml/secure_store_data_extraction_rules");
 });
 
-it("explains each iOS permission in Portuguese, and asks for no other", () => {
+it("explains each iOS permission in Portuguese and English, and asks for no other", () => {
   const texts = Object.entries(infoPlist).filter(([key]) => key.endsWith("UsageDescription"));
   expect(texts.map(([key]) => key.slice(2, -"UsageDescription".length)).sort()).toEqual([
     "Calendars",
@@ -87,10 +95,19 @@ it("explains each iOS permission in Portuguese, and asks for no other", () => {
     "PhotoLibrary",
   ]);
   for (const [, text] of texts) expect(text).toMatch(/^(Permite|Sua localização) /);
+  const stringsIn = (language) =>
+    readFileSync(join(project, `ios/TurnByTurn/Supporting/${language}.lproj/InfoPlist.strings`), "utf8");
+  for (const [key, text] of texts) {
+    expect(stringsIn("pt-BR")).toMatch(new RegExp(`${key}"? = "${text}";`));
+    expect(stringsIn("en")).toMatch(new RegExp(`${key}"? = "(Lets you|Your location) `));
+  }
 });
 
 it("guides, speaks and fetches daily changes in the background on iOS", () => {
   expect([...infoPlist.UIBackgroundModes].sort()).toEqual(["audio", "fetch", "location", "processing"]);
+  expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual([
+    "com.expo.modules.backgroundtask.processing",
+  ]);
 });
 
 it("turns to both orientations", () => {

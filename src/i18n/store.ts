@@ -3,7 +3,8 @@ import { defineMessages } from ".";
 export const storeMessages = defineMessages({
   en: {
     title: "Store",
-    products: { traffic: "Traffic (1 month)", speedCameras: "Speed cameras (1 month)" },
+    products: { traffic: "Traffic", speedCameras: "Speed cameras" },
+    term: "(1 month)",
     pitches: {
       traffic: "Routes around hold-ups, and arrival times that count them.",
       speedCameras:
@@ -28,7 +29,8 @@ export const storeMessages = defineMessages({
   },
   "pt-BR": {
     title: "Loja",
-    products: { traffic: "Trânsito (1 mês)", speedCameras: "Radares (1 mês)" },
+    products: { traffic: "Trânsito", speedCameras: "Radares" },
+    term: "(1 mês)",
     pitches: {
       traffic: "Desvie dos congestionamentos e veja o atraso na hora de chegada.",
       speedCameras: "Aviso por voz 500 m antes de cada radar. Com a rota traçada, funciona sem internet.",

@@ -45,9 +45,10 @@ export function ProductCard({ product, state, expiresAtMs = 0, isSignedIn, remar
     <Card testID={`product-${product}`}>
       <View className="flex-row items-center gap-3">
         <IconDisc icon={PRODUCT_ICONS[product]} size={48} />
-        <AppText role="heading" variant="heading" style={{ flex: 1 }}>
-          {messages.products[product]}
-        </AppText>
+        <View accessible role="heading" className="flex-1 flex-row flex-wrap">
+          <AppText variant="heading">{`${messages.products[product]} `}</AppText>
+          <AppText variant="heading">{messages.term}</AppText>
+        </View>
       </View>
       <AppText tone="secondary">{messages.pitches[product]}</AppText>
       <View className="flex-row flex-wrap items-center gap-2 py-1">

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { FailureBanner } from "@/components/account/failure-banner";
 import { openSignIn } from "@/components/account/open-sign-in";
-import { Banner, Button, Screen } from "@/components/ui";
+import { Banner, Button, Dialog, Screen } from "@/components/ui";
 import { useRestorePurchases } from "@/hooks/mutations/use-purchases";
 import { useSubscriptions } from "@/hooks/queries/use-subscriptions";
 import { useMessages } from "@/i18n";
+import { commonMessages } from "@/i18n/common";
 import { storeMessages } from "@/i18n/store";
 import { billing } from "@/platform/billing";
 import { useTooOldMapStore } from "@/store/online/fetch-alerts";
@@ -14,11 +15,11 @@ import { ProductCard } from "./product-card";
 
 function RestorePurchases({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
   const messages = useMessages(storeMessages);
+  const { close } = useMessages(commonMessages);
   const { mutate, reset, data: restoredCount, error, isPending } = useRestorePurchases();
   return (
     <>
       <FailureBanner error={error} onRetry={() => mutate()} />
-      {restoredCount !== undefined && <Banner text={messages.restored(restoredCount)} onDismiss={reset} />}
       <Button
         variant="secondary"
         icon="refresh"
@@ -26,6 +27,13 @@ function RestorePurchases({ isSignedIn }: { isSignedIn: boolean }): ReactElement
         isBusy={isPending}
         onPress={isSignedIn ? () => mutate() : openSignIn}
       />
+      {restoredCount !== undefined && (
+        <Dialog
+          title={messages.restored(restoredCount)}
+          onClose={reset}
+          actions={[{ label: close, onPress: reset }]}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { giveUpWaiting } from "@/lib/http/give-up-waiting";
 import { buy, restorePurchases } from "@/store/online/purchases";
 
 export function useBuy() {
@@ -6,5 +7,5 @@ export function useBuy() {
 }
 
 export function useRestorePurchases() {
-  return useMutation({ mutationFn: restorePurchases });
+  return useMutation({ mutationFn: () => giveUpWaiting(restorePurchases()) });
 }

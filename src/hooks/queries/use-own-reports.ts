@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useShallow } from "zustand/shallow";
+import { giveUpWaiting } from "@/lib/http/give-up-waiting";
 import { BACKEND_KEYS } from "@/lib/http/query-keys";
 import { refreshReports } from "@/store/online/report-queue";
 import { useReportsStore } from "@/store/online/reports-store";
@@ -20,7 +21,7 @@ export function useOwnReports() {
       userId,
       reports.some(({ status }) => status === "queued"),
     ),
-    queryFn: () => refreshReports().then(() => null),
+    queryFn: () => giveUpWaiting(refreshReports()).then(() => null),
     enabled: userId !== undefined,
     refetchInterval: POLL_MS,
     refetchOnReconnect: true,

@@ -1,4 +1,5 @@
 import { create, isAxiosError } from "axios";
+import { TIMEOUT_MS } from "./give-up-waiting";
 
 declare module "axios" {
   interface AxiosRequestConfig {
@@ -6,8 +7,6 @@ declare module "axios" {
     isAnonymous?: boolean;
   }
 }
-
-const TIMEOUT_MS = 10_000;
 
 export interface BackendSession {
   baseUrl(): string;

@@ -1,7 +1,7 @@
-import { beforeEach, expect, it, vi } from "vitest";
+import { beforeEach, expect, it, onTestFinished, vi } from "vitest";
 import { listEventLocations } from "./calendar";
 
-const phone = vi.hoisted(() => ({ Platform: { OS: "" }, isAllowed: true }));
+const phone = vi.hoisted(() => ({ Platform: { OS: "" }, isAllowed: true, extraEvents: [] }));
 const inDays = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
 
 vi.mock("react-native", () => ({
@@ -25,10 +25,11 @@ vi.mock("expo-calendar", () => ({
       { id: "b", title: "Ligação", location: null, startDate: inDays(1) },
       { id: "c", title: "Ontem", location: "Rua Um", startDate: inDays(-2) },
       { id: "d", title: "Férias", location: "Rua Dois", startDate: inDays(40) },
+      ...phone.extraEvents,
     ].filter(({ startDate }) => new Date(startDate) >= start && new Date(startDate) < end),
 }));
 
-beforeEach(() => void (phone.isAllowed = true));
+beforeEach(() => void Object.assign(phone, { isAllowed: true, extraEvents: [] }));
 
 it.each(["android", "ios"])("lists the coming events that have a location on %s", async (system) => {
   phone.Platform.OS = system;
@@ -41,4 +42,13 @@ it.each(["android", "ios"])("lists the coming events that have a location on %s"
   expect(events[0].id).not.toBe(events[1].id);
   phone.isAllowed = false;
   expect(await listEventLocations()).toBe("denied");
+});
+
+it("keeps an all-day event on its own day on Android", async () => {
+  vi.stubEnv("TZ", "America/Sao_Paulo");
+  onTestFinished(() => void vi.unstubAllEnvs());
+  phone.Platform.OS = "android";
+  const day = inDays(20).slice(0, 10);
+  phone.extraEvents = [{ id: "e", location: "Rua Três", startDate: `${day}T00:00:00.000Z`, allDay: true }];
+  expect((await listEventLocations()).at(-1).startMs).toBe(Date.parse(`${day}T00:00:00-03:00`));
 });

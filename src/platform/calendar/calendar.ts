@@ -10,6 +10,12 @@ async function mayReadCalendar(): Promise<boolean> {
   return (await PermissionsAndroid.request("android.permission.READ_CALENDAR")) === "granted";
 }
 
+/** Android starts an all-day event at midnight UTC, which in Brazil is the evening before. */
+function localStartMs(start: Date, isAllDay: boolean): number {
+  if (!isAllDay || Platform.OS !== "android") return start.getTime();
+  return new Date(start.getUTCFullYear(), start.getUTCMonth(), start.getUTCDate()).getTime();
+}
+
 /** The events with a location, from the start of today, soonest first. */
 export async function listEventLocations(): Promise<DeviceList> {
   if (!(await mayReadCalendar())) return "denied";
@@ -20,8 +26,8 @@ export async function listEventLocations(): Promise<DeviceList> {
   const dayStart = (days: number): Date => new Date(now.getFullYear(), now.getMonth(), now.getDate() + days);
   const events = await listEvents(calendars, dayStart(0), dayStart(DAYS_AHEAD + 1));
   return events
-    .map(({ id, title, location, startDate }) => {
-      const startMs = new Date(startDate).getTime();
+    .map(({ id, title, location, startDate, allDay }) => {
+      const startMs = localStartMs(new Date(startDate), allDay);
       // The occurrences of a repeating event share its id.
       return { id: `${id}/${startMs}`, name: title ?? "", text: location?.trim() ?? "", startMs };
     })

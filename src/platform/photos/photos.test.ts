@@ -24,13 +24,16 @@ vi.mock("expo-document-picker", () => ({
 }));
 vi.mock("expo-file-system", () => ({
   File: class {
-    size = phone.size ?? phone.file.length;
+    size = phone.size ?? phone.file?.length;
     bytes = async () => new Uint8Array(phone.file);
     delete = () => phone.copies--;
   },
 }));
 vi.mock("expo-image-picker", () => ({
-  launchImageLibraryAsync: async () => ({ assets: [{ exif: phone.exif }] }),
+  launchImageLibraryAsync: async () => (
+    phone.copies++,
+    { assets: [{ uri: "file:///cache/photo", exif: phone.exif }] }
+  ),
 }));
 
 const CURITIBA = { lat: -25.4284, lon: -49.2733 };
@@ -83,5 +86,5 @@ it("signs the unsigned coordinates of the iOS library, with no permission", asyn
   expect(await pickLibraryPhoto()).toEqual(CURITIBA);
   phone.exif = { PixelXDimension: 4032 };
   expect(await pickLibraryPhoto()).toBe("noLocation");
-  expect(phone.asked).toEqual([]);
+  expect(phone).toMatchObject({ asked: [], copies: 0 });
 });

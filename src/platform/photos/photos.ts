@@ -42,6 +42,8 @@ export async function pickPhotoFile(): Promise<PickedPhoto> {
 export async function pickLibraryPhoto(): Promise<PickedPhoto> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: "images", exif: true });
   if (!assets) return undefined;
+  // The picker leaves a copy of the whole photo in the cache.
+  new File(assets[0].uri).delete();
   const exif = assets[0].exif ?? {};
   // iOS gives sizes, with the hemispheres in tags of their own.
   const signed = (size: unknown, isNegative: boolean): unknown =>

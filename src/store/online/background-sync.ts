@@ -5,6 +5,5 @@ import { sendQueuedReports } from "./report-queue";
 
 defineDailyTask(async () => {
   await loadOnlineState();
-  await fetchDailyChanges();
-  await sendQueuedReports();
+  await fetchDailyChanges().finally(sendQueuedReports);
 });
