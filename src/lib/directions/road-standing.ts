@@ -1,6 +1,6 @@
 import type { Road, RoadClass } from "../map-package/road";
 import type { PathSegment } from "../routing/road-path";
-import { isSameRoad } from "./road-names";
+import { isSameRoad, labelOf } from "./road-names";
 import { HIGHWAY_KMH } from "./thresholds";
 
 /** How large a road looks from the driver's seat. */
@@ -53,8 +53,10 @@ export function standingOf(other: Road, from: Road, taken: Road): Standing {
   const visibleLead = shortfall(from, other) - shortfall(from, taken);
   const lead = visibleLead + (keepsName(from, taken) ? 2 : 0) - (keepsName(from, other) ? 2 : 0);
   const size = sizeOf(other);
-  if (visibleLead >= 2 && size <= SIZES.residential && sizeOf(taken) - size >= (size === 0 ? 2 : 3))
-    return "minor";
+  const isTiny =
+    visibleLead >= 2 && size <= SIZES.residential && sizeOf(taken) - size >= (size === 0 ? 2 : 3);
+  // Where the main road takes a new name, a real street may well be taken for its continuation.
+  if (isTiny && (size === 0 || !labelOf(from) || isSameRoad(from, taken))) return "minor";
   // Ramps are classed by where they lead, and all look the same.
   if (from.isLink && other.isLink && lead >= 0) return "equal";
   if (lead >= 2) return visibleLead >= 2 ? "lesser" : "lookalike";

@@ -21,6 +21,27 @@ describe("the marks", () => {
     });
   });
 
+  it.each([
+    [70, 3],
+    [55, 2],
+  ])("on a road with no limit and a free flow of %i km/h are %i", (freeFlowKmh, count) => {
+    const route = rightTurnRoute({ speedLimitKmh: undefined, freeFlowKmh });
+    expect(new TestDrive(route).to([0, 990]).promptsFor(1)).toHaveLength(count);
+  });
+
+  it.each([
+    [100, true],
+    [40, false],
+  ])("at %i km/h, chain a turn that follows in 200 m: %s", (speedLimitKmh, isChained) => {
+    const legs = [
+      [0, 1000],
+      [200, 1000],
+      [200, 2000],
+    ].map((to) => ({ to, speedLimitKmh }));
+    const { texts } = new TestDrive(drawnRoute(legs)).to([0, 990], speedLimitKmh / 4);
+    expect(texts.at(-1).endsWith("e depois vire à esquerda.")).toBe(isChained);
+  });
+
   it("are told again after a bad first fix put the car at the turn", () => {
     const route = rightTurnRoute({}, { from: [0, 850] });
     const drive = new TestDrive(route, { from: [0, 970] }).stand(4).fix([0, 850], { speedMps: 0 });

@@ -1,8 +1,9 @@
 import type { RoadPath } from "../routing/road-path";
+import { offRouteM } from "./fix";
 import { angleBetweenDeg, type Motion } from "./motion";
 import type { RoadFit } from "./road-under-car";
 import { onwardBearingDeg, segmentAt } from "./route-lookup";
-import { type Match, misfitM, offRouteM } from "./route-matching";
+import { type Match, misfitM } from "./route-matching";
 import { DEVIATION, MATCHING, MOTION } from "./thresholds";
 
 /** The evidence that the car has left its route. A timer is undefined while its condition does not hold. */

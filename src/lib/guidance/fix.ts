@@ -1,5 +1,5 @@
 import type { LatLon } from "../geo/coordinates";
-import { GPS } from "./thresholds";
+import { DEVIATION, GPS } from "./thresholds";
 
 /** One GPS reading. What the receiver does not know is left out. */
 export interface Fix extends LatLon {
@@ -18,6 +18,11 @@ export function secondsBetween(earlier: Fix, later: Fix): number {
 
 export function accuracyOf({ accuracyM = GPS.usualAccuracyM }: Fix): number {
   return accuracyM;
+}
+
+/** Further than this from the route, a fix is off it. */
+export function offRouteM({ accuracyM = 0 }: Fix): number {
+  return Math.max(DEVIATION.offM, accuracyM);
 }
 
 export function isAccurate({ accuracyM = 0 }: Fix): boolean {

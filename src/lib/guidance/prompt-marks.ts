@@ -42,8 +42,11 @@ export function nextOwnMarkAtM({ maneuvers }: Route, index: number): number | un
 
 /** The least time that the car needs, speeding up to what the road allows. */
 export function soonestS(trip: Trip, { alongM, speedMps }: Spot, aheadM: number): number {
-  const { road, freeFlowKmh } = segmentAt(trip.course.route, alongM);
-  const topMps = Math.max(speedMps, (road.speedLimitKmh ?? freeFlowKmh * 1.25) / 3.6);
+  const allowedMps = (atM: number): number => {
+    const { road, freeFlowKmh } = segmentAt(trip.course.route, atM);
+    return (road.speedLimitKmh ?? freeFlowKmh * 1.25) / 3.6;
+  };
+  const topMps = Math.max(speedMps, allowedMps(alongM), allowedMps(alongM + aheadM));
   const speedingUpS = (topMps - speedMps) / PROMPTS.accelerationMps2;
   const speedingUpM = ((topMps + speedMps) / 2) * speedingUpS;
   if (aheadM >= speedingUpM) return speedingUpS + (aheadM - speedingUpM) / topMps;

@@ -1,17 +1,12 @@
 import { bearingDeg, distanceM, RADIANS_PER_DEGREE, spanBearingDeg } from "../geo/coordinates";
-import { pointAlong, pointIndexAt, projectOnLine } from "../geo/measured-line";
+import { bearingAlongDeg, pointAlong, pointIndexAt, projectOnLine } from "../geo/measured-line";
 import type { RoadPath } from "../routing/road-path";
-import { accuracyOf, type Fix, secondsBetween } from "./fix";
+import { accuracyOf, offRouteM, secondsBetween } from "./fix";
+import { type Anchor, firstWindow, type MatchWindow, windowFrom } from "./match-window";
 import { angleBetweenDeg, type Motion } from "./motion";
 import { headingCostM } from "./road-under-car";
 import { onwardBearingDeg } from "./route-lookup";
 import { DEVIATION, GPS, MATCHING, MOTION } from "./thresholds";
-
-interface Anchor {
-  fix: Fix;
-  alongM: number;
-  speedMps: number;
-}
 
 export interface Match {
   /** Negative while the car approaches a route that was planned from ahead of it. */
@@ -33,41 +28,7 @@ export const AT_ROUTE_START: Match = { alongM: 0, offsetM: 0, bearingDeg: 0 };
 const DRIFT_M = 25;
 const CATCH_UP_RATIO = 1.5;
 
-export function offRouteM({ accuracyM = 0 }: Fix): number {
-  return Math.max(DEVIATION.offM, accuracyM);
-}
-
-interface Window {
-  fromM: number;
-  toM: number;
-  expectedM: number;
-  /** This far from `expectedM` is no jump. */
-  slackM: number;
-}
-
-/** The car is at the start, or has gone on while the route was found. */
-function firstWindow({ line }: RoadPath, fix: Fix): Window {
-  const fromStartM = distanceM(fix, { lat: line.lats[0], lon: line.lons[0] });
-  const toM = MATCHING.windowAheadM + Math.min(MATCHING.longestWindowM, 2 * fromStartM);
-  return { fromM: 0, toM, expectedM: 0, slackM: fromStartM <= offRouteM(fix) ? fromStartM : toM };
-}
-
-/** For `blindS`, the car's place was not known, and on a winding road it got further than the straight line shows. */
-function windowFrom(anchor: Anchor, { fix, speedMps }: Motion, blindS: number): Window {
-  const elapsedS = secondsBetween(anchor.fix, fix);
-  const movedM = distanceM(anchor.fix, fix);
-  const drivenM = Math.max(movedM, ((speedMps + anchor.speedMps) / 2) * Math.min(elapsedS, GPS.silenceS));
-  const mostM = 1.5 * Math.max(speedMps, anchor.speedMps) * blindS;
-  const reachM = Math.min(MATCHING.longestWindowM, Math.max(2 * drivenM, mostM));
-  return {
-    fromM: anchor.alongM - MATCHING.windowBehindM - Math.min(movedM, MATCHING.longestWindowM),
-    toM: anchor.alongM + MATCHING.windowAheadM + reachM,
-    expectedM: anchor.alongM + drivenM,
-    slackM: Math.max(drivenM / 2, blindS > GPS.coastS ? mostM - drivenM : 0),
-  };
-}
-
-function bestSpot({ line }: RoadPath, last: Match, motion: Motion, window: Window): Match {
+function bestSpot({ line }: RoadPath, last: Match, motion: Motion, window: MatchWindow): Match {
   const { fromM, toM, expectedM, slackM } = window;
   // The rougher the fix, the less its offset counts against heading and steady progress.
   const offsetWeight = Math.min(1, GPS.usualAccuracyM / accuracyOf(motion.fix));
@@ -131,7 +92,12 @@ function steadied({ line }: RoadPath, found: Match, anchor: Anchor | undefined, 
   if (!isGettingOn || found.alongM < anchor.alongM) return heldIfLikely(anchor.alongM);
   const movedM = fix.speedMps === undefined ? distanceM(anchor.fix, fix) : 0;
   const mostM = CATCH_UP_RATIO * Math.max(movedM, Math.max(speedMps, anchor.speedMps) * elapsedS);
-  return heldIfLikely(Math.min(found.alongM, anchor.alongM + mostM));
+  const reachedM = Math.min(found.alongM, anchor.alongM + mostM);
+  const hasTurnedCorner =
+    headingDeg !== undefined &&
+    angleBetweenDeg(headingDeg, found.bearingDeg) < MATCHING.onRoadDeg &&
+    angleBetweenDeg(headingDeg, bearingAlongDeg(line, reachedM)) > DEVIATION.headingDeg;
+  return hasTurnedCorner ? found.alongM : heldIfLikely(reachedM);
 }
 
 function spotFromAnchor(path: RoadPath, last: Match, motion: Motion, leadInM: number): Match {

@@ -163,6 +163,22 @@ describe("forks", () => {
     expect(said("ac")).toEqual(["Mantenha-se à esquerda na Rua Um."]);
   });
 
+  it("are announced where a main road bends and takes a new name, and a street goes straight on", async () => {
+    const { said } = await drawn({
+      map: `
+        a-----b-------d
+
+
+                    c`,
+      ways: {
+        ab: road("primary", "Avenida Brasil"),
+        bc: road("primary", "Avenida Chile"),
+        bd: street("Rua Dois"),
+      },
+    });
+    expect(said("ac")).toEqual(["Mantenha-se à direita para pegar a Avenida Chile."]);
+  });
+
   it("are announced for a side street that goes straight on where the avenue bends", async () => {
     const { said } = await drawn({
       map: `

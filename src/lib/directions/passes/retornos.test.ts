@@ -1,5 +1,8 @@
 import { expect, it } from "vitest";
-import { drawn, oneWay, road, street } from "../testing/drawn-routes";
+import { movePoint } from "../../geo/coordinates";
+import { pointAlong } from "../../geo/measured-line";
+import { buildRoute } from "../build-route";
+import { drawn, PORTUGUESE, oneWay, road, street } from "../testing/drawn-routes";
 
 const avenue = oneWay("primary", "Avenida Brasil");
 
@@ -75,4 +78,30 @@ it("tells a car that faces the wrong way to turn back", async () => {
   });
   expect(said("ba", { headingDeg: 90 })).toEqual(["Faça o retorno na Rua Um."]);
   expect(said("ba", { headingDeg: 270 })).toEqual([]);
+});
+
+it("sends a moving car on round the block, by the way that is best from the next corner, rather than back", async () => {
+  const { route, said } = await drawn({
+    map: `
+        h-----i----------j
+
+        a-----b--m--n----c`,
+    ways: { abmnc: street("Rua Um"), hij: street("Rua Dois"), ah: street(), bi: street(), cj: street() },
+  });
+  expect(said("mh", { headingDeg: 90 }).join(" ")).not.toContain("retorno");
+  expect(route("mh", { headingDeg: 90 }).distanceM).toBeCloseTo(80 + route("ch").distanceM, -1);
+});
+
+it("gives no U-turn for a route that could not start on the car's road", async () => {
+  const { route } = await drawn({ map: "a----------b", ways: { ab: street("Rua Um") } });
+  const path = route("ba");
+  const typesFrom = (awayM) => {
+    const from = movePoint(pointAlong(path.line, 0), 0, awayM);
+    const options = { ...path, wording: PORTUGUESE, headingDeg: 90, from };
+    return buildRoute(path, options).maneuvers.map(({ type }) => type);
+  };
+  expect([5, 90].map(typesFrom)).toEqual([
+    ["depart", "uturn", "arrive"],
+    ["depart", "arrive"],
+  ]);
 });

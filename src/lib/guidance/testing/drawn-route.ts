@@ -31,6 +31,11 @@ export const road = (tags = {}) => ({
   ...tags,
 });
 
+/** The nearby roads of a car that is on one street. */
+export const streetAt = (place, bearingDeg, tags = {}) => [
+  { ...at(...place), offsetM: 0, bearingDeg, segmentId: 2, road: road(tags) },
+];
+
 /**
  * A route of straight legs, each `{to: [east, north], ...road tags}`. Every leg ends at a crossroads,
  * unless it has `isBend`. The real directions code turns it into maneuvers.
@@ -44,6 +49,7 @@ export function drawnRoute(
   const bearings = legs.map((_, index) => bearingDeg(points[index], points[index + 1]));
   let startS = 0;
   const segments = legs.map(({ to, isBend, profile = FREE_FLOW, trafficDelayS = 0, ...tags }, index) => {
+    const freeFlowKmh = tags.freeFlowKmh ?? 0.8 * road(tags).speedLimitKmh;
     const sideDegs = [0, 90, 270].map((turnDeg) => (bearings[index] + turnDeg) % 360);
     const segment = {
       id: 2 * (to[0] * 7919 + to[1]),
@@ -56,7 +62,7 @@ export function drawnRoute(
       endBearingDeg: bearings[index],
       startS,
       durationS: 0,
-      freeFlowKmh: 0.8 * road(tags).speedLimitKmh,
+      freeFlowKmh,
       profile,
       utcOffsetMin: -180,
       fixedDelayS: 0,

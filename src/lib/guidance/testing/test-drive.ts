@@ -1,5 +1,5 @@
 import { previewTrip, stepTrip } from "../step-trip";
-import { at, NOON_MS, PT_BR } from "./drawn-route";
+import { at, NOON_MS, PT_BR, rightTurnRoute } from "./drawn-route";
 
 /** Drives the state machine by hand, in the drawing's metres, with a fix each second. */
 export class TestDrive {
@@ -75,3 +75,5 @@ export class TestDrive {
     return this;
   }
 }
+
+export const underWay = () => new TestDrive(rightTurnRoute()).to([0, 400]);
