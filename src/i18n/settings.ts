@@ -9,7 +9,7 @@ export const settingsMessages = defineMessages({
     avoidTolls: "Avoid tolls",
     avoidUnpaved: "Avoid unpaved roads",
     units: "Units",
-    km: "Kilometres",
+    km: "Kilometers",
     mi: "Miles",
     language: "Language",
     deviceLanguage: "Automatic",

@@ -11,13 +11,15 @@ export function useDescribedPlace(draft: PlaceDraft): Place {
   const { lat, lon, source, externalId } = draft;
   const texts = useMessages(destinationMessages);
   const [identity] = useState(() => ({ id: randomUUID(), createdAt: new Date().toISOString() }));
+  // A result of the map's own search has all the address that there is: a town has none.
+  const isDescribed = !!draft.address || (source === "provider" && !!draft.name);
   const { data: nearest } = useMapQuery(
     ["nearest-address", lat, lon],
     async (engine) => (await engine?.nearestAddress({ lat, lon })) ?? null,
-    { enabled: !draft.address },
+    { enabled: !isDescribed },
   );
   const place = { ...identity, lat, lon, source, externalId };
-  if (draft.address || !nearest)
+  if (isDescribed || !nearest)
     return { ...place, name: draft.name || texts.unnamed[source], address: draft.address ?? "" };
   const spot = nearest.isApproximate ? texts.near(nearest.name) : nearest.name;
   if (!draft.name) return { ...place, name: spot, address: nearest.address };

@@ -7,15 +7,14 @@ import { PALETTES, useScheme } from "@/theme";
 function Backdrop(): ReactElement {
   const scheme = useScheme();
   const { glass, raised } = PALETTES[scheme];
-  if (Platform.OS !== "ios")
-    return <View style={[StyleSheet.absoluteFill, { backgroundColor: raised, opacity: 0.96 }]} />;
+  if (Platform.OS !== "ios") return <View style={[StyleSheet.absoluteFill, { backgroundColor: raised }]} />;
   if (isLiquidGlassAvailable()) {
     return <GlassView colorScheme={scheme} tintColor={glass} style={StyleSheet.absoluteFill} />;
   }
   return <BlurView tint={scheme} style={[StyleSheet.absoluteFill, { backgroundColor: glass }]} />;
 }
 
-/** Frosted glass on iOS, and a tinted fill elsewhere, where a blur over a moving map costs frames. */
+/** Frosted glass on iOS, and a plain fill elsewhere, where a blur over a moving map costs frames. */
 export function Frost({ children, style, ...rest }: ViewProps): ReactElement {
   const borderColor = PALETTES[useScheme()].hairline;
   return (

@@ -2,7 +2,7 @@ import { distanceM, type LatLon } from "../geo/coordinates";
 import type { Search } from "./candidates";
 import type { Area, Entry, PostcodeSpot } from "./index-reader";
 import { matchName, type NameMatch, rememberedName, wordCost } from "./name-match";
-import { isTown } from "./named-areas";
+import { isTown, type NamedArea } from "./named-areas";
 import type { Span } from "./parse-query";
 import { isNumeric, streetTypeOf } from "./words";
 
@@ -32,6 +32,8 @@ const COST = {
   otherPostcode: 2,
   perDoubledDistance: 0.35,
   placeOverStreet: 0.3,
+  /** With no comma, "nova fortaleza" is a near Rua Nova Fortaleza sooner than Fortaleza's Rua Nova. */
+  areaRunOn: 0.6,
 };
 /** Neighbourhood borders are loose in people's minds, and a long street crosses several. */
 const DISTRICT_REACH_M = 2000;
@@ -57,15 +59,22 @@ class Explanation {
 }
 
 /** Takes the town and neighbourhood that hold the entry, and returns the smaller of them. */
-function takeAreas({ namedAreas }: Search, entry: Entry, own: Area | undefined, words: Explanation) {
-  const holding = namedAreas.filter(({ area }) => {
+function takeAreas(
+  { namedAreas, query }: Search,
+  entry: Entry,
+  own: Area | undefined,
+  words: Explanation,
+): NamedArea | undefined {
+  const holding = namedAreas.filter(({ area, start, end }) => {
+    // A leading "aeroporto" is a kind of place, though a neighbourhood has that name.
+    if (start === 0 && query.categories.some((span) => span.start === 0 && span.end === end)) return false;
     if (isTown(area)) return area.id === own?.townId;
     return area.id === own?.id || distanceM(area, entry) < DISTRICT_REACH_M;
   });
   const taken = holding
     .sort((a, b) => b.end - b.start - (a.end - a.start))
     .filter((span) => words.take(span));
-  return (taken.find(({ area }) => !isTown(area)) ?? taken[0])?.area as Area | undefined;
+  return taken.find(({ area }) => !isTown(area)) ?? taken[0];
 }
 
 function takeOwnStreet({ query }: Search, entry: Entry, words: Explanation): void {
@@ -98,7 +107,11 @@ function rankCost(
   const fromNear = distanceCost(entry, search.near) * (search.isNearKnown && !isInNamedState ? 1 : 0.2);
   const size = Math.log10(Math.max(1000, own?.population ?? 0)) - 3;
   if (entry.kind === "town") return fromNear / 2 - 0.2 - 0.45 * size;
-  const kindCost = entry.kind === "street" || entry.kind === "district" ? 0 : COST.placeOverStreet;
+  const isKindTyped = search.query.categories.some(
+    ({ start, category }) => start === 0 && category === entry.kind,
+  );
+  const kindCost =
+    entry.kind === "street" || entry.kind === "district" || isKindTyped ? 0 : COST.placeOverStreet;
   if (!namedArea) return kindCost + fromNear - (search.isNearKnown ? 0 : 0.1 * size);
   const fromArea = isTown(namedArea) || namedArea.id === own?.id ? 0 : 0.3 + distanceCost(entry, namedArea);
   return kindCost + fromArea + fromNear / 10;
@@ -110,9 +123,11 @@ function judge(search: Search, entry: Entry, name: NameMatch): Match {
   const words = new Explanation(query.words.length);
   words.take(name);
   for (const span of query.categories) if (span.category === entry.kind) words.take(span);
-  const namedArea = takeAreas(search, entry, own, words);
+  const areaSpan = takeAreas(search, entry, own, words);
+  const namedArea = areaSpan?.area;
   const { state } = query;
-  const namesState = !!state && words.take(state) && !!own?.state;
+  const takesState = !!state && words.take(state);
+  const namesState = takesState && !!own?.state;
   const isOtherState = namesState && own.state !== state.code;
   if (entry.street) takeOwnStreet(search, entry, words);
   const house = entry.kind === "street" ? takeHouse(search, name.end, words) : undefined;
@@ -122,6 +137,9 @@ function judge(search: Search, entry: Entry, name: NameMatch): Match {
     name.cost +
     rankCost(search, entry, own, namedArea, namesState && !isOtherState) +
     (isOtherState ? COST.otherState : 0);
+  if (areaSpan?.start === name.end && !query.words[name.end].startsClause) cost += COST.areaRunOn;
+  // The "Sé" of "Praça da Sé" is not Sergipe.
+  if (takesState && !namesState) cost += COST.strayWord;
   if (atPostcode.length > 0 && !hasPostcode) {
     cost += Math.min(COST.otherPostcode, 0.5 + distanceCost(entry, atPostcode[0]));
   }
@@ -168,7 +186,7 @@ export function matchEntry(search: Search, entry: Entry): Match | undefined {
   const readings: NameMatch[] = [];
   entry.names.forEach((name, i) => {
     for (const start of starts) {
-      const match = matchName(query, start, rememberedName(name), entry.kind === "street");
+      const match = matchName(query, start, rememberedName(name), entry.kind);
       if (match) readings.push({ ...match, cost: match.cost + (i > 0 ? COST.otherName : 0) });
     }
   });

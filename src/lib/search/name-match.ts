@@ -1,13 +1,13 @@
-import { spellingsOf } from "./index-format";
+import { type EntryKind, spellingsOf } from "./index-format";
 import { Memo } from "./memo";
-import type { ParsedQuery, QueryWord, Span } from "./parse-query";
+import { categoryNamed, type ParsedQuery, type QueryWord, type Span } from "./parse-query";
 import { STREET_TYPES, TITLES } from "./vocabulary";
 import { isNumeric, type NameWords, splitName, streetTypeOf, type Word } from "./words";
 
 /** How a run of the query's words fits a name. Costs are on the scale of match-cost.ts. */
 export interface NameMatch extends Span {
   cost: number;
-  /** Another street type was typed, or a word of the name, other than a title, was not. */
+  /** Another street type was typed, or a word of the name, other than a title or its kind, was not. */
   isLoose?: boolean;
 }
 
@@ -57,12 +57,18 @@ function typeCost(typed: number, mapped: number, isStreet: boolean): number {
 }
 
 /** The words from `firstToCome` on are not left out: the user has not reached them yet. */
-function leftOutCost(words: readonly Word[], isUsed: readonly boolean[], firstToCome: number) {
+function leftOutCost(
+  words: readonly Word[],
+  isUsed: readonly boolean[],
+  firstToCome: number,
+  kind: EntryKind,
+) {
   let cost = 0;
   let lacksWord = false;
   words.forEach((word, i) => {
     if (isUsed[i]) return;
-    const isExcused = i >= firstToCome || TITLES.has(word.plain);
+    // People say "Iguatemi" for "Shopping Iguatemi".
+    const isExcused = i >= firstToCome || TITLES.has(word.plain) || categoryNamed(word.key) === kind;
     cost += i >= firstToCome ? COST.wordToCome : isExcused ? COST.titleLeftOut : COST.wordLeftOut;
     lacksWord ||= !isExcused;
   });
@@ -74,12 +80,12 @@ export function matchName(
   { words: typed }: ParsedQuery,
   start: number,
   name: NameWords,
-  isStreet = true,
+  kind: EntryKind = "street",
 ): NameMatch | undefined {
   const streetType = name.words[0]?.key === typed[start].key ? -1 : typedStreetType(typed, start);
   const first = streetType < 0 ? start : start + 1;
   const isUsed = name.words.map(() => false);
-  let cost = typeCost(streetType, name.streetType, isStreet);
+  let cost = typeCost(streetType, name.streetType, kind === "street");
   let lastUsed = -1;
   let end = first;
   for (; end < typed.length; end++) {
@@ -97,7 +103,7 @@ export function matchName(
   }
   if (end === first) return undefined;
   const isMidWord = end === typed.length && typed[end - 1].key !== name.words[lastUsed].key;
-  const leftOut = leftOutCost(name.words, isUsed, isMidWord ? lastUsed + 1 : Infinity);
+  const leftOut = leftOutCost(name.words, isUsed, isMidWord ? lastUsed + 1 : Infinity, kind);
   const hasOtherType = streetType >= 0 && streetType !== name.streetType;
   return { start, end, cost: cost + leftOut.cost, isLoose: leftOut.lacksWord || hasOtherType };
 }

@@ -49,6 +49,12 @@ function knownPhrases(): NonNullable<typeof phrases> {
   });
 }
 
+/** The kind of place that a word or phrase, or its plural, stands for. */
+export function categoryNamed(key: string): Category | undefined {
+  const { categories } = knownPhrases();
+  return categories.get(key) ?? (key.endsWith("s") ? categories.get(key.slice(0, -1)) : undefined);
+}
+
 /** Every run of up to five words inside one clause, the longest first at each start. */
 export function phraseSpans(words: readonly Word[]): (Span & { key: string })[] {
   const spans: (Span & { key: string })[] = [];
@@ -97,11 +103,11 @@ export function parseQuery(text: string): ParsedQuery {
     return { ...word, prefix, otherKeys, isIdle: isIdleAt(plainWords, i) };
   });
 
-  const { categories, states } = knownPhrases();
+  const { states } = knownPhrases();
   const query: ParsedQuery = { words, categories: [], cep: cep ? Number(cep.slice(1).join("")) : undefined };
   if (words.length === 1 && streetTypeOf(words[0]) >= 0) query.loneStreetType = streetTypeOf(words[0]);
   for (const { start, end, key } of phraseSpans(words)) {
-    const category = categories.get(key) ?? categories.get(key.replace(/s$/, ""));
+    const category = categoryNamed(key);
     if (category) query.categories.push({ start, end, category });
     const code = start > 0 && words.slice(end).every((word) => word.isIdle) ? states.get(key) : undefined;
     if (code) query.state ??= { start, end, code };

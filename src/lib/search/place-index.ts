@@ -10,6 +10,7 @@ import { matchEntry } from "./match-cost";
 import { findNamedAreas } from "./named-areas";
 import { findNearestAddress } from "./nearest-address";
 import { MAX_QUERY_LENGTH, parseQuery } from "./parse-query";
+import { PassingRoads } from "./passing-roads";
 import { rankResults } from "./rank-results";
 import type { SearchQuery, SearchResult } from "./search-result";
 import type { RoadsNear } from "./street-shapes";
@@ -28,6 +29,7 @@ const DEFAULT_LIMIT = 20;
 export function openPlaceIndex(database: PackageDatabase, roadsNear: RoadsNear = () => []): PlaceIndex {
   const reader = new IndexReader(database);
   const changedStreets = new ChangedStreets(reader, roadsNear);
+  const passingRoads = new PassingRoads(roadsNear);
   const { center } = readPackageInfo(database);
 
   const nearestAddress = (point: LatLon): SearchResult | undefined =>
@@ -60,7 +62,7 @@ export function openPlaceIndex(database: PackageDatabase, roadsNear: RoadsNear =
       const search = prepare(text, near);
       const candidates = changedStreets.layOver(search, findCandidates(search));
       const matches = candidates.flatMap((entry) => matchEntry(search, entry) ?? []);
-      return rankResults(search, matches, limit, roadsNear);
+      return rankResults(search, matches, limit, { roadsNear, passingRoads });
     },
     nearestAddress,
     setChanges: (changes) => changedStreets.set(changes),

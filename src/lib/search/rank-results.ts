@@ -4,6 +4,7 @@ import { describeEntry, describeHouse } from "./describe";
 import { type HouseSpot, locateHouse } from "./house-numbers";
 import type { Entry } from "./index-reader";
 import type { Match } from "./match-cost";
+import type { PassingRoads } from "./passing-roads";
 import type { SearchResult } from "./search-result";
 import { ontoStreet, type RoadsNear } from "./street-shapes";
 
@@ -56,11 +57,25 @@ function describeMatch(
   return describeHouse(reader, name, house, { lat, lon, areaId: spot.areaId }, spot.isExact);
 }
 
+/** A long road that passes the driver is offered there first, and then at its middle. */
+function leadWithNearStretch(search: Search, sorted: PlacedMatch[], passingRoads: PassingRoads): void {
+  const [first] = sorted;
+  if (first?.entry.kind !== "street" || first.house || first.isLocated || !search.isNearKnown) return;
+  const entry = passingRoads.nearStretch(search, first.entry);
+  if (entry) sorted.unshift({ ...first, entry });
+}
+
+/** Two entries for one place, or a guess at a house that another part of its street has on the map. */
+function repeats(result: SearchResult, earlier: SearchResult): boolean {
+  const reachM = result.isApproximate && !earlier.isApproximate ? SAME_STREET_M : SAME_PLACE_M;
+  return earlier.name === result.name && earlier.kind === result.kind && distanceM(earlier, result) < reachM;
+}
+
 export function rankResults(
   search: Search,
   matches: Match[],
   limit: number,
-  roadsNear: RoadsNear,
+  { roadsNear, passingRoads }: { roadsNear: RoadsNear; passingRoads: PassingRoads },
 ): SearchResult[] {
   const best = matches.sort(byCost).slice(0, limit + 10);
   demoteNamesakes(search, best);
@@ -68,14 +83,12 @@ export function rankResults(
     .filter(({ cost }) => cost <= best[0].cost + MAX_COST_GAP)
     .map((match) => placeHouse(search, match))
     .sort(byCost);
+  leadWithNearStretch(search, placed, passingRoads);
   const results: SearchResult[] = [];
   for (const match of placed) {
     if (results.length >= limit) break;
     const result = describeMatch(search, match, results.length < SNAPPED_RESULTS ? roadsNear : undefined);
-    const isRepeat = results.some(
-      (other) =>
-        other.name === result.name && other.kind === result.kind && distanceM(other, result) < SAME_PLACE_M,
-    );
+    const isRepeat = results.some((earlier) => repeats(result, earlier));
     // A mapped house number confirms a street whose name was written loosely.
     const isPartial = match.isPartial || (match.isLoose && !match.spot?.isExact);
     if (!isRepeat) results.push(isPartial ? { ...result, isPartialMatch: true } : result);
