@@ -2,33 +2,55 @@ const { builtinModules } = require("node:module");
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 
+const inSrc = (name) => `src/${name}`;
+
 /** Each may import only those before it. */
 const ENGINE = ["geo", "map-package", "routing", "directions", "guidance", "search", "engine"].map(
   (name) => `src/lib/${name}`,
 );
-const SCREENS = ["src/app", "src/components", "src/providers", "src/hooks"];
-const APP = [...SCREENS, "src/store", "src/services", "src/i18n", "src/theme", "src/platform"];
+/** The app from the bottom up, under the same rule. */
+const APP_LAYERS = ["lib", "platform", "services", "store", "hooks", "components", "providers", "app"].map(
+  inSrc,
+);
+const APP = [...APP_LAYERS.slice(1), "src/i18n", "src/theme"];
+const OUTSIDE_APP = ["mapmaker", "server", "cli", "bench", "scripts"];
+const REACT_RULES = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((rule) => /^react(-hooks)?\//.test(rule));
 const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**"];
 
 const forbid = (target, from, message) => ({ target, from, message });
+const oneWay = (folders) =>
+  folders.flatMap((folder, index) =>
+    folders.slice(index + 1).map((above) => ({
+      ...forbid(folder, above, `${folder} is below ${above}.`),
+      // The HTTP client reads the token there.
+      ...(folder === "src/services" && above === "src/store" && { except: ["./online/session-store.ts"] }),
+    })),
+  );
 const LAYERS = [
-  ...ENGINE.slice(0, -1).map((folder, index) =>
-    forbid(folder, ENGINE.slice(index + 1), "Engine folders import only those before them."),
-  ),
+  ...oneWay(ENGINE),
+  ...oneWay(APP_LAYERS),
   {
     target: ENGINE,
     from: "src",
     except: [...ENGINE.map((folder) => folder.replace("src", ".")), "./types"],
     message: "The engine imports nothing else of ours.",
   },
-  forbid("src/lib", [...SCREENS, "src/store"], "src/lib holds logic, below the stores and screens."),
-  forbid("src/platform", [...SCREENS, "src/store", "src/services"], "src/platform is below the stores and screens."),
-  forbid(["src/store", "src/services"], ["src/app", "src/components"], "Stores and services know no screens."),
-  forbid("src", ["mapmaker", "server", "cli", "bench", "scripts"], "The app runs without Node."),
+  { ...forbid("src/components/ui", "src/components", "The UI kit knows no screen."), except: ["./ui"] },
+  forbid(["mapmaker", "server", "cli"], ["bench", "scripts", "e2e"], "An installed copy has no tools."),
+  forbid("src", OUTSIDE_APP, "The app runs without Node."),
   forbid("mapmaker", [...APP, "server", "cli"], "The compiler imports only the engine."),
   forbid("server", [...APP, "cli"], "The server shares only the engine and API types with the app."),
   forbid("cli", APP, "The command imports all but the app."),
 ];
+
+/** Bans Node's modules, and any packages whose names start so. */
+const noImportsOf = (starts, message) => [
+  "error",
+  { paths: builtinModules, patterns: [{ regex: `^(${["node:", ...starts].join("|")})`, message }] },
+];
+const REACT_AND_EXPO = ["react", "@react", "expo", "@expo"];
 
 const HOST_GLOBALS = `window document navigator self process Buffer require fetch performance console
   setTimeout setInterval setImmediate requestAnimationFrame queueMicrotask`.split(/\s+/);
@@ -50,6 +72,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // React's rules take over half of the time, and have nothing to find here.
+    files: [`{${[...OUTSIDE_APP, "e2e"]}}/**`, "src/lib/**"],
+    rules: Object.fromEntries(REACT_RULES.map((rule) => [rule, "off"])),
+  },
+  {
     files: ["**/*.{js,mjs}"],
     languageOptions: { globals: { __dirname: "readonly" } },
   },
@@ -62,16 +89,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["src/**"],
+    ignores: TESTS,
+    rules: { "no-restricted-imports": noImportsOf([], "The app runs without Node.") },
+  },
+  {
+    files: ["src/lib/**"],
+    ignores: TESTS,
+    rules: { "no-restricted-imports": noImportsOf(REACT_AND_EXPO, "src/lib has no screen and no device.") },
+  },
+  {
     files: ENGINE.map((folder) => `${folder}/**`),
     ignores: TESTS,
     rules: {
-      "no-restricted-imports": [
-        "error",
-        {
-          paths: builtinModules,
-          patterns: [{ regex: "^(node:|react|expo|@expo|@react|zustand)", message: "The engine is plain TypeScript." }],
-        },
-      ],
+      "no-restricted-imports": noImportsOf([...REACT_AND_EXPO, "zustand"], "The engine is plain TypeScript."),
       "no-restricted-globals": ["error", ...HOST_GLOBALS],
       "no-restricted-properties": [
         "error",
