@@ -20,7 +20,10 @@ function picture(markScale: number, cornerRadius?: number): string {
 }
 
 function writePng(name: string, widthPx: number, svg: string): void {
-  writeFileSync(`assets/${name}.png`, new Resvg(svg, { fitTo: { mode: "width", value: widthPx } }).render().asPng());
+  writeFileSync(
+    `assets/${name}.png`,
+    new Resvg(svg, { fitTo: { mode: "width", value: widthPx } }).render().asPng(),
+  );
 }
 
 void initWasm(readFileSync("node_modules/@resvg/resvg-wasm/index_bg.wasm")).then(() => {

@@ -1,5 +1,6 @@
 import { spawn, type SpawnOptions } from "node:child_process";
 import { createRequire } from "node:module";
+import { setPriority } from "node:os";
 import { dirname, join, resolve } from "node:path";
 
 const require = createRequire(resolve("package.json"));
@@ -21,9 +22,10 @@ export interface Outcome {
 
 export function runNode(
   args: string[],
-  options: Pick<SpawnOptions, "stdio"> & { env?: object } = {},
+  { stdio, env, priority }: Pick<SpawnOptions, "stdio"> & { env?: object; priority?: number } = {},
 ): Promise<Outcome> {
-  const child = spawn(process.execPath, args, { ...options, env: { ...process.env, ...options.env } });
+  const child = spawn(process.execPath, args, { stdio, env: { ...process.env, ...env } });
+  if (child.pid && priority) setPriority(child.pid, priority);
   // Ctrl-C reaches the child by itself, but a plain kill would leave it running.
   const stop = (): never => {
     child.kill();

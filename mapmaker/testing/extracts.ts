@@ -1,6 +1,9 @@
-import { existsSync, readdirSync, rmSync } from "node:fs";
+import { execFile } from "node:child_process";
+import { existsSync, mkdirSync, readdirSync, rmSync } from "node:fs";
 import { join, resolve } from "node:path";
-import { compileMap } from "../compile-map";
+import { promisify } from "node:util";
+import { lock } from "proper-lockfile";
+import type { CompileOptions } from "../compile-map";
 import { openPackageFile } from "../package-file";
 import { digestFiles } from "../package-metadata";
 import type { PartName } from "../parts";
@@ -24,6 +27,11 @@ export const EXTRACT_NAMES = [
   "frankfurter-kreuz",
 ];
 
+/** Some test needs all of these, so no part of them is compiled a second time. */
+const WANTED_WHOLE = ["curitiba-centro", "fortaleza", "santa-maria"];
+const SMALLER_PACKAGE: PartName[] = ["roads", "search"];
+const PATIENT = { retries: 3000, minTimeout: 200, maxTimeout: 200 };
+
 export const sharedPath = (...parts: string[]) => resolve("../shared", ...parts);
 export const extractPath = (name: string) => sharedPath("osm", `${name}.osm.pbf`);
 
@@ -34,18 +42,35 @@ function compilerFiles(): string[] {
     .sort();
 }
 
-/** A package of a real extract, compiled again only when the extract or the compiler has changed. */
-export async function compiledExtract(name: string, only?: PartName[]) {
+/** Through a bundle, since the compiler runs at half speed inside Vitest. */
+async function compile(source: string, outFile: string, only?: PartName[]): Promise<void> {
+  const options = JSON.stringify({ sources: [source], outFile, only } satisfies CompileOptions);
+  const script = `const { freshBundle } = await import("./bin/bundle.mjs");
+    const { compileMap } = await import(await freshBundle("mapmaker/compile-map.ts"));
+    await compileMap(JSON.parse(process.argv[1]));`;
+  await promisify(execFile)(process.execPath, ["--input-type=module", "--eval", script, options]);
+}
+
+/**
+ * A package of a real extract with at least the `needed` parts, or all. Test files that run side by side share
+ * it, and it is compiled again only when the extract or the compiler has changed.
+ */
+export async function compiledExtract(name: string, needed?: PartName[]) {
   const source = extractPath(name);
-  const stem = `${[name, ...(only ?? [])].join("+")}@`;
+  const isSmaller = needed?.every((part) => SMALLER_PACKAGE.includes(part)) && !WANTED_WHOLE.includes(name);
+  const stem = `${name}${isSmaller ? "+roads+search" : ""}@`;
   const digest = (await digestFiles([source, ...compilerFiles()])).slice(0, 12);
   const file = join(CACHE_DIR, `${stem}${digest}.mbtiles`);
-  if (!existsSync(file)) {
-    await compileMap({ sources: [source], outFile: file, only });
-    const isStale = (entry: string) => entry.startsWith(stem) && !entry.startsWith(stem + digest);
-    for (const entry of readdirSync(CACHE_DIR).filter(isStale)) {
-      rmSync(join(CACHE_DIR, entry), { recursive: true, force: true });
+  mkdirSync(CACHE_DIR, { recursive: true });
+  const release = await lock(join(CACHE_DIR, name), { realpath: false, stale: 60_000, retries: PATIENT });
+  try {
+    if (!existsSync(file)) {
+      for (const stale of readdirSync(CACHE_DIR).filter((entry) => entry.startsWith(stem)))
+        rmSync(join(CACHE_DIR, stale), { recursive: true, force: true });
+      await compile(source, file, isSmaller ? SMALLER_PACKAGE : undefined);
     }
+  } finally {
+    await release();
   }
   return { database: openPackageFile(file), file, source };
 }
