@@ -1,10 +1,8 @@
 import type { Page } from "@playwright/test";
-import { CURITIBA_START, expect, test } from "./support";
+import { button, CURITIBA_START, expect, test } from "./support";
 
 const ADDRESS = "Rua XV de Novembro 1299";
 const PACKAGE_URL = /\/maps\/BR\/(?!manifest|changes)/;
-
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 
 /** Keeps the package's bytes back until the returned function is called. */
 async function holdPackage(page: Page) {

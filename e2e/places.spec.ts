@@ -1,10 +1,9 @@
 import type { Page } from "@playwright/test";
 import { heicPhoto, jpegPhoto } from "../src/lib/links/testing/photo-files";
-import { expect, test } from "./support";
+import { button, expect, test } from "./support";
 
 const XV_362 = { lat: -25.43082, lon: -49.27031 };
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 const destinationName = (page: Page) => page.getByTestId("destination-name");
 
 async function importPhoto(page: Page, name: string, buffer: Buffer): Promise<void> {

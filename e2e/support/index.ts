@@ -1,12 +1,15 @@
 import { existsSync } from "node:fs";
 import { resolve } from "node:path";
-import { test as base, expect, type BrowserContextOptions } from "@playwright/test";
+import { test as base, expect, type BrowserContextOptions, type Locator, type Page } from "@playwright/test";
 import { extractPackage, startBackend, type Backend } from "./backend";
 import { Driver } from "./driver";
 
 export { extractPackage, startBackend, type Backend } from "./backend";
 export { CURITIBA_START, Driver, type Position } from "./driver";
 export { expect };
+
+export const button = (within: Page | Locator, name: string | RegExp): Locator =>
+  within.getByRole("button", { name, exact: true });
 
 interface WorkerFixtures {
   /** The name of an extract in ../shared/osm, or the path of a package. Set it with `test.use`. */

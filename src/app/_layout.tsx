@@ -14,7 +14,7 @@ export { CrashScreen as ErrorBoundary } from "@/components/frame/crash-screen";
 
 void SplashScreen.preventAutoHideAsync();
 
-export default function RootLayout(): ReactElement {
+export default function AppFrame(): ReactElement {
   const { hasStarted, obstacle } = useStartUpStore();
   useEffect(() => {
     void startApp().then(SplashScreen.hideAsync);

@@ -2,7 +2,7 @@ import { create } from "zustand";
 import { keepAppOffline, takeOverStorage, type Obstacle } from "@/platform/app-host/app-host";
 import { startMapPackage } from "@/store/map-package/start-up";
 import { startOnlineFeatures } from "@/store/online/start-up";
-import { startPlaces } from "@/store/places/start-up";
+import { loadPlaces } from "@/store/places/places-store";
 import { loadSettings } from "@/store/settings-store";
 import { startTrips } from "@/store/trip/start-up";
 import { loadFonts } from "@/theme/load-fonts";
@@ -18,8 +18,8 @@ export const useStartUpStore = create<{ hasStarted: boolean; obstacle?: Obstacle
 
 async function startStores(): Promise<void> {
   await takeOverStorage((obstacle) => useStartUpStore.setState({ obstacle }));
-  await startEach(loadSettings, startMapPackage);
-  await startEach(startPlaces, startOnlineFeatures, startTrips);
+  await startEach(loadSettings, loadPlaces, startMapPackage);
+  await startEach(startOnlineFeatures, startTrips);
 }
 
 let starting: Promise<void> | undefined;

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { FloatingTabs } from "@/components/frame/floating-tabs";
 import { useSettingsStore } from "@/store/settings-store";
 
-export default function TabsLayout(): ReactElement {
+export default function TabFrame(): ReactElement {
   const hasFinishedFirstRun = useSettingsStore((settings) => settings.hasFinishedFirstRun);
   if (!hasFinishedFirstRun) return <Redirect href="/download" />;
   return (

@@ -8,7 +8,7 @@ import { useMessages } from "@/i18n";
 import { savedMessages } from "@/i18n/places";
 import { type SavedPlace, usePlacesStore } from "@/store/places/places-store";
 
-export default function SavedScreen(): ReactElement {
+export default function SavedTab(): ReactElement {
   const texts = useMessages(savedMessages);
   const saved = usePlacesStore((store) => store.saved);
   const [renaming, setRenaming] = useState<SavedPlace>();

@@ -8,7 +8,7 @@ import { useMessages } from "@/i18n";
 import { commonMessages } from "@/i18n/common";
 import { settingsMessages } from "@/i18n/settings";
 
-export default function SettingsScreen(): ReactElement {
+export default function SettingsTab(): ReactElement {
   const { settings } = useMessages(commonMessages);
   const { credit } = useMessages(settingsMessages);
   return (

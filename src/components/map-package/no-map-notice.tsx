@@ -6,7 +6,7 @@ import { useMessages } from "@/i18n";
 import { commonMessages } from "@/i18n/common";
 import { downloadMessages } from "@/i18n/download";
 import { useMapPackageStore } from "@/store/map-package/map-package-store";
-import { DownloadProgress } from "./download-progress";
+import { PackageProgress } from "./package-progress";
 
 /** Stands in for whatever needs a map, while there is none. */
 export function NoMapNotice(): ReactElement {
@@ -20,7 +20,7 @@ export function NoMapNotice(): ReactElement {
         title={needsMap}
         action={{ label: hasBegun ? texts.title : texts.download, onPress: () => router.push("/download") }}
       />
-      {hasBegun && <DownloadProgress />}
+      {hasBegun && <PackageProgress />}
     </View>
   );
 }

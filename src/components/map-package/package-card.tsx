@@ -4,7 +4,7 @@ import { AppText, Card } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { downloadMessages } from "@/i18n/download";
 import { useMapPackageStore } from "@/store/map-package/map-package-store";
-import { DownloadProgress } from "./download-progress";
+import { PackageProgress } from "./package-progress";
 
 function Fact({ label, value }: { label: string; value?: string }): ReactElement | null {
   if (value === undefined) return null;
@@ -32,7 +32,7 @@ export function PackageCard(): ReactElement | null {
       <Fact label={texts.version} value={shown?.version} />
       <Fact label={texts.size} value={offer && texts.bytes(offer.sizeBytes)} />
       <Fact label={texts.freeSpace} value={offer && texts.bytes(freeBytes ?? 0)} />
-      <DownloadProgress />
+      <PackageProgress />
     </Card>
   );
 }

@@ -1,14 +1,10 @@
-import { type ReactElement, useState } from "react";
-import { Dialog, TextField } from "@/components/ui";
+import type { ReactElement } from "react";
+import { Dialog } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { commonMessages } from "@/i18n/common";
-import { destinationMessages, savedMessages } from "@/i18n/places";
-import {
-  deleteSavedPlace,
-  MAX_LABEL_LENGTH,
-  renameSavedPlace,
-  type SavedPlace,
-} from "@/store/places/places-store";
+import { savedMessages } from "@/i18n/places";
+import { deleteSavedPlace, renameSavedPlace, type SavedPlace } from "@/store/places/places-store";
+import { NameDialog } from "./name-dialog";
 import { savedTitle } from "./place-rows";
 
 interface Props {
@@ -17,33 +13,13 @@ interface Props {
 }
 
 export function RenameDialog({ saved, onClose }: Props): ReactElement {
-  const texts = useMessages(savedMessages);
-  const { save } = useMessages(destinationMessages);
-  const { cancel } = useMessages(commonMessages);
-  const [label, setLabel] = useState(savedTitle(saved));
-  const submit = (): void => {
-    renameSavedPlace(saved.id, label);
-    onClose();
-  };
   return (
-    <Dialog
-      title={texts.rename}
+    <NameDialog
+      title={useMessages(savedMessages).rename}
+      initialName={savedTitle(saved)}
+      onSave={(name) => renameSavedPlace(saved.id, name)}
       onClose={onClose}
-      actions={[
-        { label: save, onPress: submit },
-        { label: cancel, onPress: onClose },
-      ]}
-    >
-      <TextField
-        label={texts.name}
-        value={label}
-        maxLength={MAX_LABEL_LENGTH}
-        autoFocus
-        selectTextOnFocus
-        onChangeText={setLabel}
-        onSubmitEditing={submit}
-      />
-    </Dialog>
+    />
   );
 }
 

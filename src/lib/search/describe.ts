@@ -1,4 +1,5 @@
 import type { LatLon } from "../geo/coordinates";
+import type { TypedHouse } from "./explanation";
 import { isCategory } from "./index-format";
 import type { Area, Entry, IndexReader } from "./index-reader";
 import type { SearchResult } from "./search-result";
@@ -30,7 +31,7 @@ export function describeEntry(reader: IndexReader, entry: Entry): SearchResult {
 export function describeHouse(
   reader: IndexReader,
   streetName: string,
-  house: { number: number; letter: string },
+  house: TypedHouse,
   spot: LatLon & { areaId: number },
   isExact: boolean,
 ): SearchResult {

@@ -1,17 +1,17 @@
 import { distanceM, type LatLon } from "../geo/coordinates";
 import type { Search } from "./candidates";
+import { Explanation, takeAreas, takeHouse, takeOwnStreet, type TypedHouse } from "./explanation";
 import type { Area, Entry, PostcodeSpot } from "./index-reader";
-import { matchName, type NameMatch, rememberedName, wordCost } from "./name-match";
-import { isTown, type NamedArea } from "./named-areas";
-import type { Span } from "./parse-query";
-import { isNumeric, streetTypeOf } from "./words";
+import { matchName, type NameMatch, rememberedName, typedStreetType } from "./name-match";
+import { isTown } from "./named-areas";
+import { isNumeric } from "./words";
 
 /** One reading of the query as one entry. */
 export interface Match {
   entry: Entry;
   /** The lowest comes first. One unit weighs about as much as being seven times further away. */
   cost: number;
-  house?: { number: number; letter: string };
+  house?: TypedHouse;
   /** The query names the entry's town, neighbourhood or CEP. */
   isLocated: boolean;
   isPartial: boolean;
@@ -28,6 +28,7 @@ const COST = {
   idleWord: 0.7,
   byPostcodeOnly: 0.5,
   byStreetTypeOnly: 0.5,
+  otherKind: 1,
   otherState: 2,
   otherPostcode: 2,
   perDoubledDistance: 0.35,
@@ -35,66 +36,9 @@ const COST = {
   /** With no comma, "nova fortaleza" is a near Rua Nova Fortaleza sooner than Fortaleza's Rua Nova. */
   areaRunOn: 0.6,
 };
-/** Neighbourhood borders are loose in people's minds, and a long street crosses several. */
-const DISTRICT_REACH_M = 2000;
 
 function distanceCost(from: LatLon, to: LatLon): number {
   return COST.perDoubledDistance * Math.log2(1 + distanceM(from, to) / 1000);
-}
-
-/** Tracks which words of the query an entry accounts for. */
-class Explanation {
-  readonly isExplained: boolean[];
-
-  constructor(wordCount: number) {
-    this.isExplained = new Array<boolean>(wordCount).fill(false);
-  }
-
-  /** Fails when one of the words is taken already. */
-  take({ start, end }: Span): boolean {
-    for (let i = start; i < end; i++) if (this.isExplained[i]) return false;
-    this.isExplained.fill(true, start, end);
-    return true;
-  }
-}
-
-/** Takes the town and neighbourhood that hold the entry, and returns the smaller of them. */
-function takeAreas(
-  { namedAreas, query }: Search,
-  entry: Entry,
-  own: Area | undefined,
-  words: Explanation,
-): NamedArea | undefined {
-  const holding = namedAreas.filter(({ area, start, end }) => {
-    // A leading "aeroporto" is a kind of place, though a neighbourhood has that name.
-    if (start === 0 && query.categories.some((span) => span.start === 0 && span.end === end)) return false;
-    if (isTown(area)) return area.id === own?.townId;
-    return area.id === own?.id || distanceM(area, entry) < DISTRICT_REACH_M;
-  });
-  const taken = holding
-    .sort((a, b) => b.end - b.start - (a.end - a.start))
-    .filter((span) => words.take(span));
-  return taken.find(({ area }) => !isTown(area)) ?? taken[0];
-}
-
-function takeOwnStreet({ query }: Search, entry: Entry, words: Explanation): void {
-  const street = rememberedName(entry.street).words;
-  query.words.forEach((typed, i) => {
-    const fits = streetTypeOf(typed) >= 0 || street.some((word) => wordCost(typed, word) !== undefined);
-    if (fits) words.isExplained[i] = true;
-  });
-}
-
-function takeHouse({ query }: Search, from: number, words: Explanation): Match["house"] {
-  const at = query.words.findIndex(
-    ({ plain, isIdle }, i) => i >= from && !words.isExplained[i] && !isIdle && /^\d{1,5}$/.test(plain),
-  );
-  if (at < 0) return undefined;
-  words.isExplained[at] = true;
-  const next = query.words[at + 1];
-  const hasLetter = next?.plain.length === 1 && !next.startsClause && !isNumeric(next.plain);
-  if (hasLetter) words.isExplained[at + 1] = true;
-  return { number: Number(query.words[at].key), letter: hasLetter ? next.plain.toUpperCase() : "" };
 }
 
 function rankCost(
@@ -143,6 +87,10 @@ function judge(search: Search, entry: Entry, name: NameMatch): Match {
   if (atPostcode.length > 0 && !hasPostcode) {
     cost += Math.min(COST.otherPostcode, 0.5 + distanceCost(entry, atPostcode[0]));
   }
+  // "aeroporto pinto martins" is no Rua Pinto Martins, however near.
+  const followsKind =
+    !words.isExplained[0] && query.categories.some(({ start, end }) => start === 0 && end === name.start);
+  if (followsKind && typedStreetType(query.words, name.start) < 0) cost += COST.otherKind;
   const isLeftOver = (i: number): boolean => !words.isExplained[i] && !query.words[i].isIdle;
   let hasStrayNameWord = false;
   let touchesName = true;

@@ -5,7 +5,7 @@ import { distanceM } from "@/lib/geo/coordinates";
 import type { Place } from "@/types/place";
 import { persistStore } from "../persistence";
 
-export const MAX_RECENTS = 50;
+const MAX_RECENTS = 50;
 export const MAX_LABEL_LENGTH = 60;
 export const SAVED_KINDS = ["home", "work", "favorite"] as const;
 export const PLACE_SOURCES = ["provider", "online", "contact", "photo", "calendar", "link", "pin"] as const;

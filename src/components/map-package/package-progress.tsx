@@ -6,7 +6,7 @@ import { downloadMessages } from "@/i18n/download";
 import { useMapPackageStore } from "@/store/map-package/map-package-store";
 
 /** Shows nothing until a download has begun. */
-export function DownloadProgress(): ReactElement | null {
+export function PackageProgress(): ReactElement | null {
   const texts = useMessages(downloadMessages);
   const { state, offer, downloadedBytes } = useMapPackageStore();
   if (downloadedBytes === 0 && state !== "downloading" && state !== "paused") return null;

@@ -1,1 +1,0 @@
-export { loadPlaces as startPlaces } from "./places-store";
