@@ -20,7 +20,7 @@ const RUN_UP_M = 130;
 const PUBLISHED_SCALE = 1.5;
 
 /** The first trip that reaches a wanted maneuver by a clear run-up. */
-function findDrive(map, findRoute, isWanted, departAtMs) {
+function findDrive(map, findRoute, { at: isWanted, on = () => true }, departAtMs) {
   for (const row of readFileSync(`../shared/trips/${map}.jsonl`, "utf8").trim().split("\n")) {
     const [from, to] = ["from", "to"].map((end) => JSON.parse(row)[end]).map(([lat, lon]) => ({ lat, lon }));
     const whole = findRoute(from, to, departAtMs);
@@ -29,9 +29,20 @@ function findDrive(map, findRoute, isWanted, departAtMs) {
         i > 0 && isWanted(each, all[i + 1]) && each.atDistanceM - all[i - 1].endDistanceM > RUN_UP_M,
     );
     const route = wanted && findRoute(fixAlong(whole, wanted.atDistanceM - RUN_UP_M), to, departAtMs);
-    if (route && isWanted(route.maneuvers[1], route.maneuvers[2]) && route.distanceM > 1500) return route;
+    if (route && isWanted(route.maneuvers[1], route.maneuvers[2]) && route.distanceM > 1500 && on(route))
+      return route;
   }
   throw new Error(`no trip of ${map} has such a maneuver`);
+}
+
+/** Runs in the browser. It keeps "Rerouting…" up for long enough to take its picture. */
+function delayRouting() {
+  const post = Worker.prototype.postMessage;
+  Worker.prototype.postMessage = function (message, ...rest) {
+    const send = () => post.call(this, message, ...rest);
+    if (message.argumentList?.[0]?.value === "route") setTimeout(send, 4000);
+    else send();
+  };
 }
 
 async function shoot(page, map, scene, name, screen) {
@@ -84,7 +95,7 @@ for (const [map, scenes] of Object.entries(SCENES)) {
         );
         const speedMps = (scene.speedKmh ?? 40) / 3.6;
         const findRoute = await openRouter(backend.mapFile);
-        const route = findDrive(map, findRoute, scene.at, nowMs);
+        const route = findDrive(map, findRoute, scene, nowMs);
         let fix = fixAlong(route, 0, speedMps);
         const feed = setInterval(() => driver.sendFix(fix).catch(() => {}), 1000);
         page.on("close", () => clearInterval(feed));
@@ -129,6 +140,7 @@ for (const [map, scenes] of Object.entries(SCENES)) {
             findRoute: async ({ from, to, headingDeg }) => findRoute({ ...from, headingDeg }, to, nowMs),
           };
           const { atM, path } = await findWrongTurn(roads, route, RUN_UP_M - 10);
+          await page.evaluate(delayRouting);
           let alongM = RUN_UP_M - 85;
           const driving = setInterval(() => {
             alongM += speedMps;

@@ -1,4 +1,4 @@
-import type { Maneuver } from "../../src/lib/directions/route";
+import type { Maneuver, Route } from "../../src/lib/directions/route";
 
 export const SCREENS = {
   phone: { width: 390, height: 844 },
@@ -14,6 +14,7 @@ export interface Scene {
   name: string;
   /** Picks the maneuver to drive up to, from the routes of the extract's trips. */
   at: (maneuver: Maneuver, next?: Maneuver) => boolean;
+  on?: (route: Route) => boolean;
   /** Each is one picture of the same moment. */
   views: View[];
   isNight?: boolean;
@@ -115,6 +116,15 @@ export const SCENES: Record<string, Scene[]> = {
       isNight: true,
       isEnglish: true,
       missesTurn: true,
+    },
+  ],
+  "rs-rural-toll": [
+    {
+      name: "dirt-and-toll",
+      at: ({ type }) => type.startsWith("turn"),
+      on: ({ hasTolls, unpavedM }) => hasTolls && unpavedM > 3000,
+      views: ["phone-2D"],
+      isTour: true,
     },
   ],
 };

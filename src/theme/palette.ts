@@ -40,7 +40,7 @@ export const GOLD_STOPS = ["#b87d3c", "#e1a566", "#ecc98a"] as const;
 
 /** What floats over the map looks the same in both schemes. */
 export const OVER_MAP = {
-  glass: "rgba(24,21,19,0.97)",
+  glass: "rgba(24,21,19,0.98)",
   solid: "#1c1917",
   error: "#7f1d1d",
   text: "#ffffff",

@@ -23,13 +23,15 @@ interface ArrowProps {
 
 function RoadArrow({ route, rig, scheme, isTilted }: ArrowProps): ReactElement | null {
   const maneuver = useProgress(({ maneuverIndex }) => route.maneuvers[maneuverIndex]);
+  // The turn that was missed would now mislead.
+  const isMissed = useTripStore(({ state }) => state === "rerouting");
   const zoom = useStore(rig, (state) => state.zoom);
   const data = useMemo(
     () => maneuver && roadArrowShapes(route.line, maneuver, zoom, isTilted),
     [route, maneuver, zoom, isTilted],
   );
   const layers = useMemo(() => roadArrowLayers("arrow", scheme), [scheme]);
-  return data ? <MapShapes id="arrow" data={data} layers={layers} /> : null;
+  return data && !isMissed ? <MapShapes id="arrow" data={data} layers={layers} /> : null;
 }
 
 function Car(): ReactElement {

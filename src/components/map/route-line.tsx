@@ -4,6 +4,7 @@ import type { Route } from "@/lib/directions/route";
 import { aheadLayers, type MapScheme, travelledLayers } from "@/lib/route-drawing/route-layers";
 import {
   firstPieceAhead,
+  firstPieceSent,
   nearRouteShapes,
   planDrawing,
   type RouteDrawing,
@@ -13,16 +14,9 @@ import { MapShapes } from "@/platform/map-view";
 
 type Fade = StoreApi<{ fadedToM: number }>;
 
-function useRouteShapes(route: Route) {
-  return useMemo(() => {
-    const drawing = planDrawing(route);
-    return { drawing, whole: wholeRouteShapes(drawing) };
-  }, [route]);
-}
-
 /** A route that nobody has started on. */
 export const RouteLine = memo(function RouteLine({ route, scheme }: { route: Route; scheme: MapScheme }) {
-  const { whole } = useRouteShapes(route);
+  const whole = useMemo(() => wholeRouteShapes(planDrawing(route)), [route]);
   const layers = useMemo(() => aheadLayers("route", scheme), [scheme]);
   return <MapShapes id="route" data={whole} layers={layers} />;
 });
@@ -51,7 +45,9 @@ export const FadingRouteLine = memo(function FadingRouteLine({
   fade: Fade;
   scheme: MapScheme;
 }) {
-  const { drawing, whole } = useRouteShapes(route);
+  const drawing = useMemo(() => planDrawing(route), [route]);
+  const firstSent = useStore(fade, ({ fadedToM }) => firstPieceSent(drawing, fadedToM));
+  const whole = useMemo(() => wholeRouteShapes(drawing, firstSent), [drawing, firstSent]);
   const firstPiece = useStore(fade, ({ fadedToM }) => firstPieceAhead(drawing, fadedToM));
   const travelled = useMemo(() => travelledLayers("route", scheme), [scheme]);
   const layers = useMemo(

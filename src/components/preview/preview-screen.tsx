@@ -50,7 +50,7 @@ export function PreviewScreen({ destination }: { destination: Place }): ReactEle
           <MapCard testID="preview-title" style={styles.title}>
             <IconButton icon="arrow-back" label={back} onPress={goBack} />
             <View className="flex-1">
-              <MapText role="heading" variant="strong" numberOfLines={2} style={styles.name}>
+              <MapText role="heading" variant="strong" numberOfLines={3} style={styles.name}>
                 {destination.name}
               </MapText>
               <MapText

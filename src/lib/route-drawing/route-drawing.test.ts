@@ -6,7 +6,13 @@ import { lineLengthM, pointAlong } from "../geo/measured-line";
 import { laneIcon, maneuverIcon } from "./arrow-icons";
 import { roadArrowShapes } from "./road-arrow";
 import { tappedLineIndex } from "./route-picking";
-import { firstPieceAhead, nearRouteShapes, planDrawing, wholeRouteShapes } from "./route-shapes";
+import {
+  firstPieceAhead,
+  firstPieceSent,
+  nearRouteShapes,
+  planDrawing,
+  wholeRouteShapes,
+} from "./route-shapes";
 
 const toPoint = ([lon, lat]) => ({ lat, lon });
 const ofKind = ({ features }, kind) => features.filter(({ properties }) => properties.kind === kind);
@@ -36,6 +42,13 @@ describe("the route line", () => {
       }),
       { seed: 5 },
     );
+  });
+
+  it("is sent again every 25 km, without the pieces behind the car", () => {
+    const firsts = Array.from({ length: 100 }, (_, km) => firstPieceSent(drawing, km * 1000));
+    expect(new Set(firsts).size).toBe(4);
+    const [first] = ofKind(wholeRouteShapes(drawing, firsts[75]), "ahead");
+    expect(first).toEqual(pieces[firstPieceAhead(drawing, 75_000) - 1]);
   });
 
   it("draws nothing ahead at the end", () => {

@@ -31,6 +31,7 @@ interface Box {
 
 const CORNERS: Corner[] = ["bottom-left", "bottom-right", "top-left", "top-right"];
 const SAMPLES = 80;
+const CREDIT_POINTS = 16;
 /** Further from the other lines than this, a flag is no easier to tell apart. */
 const PLAIN_APART_POINTS = 40;
 
@@ -71,7 +72,7 @@ export function placeFlags(
     left: covered.left,
     top: covered.top,
     right: width - covered.right,
-    bottom: height - covered.bottom,
+    bottom: height - covered.bottom - CREDIT_POINTS,
   };
   const taken: Box[] = [{ left: pin.x - 20, top: pin.y - 50, right: pin.x + 20, bottom: pin.y }];
 

@@ -4,7 +4,7 @@ import type { RoadPath } from "../routing/road-path";
 import { collect, lineShape } from "./geojson";
 
 /**
- * The map gets a route once: the whole line, drawn faded, and over it the same line in numbered
+ * The map gets a route seldom: the whole line, drawn faded, and over it the same line in numbered
  * pieces, drawn gold. A filter hides the pieces behind the car, and only the stretch from the car
  * to the end of the next piece is sent at each fix. So the fade is exact on a line of any length.
  */
@@ -23,6 +23,7 @@ interface Jam {
 const SHORTEST_PIECE_M = 400;
 /** MapLibre drops lines much shorter than a point, and an overview is some hundred points wide. */
 const MOST_PIECES = 600;
+const RESEND_EVERY_M = 25_000;
 
 function findJams({ segments }: RoadPath): Jam[] {
   const jams: Jam[] = [];
@@ -51,14 +52,19 @@ function stretchShapes({ line, jams }: RouteDrawing, fromM: number, toM: number,
   return shapes;
 }
 
-export function wholeRouteShapes(drawing: RouteDrawing): FeatureCollection {
+export function wholeRouteShapes(drawing: RouteDrawing, firstPiece = 0): FeatureCollection {
   const { line, pieceM } = drawing;
   const lengthM = lineLengthM(line);
   const shapes = [lineShape(pointsBetween(line, 0, lengthM), { kind: "whole" })];
-  for (let piece = 0; piece * pieceM < lengthM; piece++) {
+  for (let piece = firstPiece; piece * pieceM < lengthM; piece++) {
     shapes.push(...stretchShapes(drawing, piece * pieceM, Math.min(lengthM, (piece + 1) * pieceM), piece));
   }
   return collect(shapes);
+}
+
+/** MapLibre keeps every tile that it has cut from a line until it gets new data, so a long drive drops the pieces behind now and then. */
+export function firstPieceSent({ pieceM }: RouteDrawing, alongM: number): number {
+  return Math.floor((alongM - (alongM % RESEND_EVERY_M)) / pieceM);
 }
 
 export function firstPieceAhead({ pieceM }: RouteDrawing, alongM: number): number {

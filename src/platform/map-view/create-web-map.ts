@@ -1,6 +1,7 @@
 import { addProtocol, type AddProtocolAction, type LngLat, Map as WebMap, setWorkerUrl } from "maplibre-gl";
 import { type CameraPose, paddingFor } from "@/lib/camera/pose";
 import type { LatLon } from "@/lib/geo/coordinates";
+import { MAX_TILE_ZOOM } from "@/lib/map-style/tile-schema";
 import { loadMapResource, MAP_PROTOCOL } from "../engine/map-protocol";
 import { type MapViewProps, MAX_ZOOM, MIN_ZOOM } from "./map-view-api";
 
@@ -51,6 +52,8 @@ export function createWebMap(container: HTMLElement, props: () => MapViewProps):
     renderWorldCopies: false,
     // Tiles come from the device, so keeping many behind the car saves little.
     maxTileCacheSize: 16,
+    // As on phones. Otherwise its worker cuts closer tiles from the deepest, and keeps a thousand of them.
+    zoomLevelsToOverscale: MAX_ZOOM - MAX_TILE_ZOOM,
     validateStyle: __DEV__,
     locale: { "Map.Title": accessibilityLabel },
   });
