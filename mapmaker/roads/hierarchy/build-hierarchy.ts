@@ -1,4 +1,4 @@
-import { NODES_PER_PAGE } from "@/lib/map-package/road-page";
+import { CORE_SHARE, NODES_PER_PAGE } from "@/lib/map-package/road-page";
 import { tollPenaltyS, unpavedPenaltyS } from "@/lib/routing/penalties";
 import type { ArcKinds } from "../arc-kinds";
 import type { Topology } from "../topology";
@@ -10,7 +10,7 @@ import { ShortcutGraph } from "./shortcut-graph";
  * Every search climbs to the top nodes, which are scattered over the country. They get second ids, in
  * pages of their own, so that a climb reads a few dozen pages and not one for each node.
  */
-const TIER_SHARES = [0.002, 0.03];
+const TIER_SHARES = [CORE_SHARE, 0.03];
 
 export interface Hierarchy {
   graph: ShortcutGraph;

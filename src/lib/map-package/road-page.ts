@@ -36,6 +36,9 @@ export const RISE_UP = 1;
 export const RISE_DOWN = 2;
 export const RISE_FLAG_BITS = 2;
 
+/** The share of the nodes that stands first in the upper pages: the top of the hierarchy. */
+export const CORE_SHARE = 0.002;
+
 /** A reach is stored as the next power of this, in seconds. */
 export const REACH_BASE = 1.25;
 

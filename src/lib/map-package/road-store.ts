@@ -7,6 +7,9 @@ import type { SpeedProfile } from "./speed-profile";
 /** A stored profile holds each bin's factor in these steps, as 16-bit numbers. */
 export const PROFILE_STEPS = 1024;
 
+/** Room before and after any hour for the longest trip, which is by river ferry. */
+export const CONGESTION_WEEKS = 9;
+
 /** Measured speeds can give every road a profile of its own. */
 const MAX_CACHED_PROFILES = 4096;
 
@@ -27,8 +30,8 @@ export class RoadStore {
   readonly kindCount: number;
   /** The box, in units, around the forward arcs of each page that has roads. */
   readonly pageBoxes: Flatbush;
-  /** How near the peak each bin of the week is, from 0 to 1. */
-  readonly congestion: Float32Array;
+  /** Over `CONGESTION_WEEKS`, the running sum of how near the peak each bin is, from 0 to 1. */
+  readonly congestionSums: Float64Array;
   private readonly kindRows: (StoredArcKind[] | undefined)[] = [];
   private readonly profiles = new Map<number, SpeedProfile>();
 
@@ -40,7 +43,10 @@ export class RoadStore {
     this.pageCount = summary.pageCount;
     this.kindCount = summary.kindCount;
     this.pageBoxes = Flatbush.from(new Uint8Array(summary.pageBoxes).buffer);
-    this.congestion = readBins(summary.congestion);
+    const congestion = readBins(summary.congestion);
+    const sums = (this.congestionSums = new Float64Array(CONGESTION_WEEKS * congestion.length + 1));
+    for (let bin = 1; bin < sums.length; bin++)
+      sums[bin] = sums[bin - 1] + congestion[(bin - 1) % congestion.length];
   }
 
   page(id: number): RoadPage {

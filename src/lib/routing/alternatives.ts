@@ -1,9 +1,10 @@
 import { SLOT_BITS, SLOT_MASK } from "../map-package/road-page";
 import type { Work } from "../map-package/work";
-import { CostEstimates } from "./cost-estimates";
-import { searchLeg } from "./find-path";
+import { CostEstimates } from "./estimates/cost-estimates";
+import { RiseCosts } from "./estimates/rise-costs";
 import { Junction, NO_ENTRY, type PendingBan } from "./junction";
 import type { ArcPath } from "./leg";
+import { searchLeg } from "./search-leg";
 import type { TripCosts } from "./trip-costs";
 
 const MAX_COUNT = 2;
@@ -61,9 +62,13 @@ function* findDetours(costs: TripCosts, fastest: ArcPath, departS: number): Work
   for (const arc of fastest.arcs.slice(0, -1)) alongM.set(graph.head(arc), (totalM += graph.lengthM(arc)));
   const [first, last] = [graph.head(fastest.arcs[0]), fastest.arcs[fastest.arcs.length - 1] >> SLOT_BITS];
   const arrivalS = departS + fastest.timeS;
-  const fromStart = new CostEstimates(costs, "start", departS, [{ node: first, costS: 0, timeS: 0 }]);
+  const fromStart = CostEstimates.from(new RiseCosts(costs, "start", departS), [
+    { node: first, costS: 0, timeS: 0 },
+  ]);
   yield;
-  const toEnd = new CostEstimates(costs, "end", arrivalS, [{ node: last, costS: 0, timeS: 0 }]);
+  const toEnd = CostEstimates.from(new RiseCosts(costs, "end", arrivalS), [
+    { node: last, costS: 0, timeS: 0 },
+  ]);
   const throughS = (node: number): number => fromStart.costS(node) + toEnd.costS(node);
   const bestS = throughS(first);
   const isNear = (costS: number): boolean => costS <= bestS + MAX_SLOWER_SHARE * fastest.timeS;

@@ -4,43 +4,62 @@ import type { Leg } from "./leg";
 import type { RoadGraph } from "./road-graph";
 
 /**
- * Spreads backwards from a leg's end beside the real search. If closures or bans wall the end in,
- * this finds out after a few blocks, where the search would have to cover the whole country.
+ * Spreads from one end of a leg beside the real search. If closures or bans wall that end in, this finds
+ * out after a few blocks, where the search would have to cover the whole country.
  */
 export class EnclosureCheck {
-  /** Arcs that lead to the end. */
+  /** Arcs that the start leads to, or that lead to the end. */
   readonly inside: Set<number>;
   private readonly frontier: Iterator<number>;
   private readonly junction: Junction;
-  private hasReachedStart = false;
+  private readonly goals: number[];
+  private hasMetGoal = false;
 
   constructor(
     private readonly graph: RoadGraph,
-    private readonly leg: Leg,
-    private readonly arrivalS: number,
+    { starts, ends }: Leg,
+    readonly side: "start" | "end",
+    private readonly epochS: number,
   ) {
-    this.inside = new Set(leg.ends.map(({ arc }) => arc));
+    const [own, other] = side === "start" ? [starts, ends] : [ends, starts];
+    this.inside = new Set(own.map(({ arc }) => arc));
+    this.goals = other.map(({ arc }) => arc);
+    this.hasMetGoal = this.goals.some((arc) => this.inside.has(arc));
     this.frontier = this.inside.values();
     this.junction = new Junction(graph);
   }
 
-  /** Takes some more steps, and tells whether the end has proved out of reach. */
+  /** Takes some more steps, and tells whether the other end has proved out of reach. */
   provesEnclosed(stepCount: number): boolean {
-    const { graph, inside, junction } = this;
-    if (this.hasReachedStart) return false;
-    for (let step = 0; step < stepCount; step++) {
+    for (let step = 0; step < stepCount && !this.hasMetGoal; step++) {
       const next = this.frontier.next();
       if (next.done) return true;
-      for (const back of graph.arcsLeaving(next.value >> SLOT_BITS)) {
-        const arc = graph.twin(back);
-        if (!graph.kind(arc).isOpen) continue;
-        junction.arriveBy(arc, this.arrivalS, undefined);
-        if (junction.delaysS[next.value & SLOT_MASK] === NO_ENTRY) continue;
-        this.hasReachedStart = this.leg.starts.some((start) => start.arc === arc);
-        if (this.hasReachedStart) return false;
-        inside.add(arc);
-      }
+      if (this.side === "start") this.addArcsAfter(next.value);
+      else this.addArcsBefore(next.value);
     }
     return false;
+  }
+
+  private add(arc: number): void {
+    this.inside.add(arc);
+    this.hasMetGoal ||= this.goals.includes(arc);
+  }
+
+  private addArcsAfter(arc: number): void {
+    const { junction } = this;
+    junction.arriveBy(arc, this.epochS, undefined);
+    for (let slot = 0; slot < junction.degree; slot++) {
+      if (junction.delaysS[slot] !== NO_ENTRY) this.add(junction.firstArc + slot);
+    }
+  }
+
+  private addArcsBefore(next: number): void {
+    const { graph, junction } = this;
+    for (const back of graph.arcsLeaving(next >> SLOT_BITS)) {
+      const arc = graph.twin(back);
+      if (this.inside.has(arc) || !graph.kind(arc).isOpen) continue;
+      junction.arriveBy(arc, this.epochS, undefined);
+      if (junction.delaysS[next & SLOT_MASK] !== NO_ENTRY) this.add(arc);
+    }
   }
 }

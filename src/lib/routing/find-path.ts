@@ -2,14 +2,14 @@ import { distanceM, isOnEarth, type LatLon } from "../geo/coordinates";
 import { type ArcKind, SCRAP_NETWORK } from "../map-package/arc-kind";
 import { SLOT_BITS } from "../map-package/road-page";
 import type { Work } from "../map-package/work";
-import { CostEstimates } from "./cost-estimates";
-import { guideFor } from "./guide";
+import { CostEstimates } from "./estimates/cost-estimates";
+import { RiseCosts } from "./estimates/rise-costs";
 import { isOpenAt } from "./junction";
-import type { ArcPath, Leg } from "./leg";
-import { type Effort, PathSearch, type SearchOutcome } from "./path-search";
+import type { ArcPath } from "./leg";
 import type { RoadGraph } from "./road-graph";
 import type { PathRequest } from "./road-path";
 import { RoutingError } from "./routing-error";
+import { searchLeg } from "./search-leg";
 import { MAX_SNAP_M, type Snap, snap, type SnapRequest } from "./snapping";
 import type { TripCosts } from "./trip-costs";
 
@@ -19,17 +19,6 @@ const ROAD_MOUTH_M = 10;
 const MAX_ATTEMPTS = 6;
 /** Ends moved by more than this share of the trip would answer another question. */
 const MAX_MOVED_SHARE = 0.5;
-
-/**
- * The first weight only allows for turns, which the estimates leave out. Closed highways can put the
- * estimates hours out; the search then starts again, greedier, rather than cover a whole state.
- */
-const EFFORTS: readonly Effort[] = [
-  { estimateWeight: 1.02, maxLabels: 50_000 },
-  { estimateWeight: 1.15, maxLabels: 50_000 },
-  { estimateWeight: 1.6, maxLabels: 100_000 },
-  { estimateWeight: 4, maxLabels: 600_000 },
-];
 
 const describe = ({ lat, lon }: LatLon): string => `${lat},${lon}`;
 
@@ -60,7 +49,7 @@ function snapThrough(
     const inside = snap(graph, { ...request, accepts: (_, kind) => kind.network === network });
     if (!inside) return [];
     const seeds = [{ node: graph.head(inside.spots[0].arc), costS: 0, timeS: 0 }];
-    const estimates = new CostEstimates(costs, end === 0 ? "end" : "start", departS, seeds);
+    const estimates = CostEstimates.from(new RiseCosts(costs, end === 0 ? "end" : "start", departS), seeds);
     const accepts = (arc: number): boolean =>
       estimates.costS(end === 0 ? graph.head(arc) : arc >> SLOT_BITS) < Infinity;
     return { ...(snap(graph, { ...request, accepts }) ?? inside), network };
@@ -87,15 +76,6 @@ function snapToOneNetwork(
         pair.length === 2 && extraM(pair) < MAX_MOVED_SHARE * distanceM(requests[0].point, requests[1].point),
     )
     .sort((a, b) => extraM(a) - extraM(b))[0];
-}
-
-export function* searchLeg(costs: TripCosts, leg: Leg): Work<SearchOutcome> {
-  const guide = yield* guideFor(costs, leg);
-  for (const effort of EFFORTS) {
-    const outcome = yield* new PathSearch(costs, leg, guide, effort).run();
-    if (outcome) return outcome;
-  }
-  return { cutOff: "end", arcs: new Set(leg.ends.map(({ arc }) => arc)) };
 }
 
 /** The fastest path for a request, from and to the nearest roads that lead there. */

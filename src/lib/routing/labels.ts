@@ -7,7 +7,7 @@ export const NO_LABEL = 0;
 export class Labels {
   readonly arcs: number[] = [0];
   readonly parents: number[] = [NO_LABEL];
-  /** Both since departure. A label that has been followed or outdone gets the time -1. */
+  /** Both since departure. A label that has been outdone gets the time -1. */
   readonly costsS: number[] = [Infinity];
   readonly timesS: number[] = [-1];
   readonly pendingBans = new Map<number, readonly PendingBan[]>();

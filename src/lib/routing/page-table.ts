@@ -2,7 +2,7 @@
 export class PageTable {
   values = new Int32Array(8192);
   /** By page: where its numbers start, or 0 before it is touched. */
-  private readonly starts: Int32Array;
+  readonly starts: Int32Array;
   private used = 1;
 
   constructor(pageCount: number) {

@@ -1,8 +1,6 @@
 import { SLOT_BITS, twinAt } from "../map-package/road-page";
 import type { Work } from "../map-package/work";
-import type { CostEstimates } from "./cost-estimates";
-import { EnclosureCheck } from "./enclosure";
-import type { Guide } from "./guide";
+import type { CostEstimates } from "./estimates/cost-estimates";
 import { Junction, NO_ENTRY, type PendingBan } from "./junction";
 import { Labels, NO_LABEL } from "./labels";
 import type { ArcPath, ArcSpot, Leg } from "./leg";
@@ -24,16 +22,14 @@ const OFF_ROUTE_S = 2;
 const MIN_GAIN_S = 0.5;
 
 const LABELS_PER_SLICE = 64;
-const ENCLOSURE_STEPS_PER_SLICE = 2;
 
 /** With no path, the arcs that are cut off together with the leg's start or its end. */
 export type SearchOutcome =
   { path: ArcPath } | { path?: undefined; cutOff: "start" | "end"; arcs: ReadonlySet<number> };
 
-/** Time-dependent A* over arcs. Every rule of the road applies here; the guide only orders the queue. */
+/** Time-dependent A* over arcs. Every rule of the road applies here; the estimates only order the queue. */
 export class PathSearch {
   private readonly graph: RoadGraph;
-  private readonly estimates: CostEstimates;
   private readonly labels = new Labels();
   private readonly junction: Junction;
   private readonly waiting: WaitingStreets;
@@ -46,13 +42,12 @@ export class PathSearch {
   constructor(
     private readonly costs: TripCosts,
     private readonly leg: Leg,
-    private readonly guide: Guide,
+    private readonly estimates: CostEstimates,
     private readonly effort: Effort,
   ) {
     this.graph = costs.graph;
-    this.estimates = guide.estimates;
     this.junction = new Junction(this.graph);
-    this.waiting = new WaitingStreets(this.graph, this.labels);
+    this.waiting = new WaitingStreets(this.labels.queue);
     this.bestByArc = new PageTable(this.graph.pageCount);
     this.endJunctions = leg.ends.map(({ arc }) => arc >> SLOT_BITS);
   }
@@ -60,15 +55,12 @@ export class PathSearch {
   /** Gives nothing when the effort runs out. */
   *run(): Work<SearchOutcome | undefined> {
     const { labels } = this;
-    const enclosure = new EnclosureCheck(this.graph, this.leg, this.guide.arrivalS);
     this.addStarts();
     while (labels.queue.length > 0) {
       if (labels.arcs.length > this.effort.maxLabels) return undefined;
       yield;
       const last = this.searchSlice();
       if (last !== NO_LABEL) return { path: this.pathTo(last) };
-      if (enclosure.provesEnclosed(ENCLOSURE_STEPS_PER_SLICE))
-        return { cutOff: "end", arcs: enclosure.inside };
     }
     return { cutOff: "start", arcs: new Set(labels.arcs.slice(1)) };
   }
@@ -76,9 +68,12 @@ export class PathSearch {
   private searchSlice(): number {
     const { queue, timesS, arcs } = this.labels;
     for (let step = 0; step < LABELS_PER_SLICE && queue.length > 0; step++) {
-      const label = queue.pop() as number;
+      const next = queue.pop() as number;
+      const hasWaited = next < 0;
+      const label = hasWaited ? -next : next;
       if (arcs[label] < 0) return label;
-      if (timesS[label] >= 0) this.follow(label);
+      if (timesS[label] >= 0) this.follow(label, hasWaited);
+      this.waiting.queueIfDue();
     }
     return NO_LABEL;
   }
@@ -89,7 +84,7 @@ export class PathSearch {
       const kind = graph.kind(arc);
       const lengthM = graph.lengthM(arc);
       const timeS = costs.timeS(kind, lengthM, 1 - share, true, leg.departS);
-      const costS = penaltyS + timeS + (1 - share) * costs.penaltyS(kind, lengthM);
+      const costS = penaltyS + timeS + costs.partPenaltyS(kind, lengthM, 1 - share, true);
       this.labels.add(
         arc,
         NO_LABEL,
@@ -109,64 +104,100 @@ export class PathSearch {
     const kind = graph.kind(end.arc);
     const lengthM = graph.lengthM(end.arc);
     const lastS = costs.timeS(kind, lengthM, share, false, this.leg.departS + timeS);
-    const totalS = costS + lastS + share * costs.penaltyS(kind, lengthM);
+    const totalS = costS + lastS + costs.partPenaltyS(kind, lengthM, share, false);
     this.endsByLabel.set(this.labels.add(-1, parent, totalS, timeS + lastS, totalS), end);
   }
 
-  private follow(label: number): void {
-    const { labels, junction, costs, estimates, bestByArc, waiting } = this;
-    const { costsS, timesS, pendingBans } = labels;
-    const { departS } = this.leg;
-    const arrivedS = timesS[label];
-    const spentS = costsS[label];
+  private follow(label: number, hasWaited: boolean): void {
+    const { graph, labels, junction, waiting } = this;
+    const { pendingBans } = labels;
+    const arrivedS = labels.timesS[label];
     junction.arriveBy(
       labels.arcs[label],
-      departS + arrivedS,
+      this.leg.departS + arrivedS,
       pendingBans.size > 0 ? pendingBans.get(label) : undefined,
     );
     const { page, firstArc, firstIndex, degree, delaysS, kinds, backSlot } = junction;
-    const node = firstArc >> SLOT_BITS;
-    const firstCell = bestByArc.startOf(page.id, page.links.length) + firstIndex;
-    const isEndJunction = this.endJunctions.includes(node);
-    const leftHereS = estimates.costS(node);
+    const leftS = this.estimates.costS(firstArc >> SLOT_BITS);
+    if (this.endJunctions.includes(firstArc >> SLOT_BITS)) this.addEndsAfter(label);
+    const leastReachS = hasWaited ? 0 : waiting.leastReachS(arrivedS, leftS);
 
+    let minorSlots = 0;
+    let minorReachS = 0;
+    let isBlocked = false;
+    let leastLeftS = Infinity;
     for (let slot = 0; slot < degree; slot++) {
-      const turnS = delaysS[slot];
-      if (kinds[slot].closedDuring || kinds[slot].jams) waiting.meetObstacle(leftHereS);
-      if (turnS === NO_ENTRY) continue;
-      const arc = firstArc + slot;
-      const enteredS = arrivedS + turnS;
-      const enteredCostS = spentS + turnS + (slot === backSlot ? UTURN_PENALTY_S : 0);
-      if (isEndJunction) {
-        for (const end of this.leg.ends)
-          if (end.arc === arc) this.addEnd(end, end.share, label, enteredCostS, enteredS);
-      }
-      const pending = junction.pendingAfter(slot);
-      const rival = pending
-        ? (this.bestByBanState.get(banState(pending)) ?? NO_LABEL)
-        : bestByArc.values[firstCell + slot];
-      if (costsS[rival] <= enteredCostS) continue;
-
       const kind = kinds[slot];
-      const lengthM = page.lengthsDm[firstIndex + slot] / 10;
-      const driveS = costs.timeS(kind, lengthM, 1, true, departS + enteredS);
-      const arcCostS = driveS + costs.penaltyS(kind, lengthM);
-      const costS = enteredCostS + arcCostS;
-      if (costsS[rival] <= costS + MIN_GAIN_S) continue;
+      if (kind.jams || (delaysS[slot] === NO_ENTRY && kind.isOpen && slot !== backSlot)) isBlocked = true;
+      if (delaysS[slot] === NO_ENTRY) continue;
       const head = twinAt(page, firstIndex + slot) >> SLOT_BITS;
-      const leftS = estimates.costS(head);
-      if (leftS === Infinity) continue;
-
-      let priority = costS + this.effort.estimateWeight * leftS;
-      if (arcCostS + leftS > leftHereS + OFF_ROUTE_S)
-        priority += waiting.waitS(head, arrivedS, leftS, priority);
-      timesS[rival] = -1;
-      const next = labels.add(arc, label, costS, enteredS + driveS, priority);
-      if (pending) {
-        pendingBans.set(next, pending);
-        this.bestByBanState.set(banState(pending), next);
-      } else bestByArc.values[firstCell + slot] = next;
+      const reachS = leastReachS > 0 ? graph.reachS(head) : Infinity;
+      if (reachS < leastReachS) {
+        minorSlots |= 1 << slot;
+        if (reachS > minorReachS) minorReachS = reachS;
+        continue;
+      }
+      const viaS = this.enter(label, slot, head, Infinity);
+      if (viaS < leastLeftS) leastLeftS = viaS;
     }
+
+    // The estimates led here, so if no major road bears them out, a minor one does or the way is barred.
+    const onRouteS = leftS + OFF_ROUTE_S;
+    for (let slot = 0; leastLeftS > onRouteS && slot < degree; slot++) {
+      if (!(minorSlots & (1 << slot))) continue;
+      const head = twinAt(page, firstIndex + slot) >> SLOT_BITS;
+      leastLeftS = Math.min(leastLeftS, this.enter(label, slot, head, onRouteS));
+    }
+    if (minorSlots > 0) {
+      const priority = labels.costsS[label] + this.effort.estimateWeight * leftS;
+      waiting.hold(label, priority, leftS, minorReachS, leastReachS);
+    }
+    if (isBlocked && leastLeftS > onRouteS) waiting.meetObstacle(leftS);
+  }
+
+  private turnCostS(slot: number): number {
+    const { delaysS, backSlot } = this.junction;
+    return delaysS[slot] + (slot === backSlot ? UTURN_PENALTY_S : 0);
+  }
+
+  private addEndsAfter(label: number): void {
+    const { firstArc, degree, delaysS } = this.junction;
+    const { costsS, timesS } = this.labels;
+    for (const end of this.leg.ends) {
+      const slot = end.arc - firstArc;
+      if (slot < 0 || slot >= degree || delaysS[slot] === NO_ENTRY) continue;
+      this.addEnd(end, end.share, label, costsS[label] + this.turnCostS(slot), timesS[label] + delaysS[slot]);
+    }
+  }
+
+  /** Returns the estimated cost left by way of a slot, and labels its arc if that is within `maxViaS`. */
+  private enter(label: number, slot: number, head: number, maxViaS: number): number {
+    const { labels, junction, costs, bestByArc } = this;
+    const { costsS, timesS } = labels;
+    const { page } = junction;
+    const index = junction.firstIndex + slot;
+    const kind = junction.kinds[slot];
+    const lengthM = page.lengthsDm[index] / 10;
+    const enteredS = timesS[label] + junction.delaysS[slot];
+    const driveS = costs.timeS(kind, lengthM, 1, true, this.leg.departS + enteredS);
+    const arcCostS = driveS + costs.penaltyS(kind, lengthM);
+    const costS = costsS[label] + this.turnCostS(slot) + arcCostS;
+    const leftS = this.estimates.costS(head);
+    const viaS = arcCostS + leftS;
+    if (viaS > maxViaS || leftS === Infinity) return viaS;
+
+    const pending = junction.pendingAfter(slot);
+    const cell = bestByArc.startOf(page.id, page.links.length) + index;
+    const rival = pending ? (this.bestByBanState.get(banState(pending)) ?? NO_LABEL) : bestByArc.values[cell];
+    if (costsS[rival] <= costS + MIN_GAIN_S) return viaS;
+    timesS[rival] = -1;
+    const priority = costS + this.effort.estimateWeight * leftS;
+    const next = labels.add(junction.firstArc + slot, label, costS, enteredS + driveS, priority);
+    if (pending) {
+      labels.pendingBans.set(next, pending);
+      this.bestByBanState.set(banState(pending), next);
+    } else bestByArc.values[cell] = next;
+    return viaS;
   }
 
   private pathTo(last: number): ArcPath {

@@ -3,6 +3,7 @@ import { type MeasuredLine, measureLine } from "../geo/measured-line";
 import { type ArcKind, type ArcRoad, readArcRoad } from "../map-package/arc-kind";
 import { appendShape } from "../map-package/arc-shape";
 import {
+  absoluteNode,
   arcIndex,
   BEARING_STEP_DEG,
   LINK_HAS_SHAPE,
@@ -11,6 +12,8 @@ import {
   NODE_MASK,
   pageBans,
   pageTexts,
+  REACH_BASE,
+  RISE_FLAG_BITS,
   type RoadPage,
   SLOT_BITS,
   type TurnBan,
@@ -19,6 +22,10 @@ import {
   unitsToLon,
 } from "../map-package/road-page";
 import type { RoadStore } from "../map-package/road-store";
+import { Core } from "./estimates/hierarchy-links";
+import { Obstacles } from "./estimates/obstacles";
+
+const REACHES_S = Array.from({ length: 256 }, (_, steps) => REACH_BASE ** steps);
 
 const PAGE_CACHE_BYTES = 80e6;
 /** A page's views, and the roads that it comes to hold. */
@@ -56,22 +63,27 @@ export class RoadGraph {
       shapes: new Map(),
       speedUps: [],
     },
+    readonly obstacles = new Obstacles(new Core(store)),
   ) {
-    this.pages = new Array<RoadPage | undefined>(store.pageCount).fill(undefined);
-    this.kinds = new Array<ArcKind | undefined>(store.kindCount).fill(undefined);
+    this.pages = new Array<RoadPage | undefined>(store.pageCount);
+    this.kinds = new Array<ArcKind | undefined>(store.kindCount);
   }
 
   /** A copy to edit, while searches go on in this one. */
   fork(): RoadGraph {
     const { byPage, addedPages, outgrownPages, addedKinds, shapes, speedUps } = this.edits;
-    return new RoadGraph(this.store, {
-      byPage: new Map(byPage),
-      addedPages: [...addedPages],
-      outgrownPages: [...outgrownPages],
-      addedKinds: [...addedKinds],
-      shapes: new Map(shapes),
-      speedUps: [...speedUps],
-    });
+    return new RoadGraph(
+      this.store,
+      {
+        byPage: new Map(byPage),
+        addedPages: [...addedPages],
+        outgrownPages: [...outgrownPages],
+        addedKinds: [...addedKinds],
+        shapes: new Map(shapes),
+        speedUps: [...speedUps],
+      },
+      this.obstacles.fork(),
+    );
   }
 
   editPage(id: number, edit: PageEdit): void {
@@ -153,6 +165,20 @@ export class RoadGraph {
   roadNode(storedId: number): number {
     const page = this.page(storedId >> NODE_BITS);
     return page.roadNodes.length > 0 ? page.roadNodes[storedId & NODE_MASK] : storedId;
+  }
+
+  /** The id under which the hierarchy lists a road node's links. */
+  storedId(node: number): number {
+    const page = this.page(node >> NODE_BITS);
+    const first = page.firstRises[node & NODE_MASK];
+    if (page.firstRises[(node & NODE_MASK) + 1] !== first + 1 || page.riseTimes[first] > 0) return node;
+    const higher = absoluteNode(page, page.rises[first] >> RISE_FLAG_BITS);
+    return this.roadNode(higher) === node ? higher : node;
+  }
+
+  /** How far from both ends of a fastest route a node can lie. */
+  reachS(node: number): number {
+    return REACHES_S[this.page(node >> NODE_BITS).reaches[node & NODE_MASK]];
   }
 
   bansStartingWith(arc: number): TurnBan[] {

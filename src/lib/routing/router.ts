@@ -55,6 +55,7 @@ export class Router {
     }
     const graph = this.changed.fork();
     yield* applyIncidents(graph, incidents);
+    if (!graph.obstacles.isEmpty) yield* graph.obstacles.core.linksFromBelow(graph);
     this.graph = graph;
   }
 

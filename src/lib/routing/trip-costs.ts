@@ -37,6 +37,12 @@ export class TripCosts {
     );
   }
 
+  /** For the first or last arc of a trip. A gate or booth stands at its end, but private ground may begin at either. */
+  partPenaltyS(kind: ArcKind, lengthM: number, share: number, reachesEnd: boolean): number {
+    if (kind.isLocalAccess) return share * this.penaltyS(kind, lengthM);
+    return this.penaltyS(kind, share * lengthM) - (reachesEnd ? 0 : this.penaltyS(kind, 0));
+  }
+
   /** Time and penalty of a whole arc, with no turn. */
   arcCostS(arc: number, epochS: number): number {
     const kind = this.graph.kind(arc);

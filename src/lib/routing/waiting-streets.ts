@@ -1,51 +1,70 @@
-import { NODE_BITS, NODE_MASK, REACH_BASE } from "../map-package/road-page";
-import type { Labels } from "./labels";
-import type { RoadGraph } from "./road-graph";
+import type FlatQueue from "flatqueue";
 
 const WAIT_SHARE = 0.25;
 const GRACE_S = 300;
-/** A way round a closure or jam may use any street within this much driving of it. */
-const DETOUR_REACH_S = 3600;
+/** A way round an obstacle may use any street nearby, and further off those of a longer reach. */
+const DETOUR = { anyStreetS: 1800, reaches: 3 };
 /** Obstacles this close together count as one. */
-const SAME_OBSTACLE_S = 600;
+const SAME_OBSTACLE_S = 120;
 
-const REACHES_S = Float32Array.from({ length: 256 }, (_, steps) => REACH_BASE ** steps);
+interface HeldTurns {
+  label: number;
+  priority: number;
+  waitS: number;
+  leftS: number;
+  reachS: number;
+}
+
+function detourReachS(obstacleLeftS: number, leftS: number): number {
+  return (Math.abs(obstacleLeftS - leftS) - DETOUR.anyStreetS) / DETOUR.reaches;
+}
 
 /**
- * Holds back steps off the estimated route onto streets too minor to matter so far from both ends of
- * the trip. Without it, one closure would make the search flood every town on the way.
- * Places along the trip are named by the cost left from there.
+ * Holds back turns onto streets too minor to matter so far from both ends of the trip. Without it, one
+ * delay would make the search flood every town on the way. A junction whose streets have waited long
+ * enough joins the queue again, as its label negated. Places along the trip are named by the cost left.
  */
 export class WaitingStreets {
-  private waiting: { label: number; priority: number; leftS: number }[] = [];
+  private readonly waiting: HeldTurns[] = [];
+  private queuedCount = 0;
+  private firstDue = Infinity;
   private readonly obstaclesLeftS: number[] = [];
 
-  constructor(
-    private readonly graph: RoadGraph,
-    private readonly labels: Labels,
-  ) {}
+  constructor(private readonly queue: FlatQueue<number>) {}
 
-  /** How far back in the queue the next label goes, which ends at `head`. */
-  waitS(head: number, drivenS: number, leftS: number, priority: number): number {
-    const reachS = REACHES_S[this.graph.page(head >> NODE_BITS).reaches[head & NODE_MASK]];
-    const beyondS = Math.min(drivenS, leftS) - reachS - GRACE_S;
-    if (beyondS <= 0 || this.hasObstacleWithin(DETOUR_REACH_S, leftS)) return 0;
-    this.waiting.push({ label: this.labels.arcs.length, priority, leftS });
-    return WAIT_SHARE * beyondS;
+  /** Streets of a shorter reach are held back at this place. */
+  leastReachS(drivenS: number, leftS: number): number {
+    let nearestS = drivenS < leftS ? drivenS : leftS;
+    const { obstaclesLeftS } = this;
+    for (let i = 0; i < obstaclesLeftS.length; i++)
+      nearestS = Math.min(nearestS, detourReachS(obstaclesLeftS[i], leftS));
+    return nearestS - GRACE_S;
   }
 
-  /** Gives the streets around an obstacle their true place in the queue. */
+  hold(label: number, priority: number, leftS: number, reachS: number, leastReachS: number): void {
+    const waitS = WAIT_SHARE * (leastReachS - reachS);
+    this.waiting.push({ label, priority, waitS, leftS, reachS });
+    if (priority + waitS < this.firstDue) this.firstDue = priority + waitS;
+  }
+
+  /** Most searches end before any street is due, so none burdens the queue until then. */
+  queueIfDue(): void {
+    if (this.firstDue > (this.queue.peekValue() ?? Number.MAX_VALUE)) return;
+    for (; this.queuedCount < this.waiting.length; this.queuedCount++) {
+      const { label, priority, waitS } = this.waiting[this.queuedCount];
+      this.queue.push(-label, priority + waitS);
+    }
+    this.firstDue = Infinity;
+  }
+
+  /** Gives the streets around a closure, jam or banned turn their true place in the queue. */
   meetObstacle(leftS: number): void {
-    if (this.hasObstacleWithin(SAME_OBSTACLE_S, leftS)) return;
+    if (this.obstaclesLeftS.some((atS) => Math.abs(atS - leftS) < SAME_OBSTACLE_S)) return;
     this.obstaclesLeftS.push(leftS);
-    this.waiting = this.waiting.filter((street) => {
-      const isNear = Math.abs(street.leftS - leftS) < DETOUR_REACH_S;
-      if (isNear) this.labels.queue.push(street.label, street.priority);
-      return !isNear;
-    });
-  }
-
-  private hasObstacleWithin(spanS: number, leftS: number): boolean {
-    return this.obstaclesLeftS.length > 0 && this.obstaclesLeftS.some((atS) => Math.abs(atS - leftS) < spanS);
+    for (const junction of this.waiting) {
+      if (junction.waitS === 0 || detourReachS(leftS, junction.leftS) > junction.reachS + GRACE_S) continue;
+      junction.waitS = 0;
+      this.queue.push(-junction.label, junction.priority);
+    }
   }
 }

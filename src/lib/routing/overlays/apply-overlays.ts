@@ -15,7 +15,9 @@ function pointsOf({ geometry }: MapChange): LatLon[] {
   return positions.map(([lon, lat]) => ({ lat, lon }));
 }
 
-function changeLimit(graph: RoadGraph, run: readonly number[], limitKmh: number, point: LatLon): void {
+/** Returns the arcs that it slowed. */
+function changeLimit(graph: RoadGraph, run: readonly number[], limitKmh: number, point: LatLon): number[] {
+  const slowed: number[] = [];
   let isFaster = false;
   for (const arc of run) {
     const { speedLimitKmh, freeFlowKmh, isUnpaved, isOpen } = graph.kind(arc);
@@ -24,9 +26,11 @@ function changeLimit(graph: RoadGraph, run: readonly number[], limitKmh: number,
         ? (freeFlowKmh * limitKmh) / speedLimitKmh
         : Math.min(freeFlowKmh, LIMIT_SHARE * limitKmh);
     isFaster ||= isOpen && scaledKmh > freeFlowKmh;
+    if (scaledKmh < freeFlowKmh) slowed.push(arc);
     restyleArc(graph, arc, { speedLimitKmh: limitKmh, freeFlowKmh: scaledKmh });
   }
   if (isFaster) graph.edits.speedUps.push({ arcs: run, point });
+  return slowed;
 }
 
 /** The turn is the sharpest joint of the matched arcs, so a line may start and end blocks away from it. */
@@ -48,42 +52,67 @@ function changeTurn(graph: RoadGraph, run: readonly number[], restriction: "no" 
   setBans(graph, from, [...others, ...banned.map((arc) => ({ arcs: [from, arc] }))]);
 }
 
-function applyChange(
+/** The hours that each closed arc had before. */
+type Closures = Map<number, readonly WeekSpan[] | undefined>;
+
+function changeClosure(
   graph: RoadGraph,
-  change: MapChange,
-  openHours: Map<number, readonly WeekSpan[] | undefined>,
+  arcs: readonly number[],
+  isReopened: boolean,
+  closures: Closures,
 ): void {
+  for (const arc of arcs) {
+    if (!closures.has(arc)) closures.set(arc, graph.kind(arc).closedDuring);
+    restyleArc(graph, arc, { closedDuring: isReopened ? closures.get(arc) : ALWAYS });
+  }
+}
+
+/** Returns the arcs that it may have closed or slowed. */
+function applyChange(graph: RoadGraph, change: MapChange, closures: Closures): number[] {
   const points = pointsOf(change);
-  if (change.type === "newRoad") return addNewRoad(graph, change, points);
+  if (change.type === "newRoad") {
+    addNewRoad(graph, change, points);
+    return [];
+  }
   const run = points.length > 1 ? arcsAlong(graph, points) : [arcAtPoint(graph, points[0]) ?? []].flat();
   const back = run.map((arc) => graph.twin(arc)).reverse();
+  const both = [...run, ...back];
   switch (change.type) {
     case "roadClosed":
-      for (const arc of change.attrs.oneWay && points.length > 1 ? run : [...run, ...back]) {
-        if (!openHours.has(arc)) openHours.set(arc, graph.kind(arc).closedDuring);
-        restyleArc(graph, arc, { closedDuring: change.attrs.reopened ? openHours.get(arc) : ALWAYS });
-      }
-      return;
+      changeClosure(
+        graph,
+        change.attrs.oneWay && points.length > 1 ? run : both,
+        !!change.attrs.reopened,
+        closures,
+      );
+      return both;
     case "name":
-      for (const arc of [...run, ...back]) restyleArc(graph, arc, {}, { name: change.attrs.name });
-      return;
+      for (const arc of both) restyleArc(graph, arc, {}, { name: change.attrs.name });
+      return [];
     case "speedLimit":
-      for (const arcs of [run, back]) changeLimit(graph, arcs, change.attrs.limitKmh, points[0]);
-      return;
+      return [run, back].flatMap((arcs) => changeLimit(graph, arcs, change.attrs.limitKmh, points[0]));
     case "turnRestriction":
-      return changeTurn(graph, run, change.attrs.restriction ?? "no");
+      changeTurn(graph, run, change.attrs.restriction ?? "no");
+      return [];
   }
 }
 
 /** Applies changes in the order of publication. One that finds no road on this map is left out. */
 export function* applyChanges(graph: RoadGraph, changes: readonly MapChange[]): Work<void> {
-  const openHours = new Map<number, readonly WeekSpan[] | undefined>();
+  const closures: Closures = new Map();
   const ordered = changes
     .map((change, place) => ({ change, place, dayMs: Date.parse(change.publishedDate) }))
     .sort((a, b) => a.dayMs - b.dayMs || a.place - b.place);
+  const applied: { change: MapChange; arcs: number[] }[] = [];
   for (const { change } of ordered) {
-    applyChange(graph, change, openHours);
+    applied.push({ change, arcs: applyChange(graph, change, closures) });
     yield;
+  }
+  // Last, because a later change may have reopened a road.
+  for (const { change, arcs } of applied) {
+    const isWorse = (arc: number): boolean =>
+      change.type !== "roadClosed" || graph.kind(arc).closedDuring === ALWAYS;
+    yield* graph.obstacles.add(graph, arcs.filter(isWorse));
   }
 }
 
@@ -103,6 +132,7 @@ export function* applyIncidents(graph: RoadGraph, incidents: readonly TrafficInc
       const jam = { delayS: (delayS * graph.lengthM(arc)) / totalM, untilS: Date.parse(validUntil) / 1000 };
       restyleArc(graph, arc, { jams: [...(graph.kind(arc).jams ?? []), jam] });
     }
+    yield* graph.obstacles.add(graph, arcs);
     yield;
   }
 }

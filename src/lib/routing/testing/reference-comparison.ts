@@ -1,11 +1,13 @@
 import fc from "fast-check";
+import type { LatLon } from "../../geo/coordinates";
 import type { MapChange } from "../../map-package/map-change";
 import type { PackageDatabase } from "../../map-package/package-database";
 import { NODES_PER_PAGE } from "../../map-package/road-page";
 import { finishWork } from "../../map-package/work";
-import { searchLeg } from "../find-path";
 import type { Leg } from "../leg";
+import type { RoadGraph } from "../road-graph";
 import { Router } from "../router";
+import { searchLeg } from "../search-leg";
 import { snap } from "../snapping";
 import { TripCosts } from "../trip-costs";
 import { breaksRule, referenceSearch } from "./reference-search";
@@ -21,28 +23,35 @@ export const CONDITIONS = [
   { name: "rush, closures", departS: RUSH_S, hasClosures: true },
 ];
 
+const search = (costs: TripCosts, leg: Leg) => finishWork(searchLeg(costs, leg)).path;
+
+export function seededLegs(graph: RoadGraph, count: number, seed: number) {
+  const nodeCount = (graph.store.pageBoxes.numItems - 1) * NODES_PER_PAGE;
+  const spotsAt = (node: number) => snap(graph, { point: graph.position(node) })!.spots;
+  const anyNode = fc.noBias(fc.nat(nodeCount - 1));
+  const trips = fc.sample(fc.tuple(anyNode, anyNode), { seed, numRuns: count });
+  return trips.map(([from, to]) => ({ starts: spotsAt(from), ends: spotsAt(to) }));
+}
+
+export function closureAt({ lat, lon }: LatLon): MapChange {
+  const geometry = { type: "Point" as const, coordinates: [lon, lat] };
+  return { id: `${lat},${lon}`, publishedDate: "2027-01-05", type: "roadClosed", geometry, attrs: {} };
+}
+
+/** Closes a leg's own route, if it has one. */
+export function closureHalfway(graph: RoadGraph, leg: Leg): MapChange[] {
+  const arcs = search(new TripCosts(graph, false, false), leg)?.arcs;
+  if (!arcs) return [];
+  const { lats, lons } = graph.line(arcs[arcs.length >> 1]);
+  return [closureAt({ lat: (lats[0] + lats[1]) / 2, lon: (lons[0] + lons[1]) / 2 })];
+}
+
 /** Routes seeded random trips under each condition, and gives each cost as a multiple of the reference's. */
 export function compareWithReference(database: PackageDatabase, tripCount: number, seed: number) {
   const router = new Router(database);
   const { graph } = router;
-  const nodeCount = (graph.store.pageBoxes.numItems - 1) * NODES_PER_PAGE;
-  const spotsAt = (node: number) => snap(graph, { point: graph.position(node) })!.spots;
-  const anyNode = fc.noBias(fc.nat(nodeCount - 1));
-  const trips = fc.sample(fc.tuple(anyNode, anyNode), { seed, numRuns: tripCount });
-  const legs = trips.map(([from, to]) => ({ starts: spotsAt(from), ends: spotsAt(to) }));
-  const search = (costs: TripCosts, leg: Leg) => finishWork(searchLeg(costs, leg)).path;
-
-  // Each trip's own route is closed halfway.
-  const changes = legs.flatMap((leg, i): MapChange[] => {
-    const arcs = search(new TripCosts(graph, false, false), { ...leg, departS: RUSH_S })?.arcs;
-    if (!arcs) return [];
-    const { lats, lons } = graph.line(arcs[arcs.length >> 1]);
-    const geometry = {
-      type: "Point" as const,
-      coordinates: [(lons[0] + lons[1]) / 2, (lats[0] + lats[1]) / 2],
-    };
-    return [{ id: `c${i}`, publishedDate: "2027-01-05", type: "roadClosed", geometry, attrs: {} }];
-  });
+  const legs = seededLegs(graph, tripCount, seed);
+  const changes = legs.flatMap((leg) => closureHalfway(graph, { ...leg, departS: RUSH_S }));
   finishWork(router.setOverlays({ changes, incidents: [] }));
 
   return CONDITIONS.flatMap(({ name, departS, avoidTolls = false, avoidUnpaved = false, hasClosures }) => {

@@ -25,7 +25,7 @@ export function referenceSearch(costs: TripCosts, { starts, ends, departS }: Leg
     const state = {
       arc,
       timeS: timeS + driveS,
-      costS: costS + driveS + share * costs.penaltyS(kind, lengthM),
+      costS: costS + driveS + costs.partPenaltyS(kind, lengthM, share, !more.hasArrived),
       ...more,
     };
     queue.push(state, state.costS);

@@ -1,0 +1,149 @@
+import { distanceM } from "../../geo/coordinates";
+import { SLOT_BITS } from "../../map-package/road-page";
+import type { Work } from "../../map-package/work";
+import type { Leg } from "../leg";
+import type { TripCosts } from "../trip-costs";
+import { CostEstimates, type Scope, WHOLE_HIERARCHY } from "./cost-estimates";
+import { DetourSearch } from "./detour-search";
+import type { Seed } from "./node-costs";
+import { RiseCosts } from "./rise-costs";
+import { withSpeedUps } from "./speed-ups";
+
+/** Few trips are slower than this along the straight line, which sets how far the first climb goes. */
+const SLOW_MPS = 4;
+/** A climb of this many seconds reaches the top anyway. */
+const LONG_TRIP_S = 4 * 3600;
+/** A retorno or a gate can add this much to the shortest trip. */
+const SCOPE_EXTRA_S = 900;
+/** Turns add about this share to an estimate, and are few outside towns. */
+const TURNS = { share: 0.03, mostS: 480 };
+/** Obstacles that cost less than this are not worth a search for ways round. */
+const SLIGHT = { share: 0.003, extraS: 5 };
+
+export interface Guide {
+  estimates: CostEstimates;
+  /** A route that costs more may not be the best, and with none found there may still be one. */
+  soundToS: number;
+}
+
+const withTurnsS = (timeS: number): number => timeS + Math.min(TURNS.share * timeS, TURNS.mostS);
+
+function endSeeds(costs: TripCosts, { ends }: Leg, arrivalS: number): Seed[] {
+  return ends.map(({ arc, share }) => {
+    const kind = costs.graph.kind(arc);
+    const lengthM = costs.graph.lengthM(arc);
+    const timeS = costs.timeS(kind, lengthM, share, false, arrivalS);
+    return { node: arc >> SLOT_BITS, timeS, costS: timeS + costs.partPenaltyS(kind, lengthM, share, false) };
+  });
+}
+
+function startSeeds(costs: TripCosts, { starts, departS }: Leg): Seed[] {
+  return starts.map(({ arc, share, penaltyS }) => {
+    const kind = costs.graph.kind(arc);
+    const lengthM = costs.graph.lengthM(arc);
+    const timeS = costs.timeS(kind, lengthM, 1 - share, true, departS);
+    const costS = penaltyS + timeS + costs.partPenaltyS(kind, lengthM, 1 - share, true);
+    return { node: costs.graph.head(arc), timeS, costS };
+  });
+}
+
+/** The whole trip by the best of the seeds at the end that the estimates are not anchored to. */
+function bestVia(estimates: CostEstimates, seeds: readonly Seed[]): Seed {
+  return seeds
+    .map(({ node, costS, timeS }) => ({
+      node,
+      costS: costS + estimates.costS(node),
+      timeS: timeS + estimates.timeS(node),
+    }))
+    .reduce((a, b) => (b.costS < a.costS ? b : a));
+}
+
+function estimatesFromStart(costs: TripCosts, leg: Leg, limitS: number): CostEstimates {
+  const riseCosts = new RiseCosts(costs, "start", leg.departS);
+  return CostEstimates.from(riseCosts, startSeeds(costs, leg), { ...WHOLE_HIERARCHY, limitS });
+}
+
+/** Estimates of the cost to a leg's end, set to the hour of the trip and aware of overlays. */
+export class Guides {
+  private readonly riseCosts: RiseCosts;
+
+  private constructor(
+    private readonly costs: TripCosts,
+    private readonly leg: Leg,
+    private readonly fromStart: CostEstimates,
+    /** Of the trip as it would be with no overlays. */
+    readonly plainCostS: number,
+    readonly arrivalS: number,
+  ) {
+    this.riseCosts = new RiseCosts(costs, "end", arrivalS);
+  }
+
+  /** A first climb from the start finds the hour of arrival. */
+  static *of(costs: TripCosts, leg: Leg): Work<Guides> {
+    const ends = endSeeds(costs, leg, leg.departS);
+    const [from, to] = [costs.graph.head(leg.starts[0].arc), ends[0].node].map((node) =>
+      costs.graph.position(node),
+    );
+    const guessS = distanceM(from, to) / SLOW_MPS + SCOPE_EXTRA_S;
+    let fromStart = estimatesFromStart(costs, leg, guessS > LONG_TRIP_S ? Infinity : guessS);
+    yield;
+    if (bestVia(fromStart, ends).costS > fromStart.scope.limitS)
+      fromStart = estimatesFromStart(costs, leg, Infinity);
+    yield;
+    const trip = bestVia(fromStart, ends);
+    const durationS = trip.timeS < Infinity ? withTurnsS(trip.timeS) : 0;
+    return new Guides(costs, leg, fromStart, trip.costS, leg.departS + durationS);
+  }
+
+  /** Knows nothing of obstacles, so it misses no way, but each one met widens the search. */
+  *hopeful(scopeFactor: number): Work<Guide> {
+    const limitS = this.limitS(scopeFactor);
+    return { estimates: yield* this.within({ ...WHOLE_HIERARCHY, limitS }), soundToS: limitS };
+  }
+
+  /** Leads straight round obstacles, and may miss a better way round. */
+  *wary(scopeFactor: number): Work<Guide> {
+    const { costs, leg, plainCostS } = this;
+    const limitS = this.limitS(scopeFactor);
+    const estimates = yield* this.within({ limitS, risesByPage: costs.graph.obstacles.clearRises });
+    yield;
+    const lossS = bestVia(estimates, startSeeds(costs, leg)).costS - plainCostS;
+    return lossS > SLIGHT.share * plainCostS + SLIGHT.extraS
+      ? { estimates: yield* this.aroundObstacles(), soundToS: Infinity }
+      : { estimates, soundToS: limitS };
+  }
+
+  private limitS(scopeFactor: number): number {
+    return scopeFactor * (this.plainCostS + 1) + SCOPE_EXTRA_S;
+  }
+
+  private within(scope: Scope): Work<CostEstimates> {
+    const { riseCosts } = this;
+    return this.withSpeedUps(function* (seeds) {
+      yield;
+      return CostEstimates.from(riseCosts, seeds, scope);
+    });
+  }
+
+  private *aroundObstacles(): Work<CostEstimates> {
+    const { costs, leg, riseCosts } = this;
+    yield;
+    const fromStart =
+      this.fromStart.scope.limitS === Infinity ? this.fromStart : estimatesFromStart(costs, leg, Infinity);
+    const scope = { limitS: Infinity, risesByPage: costs.graph.obstacles.clearRises };
+    return yield* this.withSpeedUps(function* (seeds) {
+      const search = new DetourSearch(riseCosts, fromStart, startSeeds(costs, leg));
+      const reached = yield* search.run(seeds);
+      const arrivalS = leg.departS + withTurnsS(search.durationS);
+      if (!(arrivalS < Infinity)) return new CostEstimates(riseCosts, reached, scope);
+      const retimed = new RiseCosts(costs, "end", arrivalS);
+      yield* search.retime(retimed);
+      return new CostEstimates(retimed, reached, scope);
+    });
+  }
+
+  private withSpeedUps(estimate: (seeds: readonly Seed[]) => Work<CostEstimates>): Work<CostEstimates> {
+    const { costs, leg, arrivalS } = this;
+    return withSpeedUps(costs, leg, arrivalS, endSeeds(costs, leg, arrivalS), estimate);
+  }
+}
