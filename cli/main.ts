@@ -11,14 +11,15 @@ import { errorLine } from "./support/error-line";
 let mapFile: string | undefined;
 
 function fail(error: unknown): void {
+  // A reader such as `head` has seen enough.
+  if ((error as NodeJS.ErrnoException | undefined)?.code === "EPIPE") return;
   process.stderr.write(errorLine(error, mapFile));
   if (process.env.TURNBYTURN_DEBUG) console.error(error);
   process.exitCode = 1;
 }
 
-process.on("uncaughtException", (error: NodeJS.ErrnoException) => {
-  // A reader such as `head` has seen enough.
-  if (error.code !== "EPIPE") fail(error);
+process.on("uncaughtException", (error) => {
+  fail(error);
   process.exit();
 });
 

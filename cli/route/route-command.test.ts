@@ -76,8 +76,9 @@ it("answers each line of a batch in order, and goes on after a bad one", async (
   expect(status).toBe(0);
 });
 
-it("ends quietly when its reader leaves", async () => {
-  const child = startCommand(routeArgs("--batch", fileOf(`${tripLine()}\n`.repeat(1000))));
+// Routing the whole batch would take minutes.
+it("ends at once, and quietly, when its reader leaves", async () => {
+  const child = startCommand(routeArgs("--batch", fileOf(`${tripLine()}\n`.repeat(200_000))));
   child.stdout.once("data", () => child.stdout.destroy());
   const [errors, [status]] = await Promise.all([child.stderr.toArray(), once(child, "exit")]);
   expect([errors.join(""), status]).toEqual(["", 0]);

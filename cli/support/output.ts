@@ -2,7 +2,7 @@ import { once } from "node:events";
 
 /** Await it in a long loop: it waits for a slow reader, and lets a closed pipe end the command. */
 export async function printLine(text: string): Promise<void> {
-  if (!process.stdout.write(`${text}\n`)) await once(process.stdout, "drain").catch(() => undefined);
+  if (!process.stdout.write(`${text}\n`)) await once(process.stdout, "drain");
 }
 
 export function printJson(value: unknown): Promise<void> {
