@@ -18,7 +18,12 @@ export const lineOrPointSchema = z.discriminatedUnion("type", [line, point], {
   error: "expected one LineString or Point",
 });
 
-const name = z.string().trim().min(1).max(200);
+const name = z
+  .string()
+  .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, " "))
+  .trim()
+  .min(1)
+  .max(200);
 const limitKmh = z.number().int().min(5).max(160);
 const change = z.object({ id: z.string().min(1).max(200), publishedDate: z.iso.date() });
 

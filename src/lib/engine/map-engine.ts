@@ -8,8 +8,12 @@ import { RoutingError } from "../routing/routing-error";
 import { openPlaceIndex } from "../search/place-index";
 import type { MapEngine, RouteRequest } from "./engine-api";
 
-function routeOver(path: RoadPath, { to, wording, headingDeg }: RouteRequest, isAlternative: boolean): Route {
-  return buildRoute(path, { destination: to, wording, headingDeg, isAlternative });
+function routeOver(
+  path: RoadPath,
+  { from, to, wording, headingDeg }: RouteRequest,
+  isAlternative: boolean,
+): Route {
+  return buildRoute(path, { from, destination: to, wording, headingDeg, isAlternative });
 }
 
 /** Reads only the package's description; routing and search each open their tables when first used. */
@@ -34,8 +38,12 @@ export function openMapEngine(database: PackageDatabase): MapEngine {
       }
     },
     *alternatives(request, fastest) {
-      const paths = yield* router().alternatives(request, fastest);
-      return paths.map((path) => routeOver(path, request, true));
+      const routes: Route[] = [];
+      for (const path of yield* router().alternatives(request, fastest)) {
+        yield;
+        routes.push(routeOver(path, request, true));
+      }
+      return routes;
     },
     roadsNear,
     segmentsAlong: (line) => router().segmentsAlong(line),

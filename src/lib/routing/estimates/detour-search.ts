@@ -214,16 +214,12 @@ export class DetourSearch {
   private followRoads(entry: number): void {
     const { graph, reached, riseCosts } = this;
     const node = graph.roadNode(reached.nodes[entry]);
-    if (!this.zones.covers(node, this.stepPageIds[entry] === BY_ARC ? Infinity : 0)) return;
+    if (!this.zones.covers(node)) return;
     const timeS = reached.timesS[entry];
     for (const back of graph.arcsLeaving(node)) {
       const arc = graph.twin(back);
       const tail = arc >> SLOT_BITS;
-      if (
-        !this.zones.covers(tail, graph.lengthM(arc)) ||
-        !isOpenAt(graph.kind(arc), riseCosts.anchorEpochS - timeS)
-      )
-        continue;
+      if (!this.zones.covers(tail) || !isOpenAt(graph.kind(arc), riseCosts.anchorEpochS - timeS)) continue;
       const costS = reached.costsS[entry] + riseCosts.arcCostS(arc, timeS);
       this.offer(graph.storedId(tail), costS, timeS + riseCosts.lastTimeS, entry, BY_ARC, arc);
     }

@@ -1,5 +1,5 @@
 import { METRES_PER_DEGREE, spanM } from "../../geo/coordinates";
-import { latToUnits, lonToUnits, NODE_BITS, UNITS_PER_DEGREE } from "../../map-package/road-page";
+import { latToUnits, lonToUnits, NODE_BITS, NODE_MASK, UNITS_PER_DEGREE } from "../../map-package/road-page";
 import type { RoadGraph } from "../road-graph";
 import { ListsByNumber } from "./lists-by-number";
 import type { Obstacle } from "./obstacles";
@@ -7,7 +7,7 @@ import type { Obstacle } from "./obstacles";
 /** A way round an obstacle is sought on the nearest pages: those of some towns, or of a city's district. */
 const ZONE = { leastPages: 16, mostPages: 64, radiusUnits: (6000 * UNITS_PER_DEGREE) / METRES_PER_DEGREE };
 /** A road matters as far from an obstacle as town traffic gets in the road's reach, and a block more. */
-const ZONE_REACH = { speedMps: 15, extraM: 200 };
+const ZONE_REACH = { speedMps: 15, extraM: 200, arcLengths: 3 };
 
 interface Zone {
   obstacle: Obstacle;
@@ -37,12 +37,19 @@ export class DetourZones {
     this.byAwaitedNode.get(node)?.forEach((zone) => zone.awaited.delete(node));
   }
 
-  /** `beyondM` allows for the arc that leads to the node, which may be long. */
-  covers(roadNode: number, beyondM: number): boolean {
+  covers(roadNode: number): boolean {
     const zones = this.byPage.get(roadNode >> NODE_BITS);
     if (!zones) return false;
     const { lat, lon } = this.graph.position(roadNode);
-    const reachM = ZONE_REACH.speedMps * this.graph.reachS(roadNode) + ZONE_REACH.extraM + 2 * beyondM;
+    // A reach ends at a node, so a road between long arcs matters beyond it.
+    const { firstArcs, lengthsDm } = this.graph.page(roadNode >> NODE_BITS);
+    let longestDm = 0;
+    for (let i = firstArcs[roadNode & NODE_MASK]; i < firstArcs[(roadNode & NODE_MASK) + 1]; i++)
+      if (lengthsDm[i] > longestDm) longestDm = lengthsDm[i];
+    const reachM =
+      ZONE_REACH.speedMps * this.graph.reachS(roadNode) +
+      ZONE_REACH.extraM +
+      (ZONE_REACH.arcLengths * longestDm) / 10;
     return zones.some(
       ({ awaited, obstacle: { center, radiusM } }) =>
         awaited.size > 0 && spanM(center.lat, center.lon, lat, lon) < radiusM + reachM,

@@ -1,4 +1,5 @@
 import type { LatLon } from "../../geo/coordinates";
+import { pointsOf } from "../../geo/geojson";
 import type { MapChange, TrafficIncident } from "../../map-package/map-change";
 import { SLOT_BITS } from "../../map-package/road-page";
 import { WEEK_S, type WeekSpan } from "../../map-package/week-time";
@@ -9,11 +10,6 @@ import { arcAtPoint, arcsAlong } from "./line-matching";
 import { addNewRoad, LIMIT_SHARE } from "./new-road";
 
 const ALWAYS: readonly WeekSpan[] = [[0, WEEK_S / 60]];
-
-function pointsOf({ geometry }: MapChange): LatLon[] {
-  const positions = geometry.type === "Point" ? [geometry.coordinates] : geometry.coordinates;
-  return positions.map(([lon, lat]) => ({ lat, lon }));
-}
 
 /** Returns the arcs that it slowed. */
 function changeLimit(graph: RoadGraph, run: readonly number[], limitKmh: number, point: LatLon): number[] {
@@ -69,7 +65,7 @@ function changeClosure(
 
 /** Returns the arcs that it may have closed or slowed. */
 function applyChange(graph: RoadGraph, change: MapChange, closures: Closures): number[] {
-  const points = pointsOf(change);
+  const points = pointsOf(change.geometry);
   if (change.type === "newRoad") {
     addNewRoad(graph, change, points);
     return [];
