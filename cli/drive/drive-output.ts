@@ -1,4 +1,4 @@
-import { formatDistance, formatDuration } from "@/lib/directions/formats";
+import { writtenDistance, writtenDuration } from "@/lib/directions/formats";
 import type { Wording } from "@/lib/directions/route";
 import type { DriveEvent } from "@/lib/guidance/replay";
 import { oneLine } from "../support/error-line";
@@ -39,7 +39,7 @@ function describe(event: DriveEvent, wording: Wording): string {
   const labels = LABELS[wording.language];
   switch (event.event) {
     case "route":
-      return `${labels.route}: ${formatDistance(event.route.distanceM, wording)} · ${formatDuration(event.route.durationS)}`;
+      return `${labels.route}: ${writtenDistance(event.route.distanceM, wording)} · ${writtenDuration(event.route.durationS)}`;
     case "prompt":
       return `“${oneLine(event.text)}”`;
     case "gps":

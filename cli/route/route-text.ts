@@ -1,4 +1,4 @@
-import { formatDistance, formatDuration } from "@/lib/directions/formats";
+import { writtenDistance, writtenDuration } from "@/lib/directions/formats";
 import type { Lane, Route, Wording } from "@/lib/directions/route";
 import { oneLine } from "../support/error-line";
 
@@ -19,15 +19,15 @@ const laneMarks = (lanes: Lane[]) => `  [${lanes.map((lane) => (lane.recommended
 export function routeText(route: Route, wording: Wording): string {
   const labels = LABELS[wording.language];
   const facts = [
-    formatDistance(route.distanceM, wording),
-    formatDuration(route.durationS),
+    writtenDistance(route.distanceM, wording),
+    writtenDuration(route.durationS),
     route.viaName && `via ${route.viaName}`,
     route.hasTolls && labels.tolls,
     route.hasFerry && labels.ferry,
-    route.unpavedM > 0 && `${formatDistance(route.unpavedM, wording)} ${labels.unpaved}`,
+    route.unpavedM > 0 && `${writtenDistance(route.unpavedM, wording)} ${labels.unpaved}`,
   ];
   const steps = route.maneuvers.map(({ atDistanceM, text, lanes }, index) => {
-    const after = index ? formatDistance(atDistanceM - route.maneuvers[index - 1].atDistanceM, wording) : "";
+    const after = index ? writtenDistance(atDistanceM - route.maneuvers[index - 1].atDistanceM, wording) : "";
     return `${after.padStart(9)}  ${oneLine(text)}${lanes ? laneMarks(lanes) : ""}`;
   });
   const heading = `${route.isAlternative ? labels.alternative : labels.route}: ${facts.filter(Boolean).join(" · ")}`;

@@ -5,7 +5,7 @@ import { MapText } from "@/components/map/map-text";
 import { Button, IconDisc } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { guidanceMessages } from "@/i18n/route-view";
-import { formatDistance } from "@/lib/directions/formats";
+import { writtenDistance } from "@/lib/directions/formats";
 import { useWording } from "@/store/settings-store";
 import { SPACE } from "@/theme";
 import type { Place } from "@/types/place";
@@ -37,7 +37,7 @@ export function ArrivalCard({ destination, walkM, onDone }: Props): ReactElement
           )}
           {!!walkM && (
             <MapText variant="strong" tone="accentText">
-              {texts.onFoot(formatDistance(walkM, wording))}
+              {texts.onFoot(writtenDistance(walkM, wording))}
             </MapText>
           )}
         </View>

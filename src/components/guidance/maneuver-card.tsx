@@ -13,7 +13,7 @@ import { SIGNAL } from "@/components/map/map-look";
 import { MapText, useGrownSize } from "@/components/map/map-text";
 import { useMessages } from "@/i18n";
 import { guidanceMessages } from "@/i18n/route-view";
-import { formatDistance } from "@/lib/directions/formats";
+import { writtenDistance } from "@/lib/directions/formats";
 import { maneuverText } from "@/lib/directions/prompts";
 import type { Maneuver, Route } from "@/lib/directions/route";
 import { ROUTE_COLORS } from "@/lib/route-drawing/route-layers";
@@ -67,7 +67,7 @@ function Distance({ isCompact }: { isCompact: boolean }): ReactElement {
   const wording = useWording();
   const { now } = useMessages(guidanceMessages);
   const text = useProgress(({ distanceToManeuverM: metres }) =>
-    metres < NOW_M ? now : formatDistance(metres, wording),
+    metres < NOW_M ? now : writtenDistance(metres, wording),
   );
   const [amount, unit] = (text ?? "").split(" ");
   return (

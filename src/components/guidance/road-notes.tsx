@@ -6,7 +6,7 @@ import { MapText } from "@/components/map/map-text";
 import { Icon } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { guidanceMessages } from "@/i18n/route-view";
-import { formatDistance, speedInUnits } from "@/lib/directions/formats";
+import { writtenDistance, speedInUnits } from "@/lib/directions/formats";
 import { maneuverText } from "@/lib/directions/prompts";
 import type { Route } from "@/lib/directions/route";
 import { segmentAt } from "@/lib/guidance/route-lookup";
@@ -42,7 +42,7 @@ export function CameraWarning(): ReactElement | null {
   const camera = useProgress(
     ({ cameraAhead }) =>
       cameraAhead && {
-        distance: formatDistance(cameraAhead.distanceM, wording),
+        distance: writtenDistance(cameraAhead.distanceM, wording),
         limitKmh: cameraAhead.limitKmh,
       },
   );

@@ -7,7 +7,7 @@ import { useClockText } from "@/components/map/use-clock-text";
 import { Icon, Tappable } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { guidanceMessages, previewMessages } from "@/i18n/route-view";
-import { formatDistance, formatDuration } from "@/lib/directions/formats";
+import { writtenDistance, writtenDuration } from "@/lib/directions/formats";
 import { useWording } from "@/store/settings-store";
 import { FONT, OVER_MAP, PALETTES, SPACE } from "@/theme";
 import { useProgress } from "./use-progress";
@@ -21,10 +21,10 @@ function Remaining(): ReactElement | null {
   const { traffic, arrive } = useMessages(previewMessages);
   const clockText = useClockText();
   const shown = useProgress(({ remainingS, remainingM, arrivalAtMs, trafficDelayS }) => ({
-    time: formatDuration(remainingS),
-    distance: formatDistance(remainingM, wording),
+    time: writtenDuration(remainingS),
+    distance: writtenDistance(remainingM, wording),
     arrivalMs: Math.round(arrivalAtMs / MINUTE_MS) * MINUTE_MS,
-    delay: trafficDelayS >= SHOWN_DELAY_S ? formatDuration(trafficDelayS) : undefined,
+    delay: trafficDelayS >= SHOWN_DELAY_S ? writtenDuration(trafficDelayS) : undefined,
   }));
   if (!shown) return null;
   const arrival = clockText(shown.arrivalMs);

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { IconName } from "@/components/ui";
-import { formatDistance } from "@/lib/directions/formats";
+import { writtenDistance } from "@/lib/directions/formats";
 import { distanceM, type LatLon } from "@/lib/geo/coordinates";
 import type { Category } from "@/lib/search/categories";
 import type { SearchResult } from "@/lib/search/search-result";
@@ -58,7 +58,7 @@ export const CATEGORY_ICONS: Partial<Record<Category, IconName>> = {
 };
 
 export function distanceText(place: LatLon, from: LatLon | undefined): string | undefined {
-  return from && formatDistance(distanceM(from, place), currentWording());
+  return from && writtenDistance(distanceM(from, place), currentWording());
 }
 
 export function placeRow(place: PlaceDraft & { name: string }, icon: IconName, near?: LatLon): PlaceRow {

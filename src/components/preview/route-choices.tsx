@@ -7,7 +7,7 @@ import { useClockText } from "@/components/map/use-clock-text";
 import { Icon, type IconName, Tappable } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { previewMessages } from "@/i18n/route-view";
-import { formatDistance, formatDuration } from "@/lib/directions/formats";
+import { writtenDistance, writtenDuration } from "@/lib/directions/formats";
 import type { Route } from "@/lib/directions/route";
 import { useWording } from "@/store/settings-store";
 import { FONT, PALETTES, SPACE } from "@/theme";
@@ -21,14 +21,14 @@ function useRouteMarks(route: Route): { icon: IconName; text: string; testID: st
     [
       route.trafficDelayS >= SHOWN_DELAY_S,
       "md:car-multiple",
-      texts.traffic(formatDuration(route.trafficDelayS)),
+      texts.traffic(writtenDuration(route.trafficDelayS)),
       "traffic-delay",
     ],
     [route.hasTolls, "md:cash-multiple", texts.tolls, "mark-tolls"],
     [
       route.unpavedM >= SHOWN_DIRT_M,
       "md:terrain",
-      texts.dirt(formatDistance(route.unpavedM, wording)),
+      texts.dirt(writtenDistance(route.unpavedM, wording)),
       "mark-dirt",
     ],
     [route.hasFerry, "md:ferry", texts.ferry, "mark-ferry"],
@@ -48,10 +48,10 @@ export function RouteSummary({ route }: { route: Route }): ReactElement {
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <View className="flex-row items-baseline gap-2">
           <MapText testID="route-time" variant="title" tone="accentText">
-            {formatDuration(route.durationS)}
+            {writtenDuration(route.durationS)}
           </MapText>
           <MapText testID="route-distance" style={styles.figure}>
-            {formatDistance(route.distanceM, wording)}
+            {writtenDistance(route.distanceM, wording)}
           </MapText>
         </View>
         <MapText testID="route-arrival" style={styles.figure}>
@@ -89,7 +89,7 @@ function RouteTile({
   const texts = useMessages(previewMessages);
   const wording = useWording();
   const marks = useRouteMarks(route);
-  const [time, distance] = [formatDuration(route.durationS), formatDistance(route.distanceM, wording)];
+  const [time, distance] = [writtenDuration(route.durationS), writtenDistance(route.distanceM, wording)];
   const kind = route.isAlternative ? texts.alternative : texts.fastest;
   const spoken = [
     kind,

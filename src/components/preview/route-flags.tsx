@@ -5,7 +5,7 @@ import { MapText, useGrownSize } from "@/components/map/map-text";
 import { useMessages } from "@/i18n";
 import { previewMessages } from "@/i18n/route-view";
 import type { CameraPose, Corner, Viewport } from "@/lib/camera/pose";
-import { formatDuration } from "@/lib/directions/formats";
+import { writtenDuration } from "@/lib/directions/formats";
 import type { Route } from "@/lib/directions/route";
 import type { LatLon } from "@/lib/geo/coordinates";
 import { pointAlong } from "@/lib/geo/measured-line";
@@ -84,7 +84,7 @@ export const RouteFlags = memo(function RouteFlags(props: Props) {
   const { onLines, atStart, clearings } = useMemo(() => {
     const flags = placeFlags(
       { lines: routes.map(({ line }) => line), destination, pose, viewport, fontSize },
-      routes.length > 1 ? routes.map(({ durationS }) => formatDuration(durationS)) : [],
+      routes.length > 1 ? routes.map(({ durationS }) => writtenDuration(durationS)) : [],
       hasStandInStart ? startPoint : undefined,
     );
     const all = flags.onLines.concat(flags.atStart ?? []);

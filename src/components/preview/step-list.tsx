@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { ManeuverArt } from "@/components/guidance/arrow-art";
 import { MapText } from "@/components/map/map-text";
-import { formatDistance } from "@/lib/directions/formats";
+import { writtenDistance } from "@/lib/directions/formats";
 import { maneuverText } from "@/lib/directions/prompts";
 import type { Route } from "@/lib/directions/route";
 import { useWording } from "@/store/settings-store";
@@ -33,7 +33,7 @@ export function StepList({ route: { maneuvers }, isOpen, children }: Props): Rea
           <MapText style={styles.words}>{maneuverText(item, wording)}</MapText>
           {index > 0 && (
             <MapText variant="label" tone="secondary">
-              {formatDistance(item.atDistanceM - maneuvers[index - 1].atDistanceM, wording)}
+              {writtenDistance(item.atDistanceM - maneuvers[index - 1].atDistanceM, wording)}
             </MapText>
           )}
         </View>

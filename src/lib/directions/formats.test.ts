@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { formatDistance, formatDuration, speedInUnits } from "./formats";
+import { writtenDistance, writtenDuration, speedInUnits } from "./formats";
 
 it.each([
   [43, "40 m", "150 ft"],
@@ -9,13 +9,13 @@ it.each([
   [9960, "10 km", "6.2 mi"],
   [2_140_400, "2.140 km", "1,330 mi"],
 ])("shows %i m as %s or %s", (distanceM, metric, imperial) => {
-  expect(formatDistance(distanceM, { language: "pt-BR", units: "km" })).toBe(metric);
-  expect(formatDistance(distanceM, { language: "en", units: "mi" })).toBe(imperial);
+  expect(writtenDistance(distanceM, { language: "pt-BR", units: "km" })).toBe(metric);
+  expect(writtenDistance(distanceM, { language: "en", units: "mi" })).toBe(imperial);
 });
 
 it("shows durations in hours and minutes", () => {
   const durationsS = [5, 725, 3590, 3900];
-  expect(durationsS.map((durationS) => formatDuration(durationS))).toEqual([
+  expect(durationsS.map((durationS) => writtenDuration(durationS))).toEqual([
     "1 min",
     "12 min",
     "1 h",

@@ -33,13 +33,13 @@ export function formatNumber(value: number, language: Language): string {
 }
 
 /** "350 m", "1,5 km", "0.2 mi". */
-export function formatDistance(distanceM: number, wording: Pick<Wording, "language" | "units">): string {
+export function writtenDistance(distanceM: number, wording: Pick<Wording, "language" | "units">): string {
   const { amount, unit } = roundDistance(distanceM, wording.units);
   return `${formatNumber(amount, wording.language)} ${unit}`;
 }
 
 /** "12 min", "1 h 05 min", "2 h". Never less than a minute. The symbols are the same in both languages. */
-export function formatDuration(durationS: number): string {
+export function writtenDuration(durationS: number): string {
   const totalMin = Math.max(1, Math.round(durationS / 60));
   const hours = Math.floor(totalMin / 60);
   const minutes = totalMin % 60;

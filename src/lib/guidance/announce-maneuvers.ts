@@ -107,7 +107,7 @@ export function announceManeuvers(step: Step, spot: Spot): void {
   if (isAtMark || (markM === LAST_MARK_M && (isNew || isOwed))) {
     return announceMark(step, spot, { index, leftM, markM, spokenM: isAtMark ? markM : leftM });
   }
-  if (trip.speech.owes === "departure" && announceDeparture(step, spot)) return;
+  if (trip.speech.owes === "departure" && index === 1 && announceDeparture(step, spot)) return;
   if (isNew || isOwed) announceBetweenMarks(step, spot, { index, leftM, markM, spokenM: leftM });
   else announceLongStretch(step, index, leftM);
 }

@@ -22,7 +22,7 @@ function spotNow({ trip, nowMs }: Step): Spot | undefined {
   const { match, motion, course } = trip;
   const { speedMps: lastMps = 0, brakingMps2 = 0 } = motion ?? {};
   const ageS = (nowMs - trip.lastSignalMs) / 1000;
-  if (ageS > GPS.coastS) return undefined;
+  if (ageS > GPS.coastS || motion?.isUnknown) return undefined;
   if (ageS < GPS.overdueS) {
     const sureMps = Math.max(0, lastMps - (motion?.fix.speedMps === undefined ? MOTION.measuredNoiseMps : 0));
     return { alongM: match.alongM, speedMps: lastMps, leadM: PROMPTS.leadS * sureMps };

@@ -99,6 +99,12 @@ describe("staying on the route", () => {
     });
   });
 
+  it("takes no heading from bare fixes that wander by less than their accuracy", () => {
+    const bare = { speedMps: undefined, headingDeg: undefined, accuracyM: 12 };
+    const drive = underWay().stand(6, bare).to([0, 389], 2.2, bare);
+    expect(drive.trip.progress).toMatchObject({ isOnRoute: true, alongM: expect.closeTo(400, 0) });
+  });
+
   it("lets a car find its way out of a car park", () => {
     const drive = new TestDrive(rightTurnRoute(), { from: [-60, 0] });
     drive.nearbyRoads = (place) => streetAt(place, 270, { isLocalAccess: true });

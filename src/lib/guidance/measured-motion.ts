@@ -23,8 +23,8 @@ export function measureMotion(earlier: readonly Fix[], fix: Fix): { speedMps: nu
   const long = baselines.find((each) => each.ageS > short.ageS && outgrowsNoise(each)) ?? oldest;
   // Noise and stray fixes only ever add to a measured speed.
   const speedMps = Math.min(speedOver(short), speedOver(long));
-  const { from, ageS } = outgrowsNoise(short) && speedOver(short) < 2 * speedMps ? short : long;
+  const best = outgrowsNoise(short) && speedOver(short) < 2 * speedMps ? short : long;
   // The straight line across a long gap says little about the way the car now faces.
-  const showsHeading = speedMps > 0 && ageS <= 3 * GPS.silenceS;
-  return { speedMps, headingDeg: showsHeading ? bearingDeg(from, fix) : undefined };
+  const showsHeading = speedMps > 0 && outgrowsNoise(best) && best.ageS <= 3 * GPS.silenceS;
+  return { speedMps, headingDeg: showsHeading ? bearingDeg(best.from, fix) : undefined };
 }

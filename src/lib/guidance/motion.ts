@@ -12,6 +12,8 @@ export interface Motion {
   driftM: number;
   /** Only while the car moves fast enough for it to mean something. */
   headingDeg?: number;
+  /** A bare position after a gap, which may belong to any stretch that passes there. The next fix tells. */
+  isUnknown: boolean;
   /** The fixes before this one, oldest first. */
   earlier: readonly Fix[];
   /** How many fixes in a row have agreed with the car's speed. */
@@ -45,6 +47,16 @@ function followsGap({ fix: previous, earlier }: Motion, fix: Fix): boolean {
   return pauseMs > GPS.coastS * 1000 && pauseMs > GAP_RATIO * usualMs;
 }
 
+function isSteady(last: Motion, fix: Fix): boolean {
+  return secondsBetween(last.fix, fix) <= MOTION.spikeS && !outrunsSpeed(last, fix);
+}
+
+/** A speed that is measured from a stray fix must not pass for the car's. */
+function fastestAfter(last: Motion | undefined, fix: Fix): number {
+  if (!last || last.earlier.length === 0 || last.isUnknown) return Infinity;
+  return last.speedMps + MOTION.mostAccelerationMps2 * secondsBetween(last.fix, fix);
+}
+
 export function nextMotion(last: Motion | undefined, fix: Fix): Motion {
   // A receiver's own speed can show up a leap from the first fix on.
   const firstCount = fix.speedMps === undefined ? 0 : STEADY_FIXES;
@@ -53,8 +65,12 @@ export function nextMotion(last: Motion | undefined, fix: Fix): Motion {
     ? [...last.earlier.filter(({ timeMs }) => timeMs >= oldestMs), last.fix].slice(-MOST_EARLIER_FIXES)
     : [];
   const isComplete = fix.speedMps !== undefined && fix.headingDeg !== undefined;
-  const measured = measureMotion(isComplete || (last && followsGap(last, fix)) ? [] : earlier, fix);
-  const speedMps = Math.min(MOTION.fastestMps, fix.speedMps ?? measured.speedMps);
+  const isAfterGap = last !== undefined && followsGap(last, fix);
+  const measured = measureMotion(isComplete || isAfterGap ? [] : earlier, fix);
+  const speedMps = Math.min(
+    MOTION.fastestMps,
+    fix.speedMps ?? Math.min(measured.speedMps, fastestAfter(last, fix)),
+  );
   return {
     fix,
     speedMps,
@@ -64,11 +80,8 @@ export function nextMotion(last: Motion | undefined, fix: Fix): Motion {
       fix.accuracyM ?? 0,
       last ? last.driftM * Math.exp(-secondsBetween(last.fix, fix) / GPS.driftS) : 0,
     ),
+    isUnknown: isAfterGap && fix.speedMps === undefined,
     earlier,
-    steadyCount: !last
-      ? firstCount
-      : outrunsSpeed(last, fix) || followsGap(last, fix)
-        ? 0
-        : last.steadyCount + 1,
+    steadyCount: !last ? firstCount : isAfterGap || outrunsSpeed(last, fix) ? 0 : last.steadyCount + 1,
   };
 }

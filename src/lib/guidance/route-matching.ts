@@ -95,6 +95,7 @@ function steadied({ line }: RoadPath, found: Match, anchor: Anchor | undefined, 
   const reachedM = Math.min(found.alongM, anchor.alongM + mostM);
   const hasTurnedCorner =
     headingDeg !== undefined &&
+    speedMps >= MOTION.sureHeadingMps &&
     angleBetweenDeg(headingDeg, found.bearingDeg) < MATCHING.onRoadDeg &&
     angleBetweenDeg(headingDeg, bearingAlongDeg(line, reachedM)) > DEVIATION.headingDeg;
   return hasTurnedCorner ? found.alongM : heldIfLikely(reachedM);

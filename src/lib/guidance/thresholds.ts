@@ -20,8 +20,10 @@ export const GPS = {
 export const MOTION = {
   /** Below this, a heading is noise. */
   movingMps: 2,
+  sureHeadingMps: 3,
   standingMps: 0.5,
   fastestMps: 55,
+  mostAccelerationMps2: 5,
   /** Where a fix has no speed or heading, they are measured over this long, and longer at a crawl. */
   baselineS: 2,
   longestBaselineS: 5,

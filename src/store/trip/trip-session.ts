@@ -21,7 +21,7 @@ import { SimulatedDrive } from "./simulated-drive";
 import type { TripData, TripDataStore } from "./trip-data";
 import { tripMap } from "./trip-map";
 
-const TICK_MS = 500;
+const HEARTBEAT_MS = 500;
 
 /**
  * One trip from Start to its end. Fixes drive it, so it needs no screen and no timer: the heartbeat only
@@ -79,7 +79,7 @@ export class TripSession {
     if (!isTripActive(this.runner.trip.state)) return;
     if (firstFix && origin && distanceM(firstFix, origin) > DEVIATION.offM)
       this.runner.send({ type: "roadsChanged" });
-    this.stopHeartbeat = startHeartbeat(TICK_MS, () => this.onTick());
+    this.stopHeartbeat = startHeartbeat(HEARTBEAT_MS, () => this.onTick());
     this.simulation?.run();
   }
 
