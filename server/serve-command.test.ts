@@ -1,3 +1,5 @@
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { expect, it, onTestFinished } from "vitest";
 import { temporaryFolder } from "../mapmaker/testing";
 import { apiClient, newDriver, standInReceipt } from "./testing/api-client";
@@ -36,6 +38,8 @@ it("keeps every acknowledged report through a kill, and takes commands whether r
     }
   });
   await Promise.allSettled(sending);
+  // As a killed server of an earlier version leaves it.
+  writeFileSync(join(data[1], "operator.json"), JSON.stringify({ format: 1, url: first.url, key: "old" }));
   expect(await turnbyturn(["reports", "accept", id, "--name", "Rua Certa", ...data])).toContain("Rua Certa");
 
   const second = await serve([...args, "--trust-proxy", "127.0.0.1"]);

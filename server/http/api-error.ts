@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import type { z } from "zod";
-import type { ApiErrorBody, ApiErrorCode } from "@/types/api";
+import type { FailureAnswer, ApiErrorCode } from "@/types/api";
 
 export class ApiError extends Error {
   constructor(
@@ -39,5 +39,5 @@ export function sendError(
 ): void {
   const { statusCode, code, message, retryAfterS } = toApiError(error, request);
   if (retryAfterS) reply.header("retry-after", retryAfterS);
-  reply.code(statusCode).send({ error: { code, message } } satisfies ApiErrorBody);
+  reply.code(statusCode).send({ error: { code, message } } satisfies FailureAnswer);
 }

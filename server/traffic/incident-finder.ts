@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { LRUCache } from "lru-cache";
 import type { MapEngine } from "@/lib/engine/engine-api";
 import type { Bounds, LatLon } from "@/lib/geo/coordinates";
+import { pointsOf } from "@/lib/geo/geojson";
 import type { LiveIncident } from "@/types/api";
 import type { KeepCurrent } from "../database/data-sets";
 import type { Database } from "../database/database";
@@ -11,7 +12,7 @@ import { ApiError } from "../http/api-error";
 import { createJsonCache } from "../http/json-cache";
 import type { MapEngines } from "../maps/map-engines";
 import { contentId } from "../operator/imported-position";
-import { boundsOf, matchIncident, overlaps, pointsOf } from "./incident-geometry";
+import { boundsOf, matchIncident, overlaps } from "./incident-geometry";
 import { sampleIncidents } from "./sample-incidents";
 
 const HOUR_MS = 3_600_000;

@@ -1,13 +1,7 @@
-import type { LineString, Point } from "geojson";
 import type { MapEngine } from "@/lib/engine/engine-api";
 import type { Bounds, LatLon } from "@/lib/geo/coordinates";
 
 const POINT_REACH_M = 30;
-
-export function pointsOf(geometry: LineString | Point): LatLon[] {
-  const positions = geometry.type === "Point" ? [geometry.coordinates] : geometry.coordinates;
-  return positions.map(([lon, lat]) => ({ lat, lon }));
-}
 
 export function boundsOf(points: readonly LatLon[]): Bounds {
   const [lats, lons] = [points.map(({ lat }) => lat), points.map(({ lon }) => lon)];

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { pointsOf } from "@/lib/geo/geojson";
 import { storableText } from "@/types/api";
 import { lineOrPointSchema } from "@/types/map-change-schema";
 import { plainWord } from "../../mapmaker/input/read-table";
@@ -6,7 +7,6 @@ import { readText } from "../../mapmaker/input/read-text";
 import type { ImportedRow } from "../database/data-sets";
 import { checkRowCount } from "../operator/import-limits";
 import { contentId, looksSwapped } from "../operator/imported-position";
-import { pointsOf } from "./incident-geometry";
 
 const LONGEST_DELAY_S = 24 * 60 * 60;
 const idSchema = z.union([storableText(200).min(1), z.number()]).nullish();

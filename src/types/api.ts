@@ -21,7 +21,7 @@ export type ApiErrorCode =
   | "tooManyRequests"
   | "serverError";
 
-export interface ApiErrorBody {
+export interface FailureAnswer {
   error: { code: ApiErrorCode; message: string };
 }
 

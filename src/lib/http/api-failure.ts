@@ -1,5 +1,5 @@
 import { isAxiosError } from "axios";
-import type { ApiErrorBody, ApiErrorCode } from "@/types/api";
+import type { FailureAnswer, ApiErrorCode } from "@/types/api";
 
 /** Undefined when the backend did not answer. */
 export function failureStatus(error: unknown): number | undefined {
@@ -7,5 +7,5 @@ export function failureStatus(error: unknown): number | undefined {
 }
 
 export function failureCode(error: unknown): ApiErrorCode | undefined {
-  return isAxiosError<Partial<ApiErrorBody> | null>(error) ? error.response?.data?.error?.code : undefined;
+  return isAxiosError<Partial<FailureAnswer> | null>(error) ? error.response?.data?.error?.code : undefined;
 }

@@ -1,6 +1,6 @@
 import { failureCode } from "@/lib/http/api-failure";
 import { billing } from "@/platform/billing";
-import { subscriptionsService } from "@/services/subscriptions.service";
+import { receiptsService } from "@/services/receipts.service";
 import { type Product, PRODUCTS, type Receipt } from "@/types/api";
 import { oneAtATime } from "./one-at-a-time";
 import { signedInUserId } from "./session-store";
@@ -19,7 +19,7 @@ async function verify(receipt: Receipt): Promise<void> {
   const userId = signedInUserId();
   if (!userId) throw new Error("only a signed-in driver can verify a purchase");
   try {
-    keepSubscriptions(userId, [await subscriptionsService.verify(receipt)]);
+    keepSubscriptions(userId, [await receiptsService.verify(receipt)]);
     markAnswered(receipt);
   } catch (error) {
     if (isRefusal(error)) markAnswered(receipt);
@@ -56,7 +56,7 @@ export const refreshSubscriptions = oneAtATime(async () => {
   if (!userId) return;
   await verifyEach(await unansweredReceipts());
   const before = useSubscriptionsStore.getState().answeredReceiptIds;
-  const answers = await subscriptionsService.list();
+  const answers = await receiptsService.listSubscriptions();
   // A purchase verified in the meantime is newer than this list.
   if (useSubscriptionsStore.getState().answeredReceiptIds === before) keepSubscriptions(userId, answers);
 });

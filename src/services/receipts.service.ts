@@ -1,10 +1,10 @@
 import { type Receipt, subscriptionSchema } from "@/types/api";
 import { backend, getList } from "./backend";
 
-export const subscriptionsService = {
+export const receiptsService = {
   async verify(receipt: Receipt) {
     return subscriptionSchema.parse((await backend.post("/subscriptions/verify", { receipt })).data);
   },
 
-  list: () => getList(subscriptionSchema, "/subscriptions"),
+  listSubscriptions: () => getList(subscriptionSchema, "/subscriptions"),
 };
