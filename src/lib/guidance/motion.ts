@@ -82,6 +82,6 @@ export function nextMotion(last: Motion | undefined, fix: Fix): Motion {
     ),
     isUnknown: isAfterGap && fix.speedMps === undefined,
     earlier,
-    steadyCount: !last ? firstCount : isAfterGap || outrunsSpeed(last, fix) ? 0 : last.steadyCount + 1,
+    steadyCount: !last ? firstCount : isSteady(last, fix) ? last.steadyCount + 1 : 0,
   };
 }
