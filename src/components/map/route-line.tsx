@@ -32,7 +32,7 @@ const NearStretch = memo(function NearStretch({
 }) {
   const fadedToM = useStore(fade, (state) => state.fadedToM);
   const layers = useMemo(() => aheadLayers("route-near", scheme), [scheme]);
-  return <MapShapes id="route-near" data={nearRouteShapes(drawing, fadedToM)} layers={layers} />;
+  return <MapShapes id="route-near" data={nearRouteShapes(drawing, fadedToM)} layers={layers} isLive />;
 });
 
 /** A route being driven: gold ahead of the car and faded behind it. */

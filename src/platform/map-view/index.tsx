@@ -23,15 +23,15 @@ import {
   type MapViewProps,
   MAX_ZOOM,
   MIN_ZOOM,
-  SHAPE_TILE_ZOOM,
   SHAPE_TOLERANCE,
+  shapeTileZoom,
 } from "./map-view-api";
 
 const toLatLon = ([lon, lat]: LngLat): LatLon => ({ lat, lon });
 
 const DOUBLE_TAP_MS = 300;
-/** Faster screens would only cost battery. */
-const FRAMES_PER_SECOND = 60;
+/** More would only cost battery. */
+const IOS_FRAMES_PER_SECOND = 60;
 /** iOS stacks the other markers by latitude, from 0 to 180. */
 const TOP_Z_INDEX = 200;
 
@@ -90,7 +90,7 @@ export function MapView(props: MapViewProps): ReactElement {
       logo={false}
       compass={false}
       touchPitch={false}
-      preferredFramesPerSecond={FRAMES_PER_SECOND}
+      preferredFramesPerSecond={Platform.OS === "ios" ? IOS_FRAMES_PER_SECOND : undefined}
       onDidFinishLoadingStyle={() => setIsLoaded(true)}
       onTouchStart={noticeZoomTap}
       onRegionWillChange={reportMove}
@@ -109,11 +109,11 @@ export const MapLayer = memo(function MapLayer({ layer }: MapLayerProps) {
   return <Layer {...(layer.spec as LayerProps)} beforeId={slotLayerId(layer.slot)} />;
 });
 
-export const MapShapes = memo(function MapShapes({ id, data, layers }: MapShapesProps) {
+export const MapShapes = memo(function MapShapes({ id, data, layers, isLive }: MapShapesProps) {
   // As text, or a new filter would serialize the whole route again.
   const text = useMemo(() => JSON.stringify(data), [data]);
   return (
-    <GeoJSONSource id={id} data={text} tolerance={SHAPE_TOLERANCE} maxzoom={SHAPE_TILE_ZOOM}>
+    <GeoJSONSource id={id} data={text} tolerance={SHAPE_TOLERANCE} maxzoom={shapeTileZoom(isLive)}>
       {layers.map((layer) => (
         <MapLayer key={layer.spec.id} layer={layer} />
       ))}

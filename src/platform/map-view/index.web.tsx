@@ -19,8 +19,8 @@ import {
   type MapMarkerProps,
   type MapShapesProps,
   type MapViewProps,
-  SHAPE_TILE_ZOOM,
   SHAPE_TOLERANCE,
+  shapeTileZoom,
 } from "./map-view-api";
 
 const LoadedMap = createContext<WebMap | undefined>(undefined);
@@ -70,14 +70,14 @@ export const MapLayer = memo(function MapLayer({ layer: { spec, slot } }: MapLay
   return null;
 });
 
-function Source({ id, data }: Omit<MapShapesProps, "layers">): null {
+function Source({ id, data, isLive }: Omit<MapShapesProps, "layers">): null {
   const map = useLoadedMap();
   useEffect(() => {
     map.addSource(id, {
       type: "geojson",
       data: NO_SHAPES,
       tolerance: SHAPE_TOLERANCE,
-      maxzoom: SHAPE_TILE_ZOOM,
+      maxzoom: shapeTileZoom(isLive),
     });
     return () => {
       for (const layerId of map.getLayersOrder()) {
@@ -85,15 +85,15 @@ function Source({ id, data }: Omit<MapShapesProps, "layers">): null {
       }
       map.removeSource(id);
     };
-  }, [map, id]);
+  }, [map, id, isLive]);
   useEffect(() => void map.getSource<GeoJSONSource>(id)?.setData(data), [map, id, data]);
   return null;
 }
 
-export const MapShapes = memo(function MapShapes({ id, data, layers }: MapShapesProps) {
+export const MapShapes = memo(function MapShapes({ layers, ...source }: MapShapesProps) {
   return (
     <>
-      <Source id={id} data={data} />
+      <Source {...source} />
       {layers.map((layer) => (
         <MapLayer key={layer.spec.id} layer={layer} />
       ))}

@@ -29,6 +29,8 @@ export interface MapShapesProps {
   id: string;
   data: FeatureCollection;
   layers: readonly OverlayLayer[];
+  /** Read once. The data changes at each fix. */
+  isLive?: boolean;
 }
 
 /** A layer over a source of the style itself. */
@@ -48,7 +50,7 @@ export interface MapMarkerProps {
 
 /** In points. The default would drop a long route's pieces in an overview. */
 export const SHAPE_TOLERANCE = 0.15;
-/** Exact to 15 cm, and each fix rebuilds one or two tiles in place of a screenful. */
-export const SHAPE_TILE_ZOOM = 15;
+/** Exact to 15 cm; or to 60 cm for live data, so that a fix rebuilds one or two tiles in place of a screenful. */
+export const shapeTileZoom = (isLive = false): number => (isLive ? 13 : 15);
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 19;
