@@ -117,6 +117,24 @@ test.describe("the download", () => {
   });
 });
 
+test("with a connection that never answers, a cold start waits only for the page", async ({
+  driver,
+  page,
+  context,
+}) => {
+  await driver.install({ path: "/saved" });
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  const asked: string[] = [];
+  await context.route("**", (route) => {
+    if (!route.request().serviceWorker()) return route.continue();
+    asked.push(new URL(route.request().url()).pathname);
+  });
+  await page.reload();
+  await button(page, "Find a place").click();
+  await expect(page.getByRole("textbox", { name: "Search" })).toBeEditable();
+  expect(asked.filter((path) => path !== "/offline.worker.js")).toEqual(["/saved"]);
+});
+
 test("a second tab says why it waits, and starts when the first closes", async ({
   driver,
   page,

@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import {
+  appendFileSync,
   cpSync,
   existsSync,
   readdirSync,
@@ -55,6 +56,8 @@ async function buildInto(folder: string, id: string): Promise<void> {
   });
   if (!exported.isSuccess) throw new Error(exported.output);
   rmSync(join(folder, "metadata.json"));
+  // The service worker knows a page of its own build by this.
+  appendFileSync(join(folder, "index.html"), `<!-- ${id} -->\n`);
   for (const [name, source] of Object.entries(LIBRARY_FILES)) cpSync(source, join(folder, name));
 
   const options = {
@@ -76,7 +79,7 @@ async function buildInto(folder: string, id: string): Promise<void> {
 async function buildWeb(): Promise<void> {
   const digest = digestSources();
   if (existsSync(WEB_DIR) && existsSync(STAMP_FILE) && readFileSync(STAMP_FILE, "utf8") === digest) return;
-  console.log("Building the web app…");
+  console.log("Building the web app, which takes a few minutes the first time…");
   const draft = `${WEB_DIR}-${process.pid}`;
   try {
     await buildInto(draft, digest);

@@ -28,6 +28,8 @@ export interface SearchGroups {
   retry?: () => void;
 }
 
+/** Searched while the field is empty, so that the first keystroke does not pay for opening the index. */
+const WARM_UP_TEXT = "rua sete 10 centro";
 const OWN_ROWS = 3;
 /** The first group is cut to this, so that the second shows without a long scroll. */
 const LEADING_ROWS = 8;
@@ -41,7 +43,10 @@ export function useSearchGroups(typed: string): SearchGroups {
   const text = isLink ? "" : typed.trim();
   const offline = useMapQuery(
     ["search", text, near],
-    async (engine, signal) => (text && engine ? engine.search({ text, near }, signal) : []),
+    async (engine, signal) => {
+      const found = await engine?.search({ text: text || WARM_UP_TEXT, near }, signal);
+      return text && found ? found : [];
+    },
     { placeholderData: (previous) => previous },
   );
   const online = useOnlinePlaces(text, near);

@@ -17,6 +17,7 @@ declare const self: {
 };
 
 const NETWORK_PATIENCE_MS = 2000;
+const PAGE = "/index.html";
 const HAS_HASH = /[0-9a-f]{32}/;
 
 self.addEventListener("install", (event) => {
@@ -35,11 +36,10 @@ self.addEventListener("activate", (event) => {
   event.waitUntil(Promise.all([dropOldBuilds(), self.clients.claim()]));
 });
 
-/** A file with no hash in its name may be newer on the server, so the server gets the first word. */
-async function load(request: Request, path: string): Promise<Response> {
-  const kept = await caches.match(path, { ignoreVary: true });
-  if (!kept) return fetch(request);
-  if (HAS_HASH.test(path)) return kept;
+/** Whether the page that loaded last is of the kept build. Unknown, so false, when this worker has just woken. */
+let isPageKept = false;
+
+function freshOrKept(request: Request, kept: Response): Promise<Response> {
   return new Promise((resolve) => {
     setTimeout(resolve, NETWORK_PATIENCE_MS, kept);
     fetch(request).then(
@@ -49,10 +49,20 @@ async function load(request: Request, path: string): Promise<Response> {
   });
 }
 
+/** The server may have a newer build, so it is asked for the page. A weak signal is then waited for only once. */
+async function load(request: Request, path: string): Promise<Response> {
+  const kept = await caches.match(path, { ignoreVary: true });
+  if (!kept) return fetch(request);
+  if (path !== PAGE) return isPageKept || HAS_HASH.test(path) ? kept : freshOrKept(request, kept);
+  const page = await freshOrKept(request, kept);
+  isPageKept = (await page.clone().text()).includes(BUILD.id);
+  return page;
+}
+
 self.addEventListener("fetch", (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
-  const path = request.mode === "navigate" ? "/index.html" : decodeURI(pathname);
+  const path = request.mode === "navigate" ? PAGE : decodeURI(pathname);
   if (origin === self.location.origin && BUILD.paths.includes(path)) event.respondWith(load(request, path));
 });
 

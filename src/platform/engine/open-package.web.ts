@@ -4,9 +4,21 @@ import type { EngineClient, OpenMap } from "./engine-client";
 import { MAP_PROTOCOL, resourceReaders } from "./map-protocol";
 import type { EngineHost, EngineMethod } from "./worker/engine.worker";
 
+function startWorker(): Worker {
+  const worker = new Worker("/engine.worker.js", { type: "module" });
+  worker.onerror = () => {
+    if (spareWorker === worker) spareWorker = undefined;
+  };
+  return worker;
+}
+
+/** Loads SQLite while the page is still starting. */
+let spareWorker: Worker | undefined = startWorker();
+
 /** Each open package has a worker of its own. */
 export async function openPackage(folder: string): Promise<OpenMap> {
-  const worker = new Worker("/engine.worker.js", { type: "module" });
+  const worker = spareWorker ?? startWorker();
+  spareWorker = undefined;
   const host = wrap<EngineHost>(worker);
   const baseUrl = `${MAP_PROTOCOL}://${folder}`;
   let lastCallId = 0;

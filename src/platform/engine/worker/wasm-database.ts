@@ -59,10 +59,13 @@ function installPackageVfs({ capi, wasm, vfs }: Sqlite3Static, file: SyncFile): 
   });
 }
 
+const unusedSystems = { kvvfs: true, opfs: true, "opfs-vfs": true, "opfs-sahpool": true, "opfs-wl": true };
+Object.assign(globalThis, { sqlite3ApiConfig: { disable: { vfs: unusedSystems } } });
+/** Begun before any package is asked for. If the connection was down then, opening tries again. */
+const loadingSqlite = initSqlite().catch(() => undefined);
+
 export async function openWasmDatabase(folder: string): Promise<WasmDatabase> {
-  const unusedSystems = { kvvfs: true, opfs: true, "opfs-vfs": true, "opfs-sahpool": true, "opfs-wl": true };
-  Object.assign(globalThis, { sqlite3ApiConfig: { disable: { vfs: unusedSystems } } });
-  const sqlite = await initSqlite();
+  const sqlite = (await loadingSqlite) ?? (await initSqlite());
   const file = await openSyncFile(folder, "read-only");
   installPackageVfs(sqlite, file);
   const database = new sqlite.oo1.DB("package", "r", VFS_NAME);
