@@ -17,9 +17,8 @@ function routeOver(
 }
 
 /** Reads only the package's description; routing and search each open their tables when first used. */
-export function openMapEngine(database: PackageDatabase): MapEngine {
+export function openMapEngine(database: PackageDatabase, openRouter?: Router): MapEngine {
   const info = readPackageInfo(database);
-  let openRouter: Router | undefined;
   let openPlaces: ReturnType<typeof openPlaceIndex> | undefined;
   const router = () => (openRouter ??= new Router(database));
   const roadsNear: MapEngine["roadsNear"] = (point, radiusM) => router().roadsNear(point, radiusM);

@@ -4,12 +4,13 @@ import { SLOT_BITS } from "../map-package/road-page";
 import type { Work } from "../map-package/work";
 import { CostEstimates } from "./estimates/cost-estimates";
 import { RiseCosts } from "./estimates/rise-costs";
+import type { TripMemory } from "./estimates/trip-memory";
 import { isOpenAt } from "./junction";
 import type { ArcPath } from "./leg";
 import type { RoadGraph } from "./road-graph";
 import type { PathRequest } from "./road-path";
 import { RoutingError } from "./routing-error";
-import { searchLeg } from "./search-leg";
+import { resumeLeg, searchLeg } from "./search-leg";
 import { MAX_SNAP_M, type Snap, snap, type SnapRequest } from "./snapping";
 import type { TripCosts } from "./trip-costs";
 
@@ -79,7 +80,7 @@ function snapToOneNetwork(
 }
 
 /** The fastest path for a request, from and to the nearest roads that lead there. */
-export function* findPath(costs: TripCosts, request: PathRequest): Work<ArcPath> {
+export function* findPath(costs: TripCosts, request: PathRequest, memory: TripMemory): Work<ArcPath> {
   const { graph } = costs;
   const departS = request.departAtMs / 1000;
   // A car on a closed road may drive out of it, but one at its mouth may not drive in.
@@ -94,11 +95,10 @@ export function* findPath(costs: TripCosts, request: PathRequest): Work<ArcPath>
   const cutOff = [new Set<number>(), new Set<number>()];
 
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
-    const outcome = yield* searchLeg(costs, {
-      starts: snaps[0].spots,
-      ends: snaps[1].spots,
-      departS,
-    });
+    const leg = { starts: snaps[0].spots, ends: snaps[1].spots, departS };
+    const resumed = request.headingDeg !== undefined && (yield* resumeLeg(costs, leg, memory));
+    if (resumed) return resumed;
+    const outcome = yield* searchLeg(costs, leg, memory);
     if (outcome.path) return outcome.path;
     yield;
 

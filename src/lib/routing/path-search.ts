@@ -125,7 +125,7 @@ export class PathSearch {
     let minorSlots = 0;
     let minorReachS = 0;
     let isBlocked = false;
-    let leastLeftS = Infinity;
+    let goesOn = false;
     for (let slot = 0; slot < degree; slot++) {
       const kind = kinds[slot];
       if (kind.jams || (delaysS[slot] === NO_ENTRY && kind.isOpen && slot !== backSlot)) isBlocked = true;
@@ -137,22 +137,20 @@ export class PathSearch {
         if (reachS > minorReachS) minorReachS = reachS;
         continue;
       }
-      const viaS = this.enter(label, slot, head, Infinity);
-      if (viaS < leastLeftS) leastLeftS = viaS;
+      if (this.enter(label, slot, head, leftS, true)) goesOn = true;
     }
 
     // The estimates led here, so if no major road bears them out, a minor one does or the way is barred.
-    const onRouteS = leftS + OFF_ROUTE_S;
-    for (let slot = 0; leastLeftS > onRouteS && slot < degree; slot++) {
+    for (let slot = 0; !goesOn && slot < degree; slot++) {
       if (!(minorSlots & (1 << slot))) continue;
       const head = twinAt(page, firstIndex + slot) >> SLOT_BITS;
-      leastLeftS = Math.min(leastLeftS, this.enter(label, slot, head, onRouteS));
+      goesOn = this.enter(label, slot, head, leftS, false);
     }
     if (minorSlots > 0) {
       const priority = labels.costsS[label] + this.effort.estimateWeight * leftS;
       waiting.hold(label, priority, leftS, minorReachS, leastReachS);
     }
-    if (isBlocked && leastLeftS > onRouteS) waiting.meetObstacle(leftS);
+    if (isBlocked && !goesOn) waiting.meetObstacle(leftS);
   }
 
   private turnCostS(slot: number): number {
@@ -170,8 +168,8 @@ export class PathSearch {
     }
   }
 
-  /** Returns the estimated cost left by way of a slot, and labels its arc if that is within `maxViaS`. */
-  private enter(label: number, slot: number, head: number, maxViaS: number): number {
+  /** Tells whether the arc in a slot keeps to the estimated route. It gets a label if so, or if it is major. */
+  private enter(label: number, slot: number, head: number, leftHereS: number, isMajor: boolean): boolean {
     const { labels, junction, costs, bestByArc } = this;
     const { costsS, timesS } = labels;
     const { page } = junction;
@@ -183,13 +181,13 @@ export class PathSearch {
     const arcCostS = driveS + costs.penaltyS(kind, lengthM);
     const costS = costsS[label] + this.turnCostS(slot) + arcCostS;
     const leftS = this.estimates.costS(head);
-    const viaS = arcCostS + leftS;
-    if (viaS > maxViaS || leftS === Infinity) return viaS;
+    const isOnRoute = leftS < leftHereS && arcCostS + leftS <= leftHereS + OFF_ROUTE_S;
+    if (!(isOnRoute || isMajor) || leftS === Infinity) return false;
 
     const pending = junction.pendingAfter(slot);
     const cell = bestByArc.startOf(page.id, page.links.length) + index;
     const rival = pending ? (this.bestByBanState.get(banState(pending)) ?? NO_LABEL) : bestByArc.values[cell];
-    if (costsS[rival] <= costS + MIN_GAIN_S) return viaS;
+    if (costsS[rival] <= costS + MIN_GAIN_S) return isOnRoute;
     timesS[rival] = -1;
     const priority = costS + this.effort.estimateWeight * leftS;
     const next = labels.add(junction.firstArc + slot, label, costS, enteredS + driveS, priority);
@@ -197,7 +195,7 @@ export class PathSearch {
       labels.pendingBans.set(next, pending);
       this.bestByBanState.set(banState(pending), next);
     } else bestByArc.values[cell] = next;
-    return viaS;
+    return isOnRoute;
   }
 
   private pathTo(last: number): ArcPath {

@@ -22,14 +22,11 @@ import {
   unitsToLon,
 } from "../map-package/road-page";
 import type { RoadStore } from "../map-package/road-store";
-import { Core } from "./estimates/hierarchy-links";
+import { Core } from "./estimates/core";
 import { Obstacles } from "./estimates/obstacles";
+import { PageCache } from "./page-cache";
 
 const REACHES_S = Array.from({ length: 256 }, (_, steps) => REACH_BASE ** steps);
-
-const PAGE_CACHE_BYTES = 80e6;
-/** A page's views, and the roads that it comes to hold. */
-const PAGE_OVERHEAD_BYTES = 6000;
 
 export type PageEdit = (page: RoadPage) => void;
 
@@ -48,10 +45,9 @@ interface GraphEdits {
 
 /** The road graph of a package with its overlays, read page by page through a bounded cache. */
 export class RoadGraph {
+  readonly cache: PageCache;
   private readonly pages: (RoadPage | undefined)[];
   private readonly kinds: (ArcKind | undefined)[];
-  private readonly loadOrder = new Set<RoadPage>();
-  private cachedBytes = 0;
 
   constructor(
     readonly store: RoadStore,
@@ -65,7 +61,8 @@ export class RoadGraph {
     },
     readonly obstacles = new Obstacles(new Core(store)),
   ) {
-    this.pages = new Array<RoadPage | undefined>(store.pageCount);
+    this.cache = new PageCache(store.pageCount);
+    this.pages = this.cache.pages;
     this.kinds = new Array<ArcKind | undefined>(store.kindCount);
   }
 
@@ -75,7 +72,7 @@ export class RoadGraph {
     return new RoadGraph(
       this.store,
       {
-        byPage: new Map(byPage),
+        byPage: new Map([...byPage].map(([id, pageEdits]) => [id, [...pageEdits]])),
         addedPages: [...addedPages],
         outgrownPages: [...outgrownPages],
         addedKinds: [...addedKinds],
@@ -87,7 +84,8 @@ export class RoadGraph {
   }
 
   editPage(id: number, edit: PageEdit): void {
-    this.edits.byPage.set(id, [...(this.edits.byPage.get(id) ?? []), edit]);
+    const { byPage } = this.edits;
+    if (!byPage.get(id)?.push(edit)) byPage.set(id, [edit]);
     const page = this.pages[id];
     if (page) edit(page);
   }
@@ -258,19 +256,10 @@ export class RoadGraph {
   }
 
   private load(id: number): RoadPage {
-    const { store, edits, loadOrder } = this;
+    const { store, edits } = this;
     const page = id < store.pageCount ? store.page(id) : edits.addedPages[id - store.pageCount]();
     edits.byPage.get(id)?.forEach((edit) => edit(page));
-    this.cachedBytes += page.byteCount + PAGE_OVERHEAD_BYTES;
-    if (this.cachedBytes > PAGE_CACHE_BYTES) {
-      for (const oldest of loadOrder) {
-        if (this.cachedBytes < 0.9 * PAGE_CACHE_BYTES) break;
-        loadOrder.delete(oldest);
-        this.pages[oldest.id] = undefined;
-        this.cachedBytes -= oldest.byteCount + PAGE_OVERHEAD_BYTES;
-      }
-    }
-    loadOrder.add(page);
-    return (this.pages[id] = page);
+    this.cache.add(page);
+    return page;
   }
 }

@@ -4,6 +4,7 @@ import type { PackageDatabase } from "../map-package/package-database";
 import { RoadStore } from "../map-package/road-store";
 import type { Work } from "../map-package/work";
 import { findAlternatives, MAX_SLOWER_SHARE } from "./alternatives";
+import { TripMemory } from "./estimates/trip-memory";
 import { findPath } from "./find-path";
 import { edgesNear } from "./nearby-edges";
 import { applyChanges, applyIncidents } from "./overlays/apply-overlays";
@@ -19,6 +20,7 @@ export class Router {
   /** The graph with the daily changes alone: traffic comes far more often, and is laid over a copy. */
   private changed: RoadGraph;
   private changesKey = "[]";
+  private memory = new TripMemory();
 
   constructor(database: PackageDatabase) {
     this.graph = this.changed = new RoadGraph(new RoadStore(database));
@@ -26,7 +28,11 @@ export class Router {
 
   *fastest(request: PathRequest): Work<RoadPath> {
     const costs = this.costsFor(request);
-    return yield* buildRoadPath(costs.graph, yield* findPath(costs, request), request.departAtMs);
+    return yield* buildRoadPath(
+      costs.graph,
+      yield* findPath(costs, request, this.memory),
+      request.departAtMs,
+    );
   }
 
   *alternatives(request: PathRequest, fastest: RoadPath): Work<RoadPath[]> {
@@ -57,6 +63,7 @@ export class Router {
     yield* applyIncidents(graph, incidents);
     if (!graph.obstacles.isEmpty) yield* graph.obstacles.core.linksFromBelow(graph);
     this.graph = graph;
+    this.memory = new TripMemory();
   }
 
   segmentsAlong(line: readonly LatLon[]): string[] {

@@ -1,7 +1,8 @@
 import type { Work } from "../map-package/work";
 import { EnclosureCheck } from "./enclosure";
 import { type Guide, Guides } from "./estimates/guide";
-import type { Leg } from "./leg";
+import type { TripMemory } from "./estimates/trip-memory";
+import type { ArcPath, Leg } from "./leg";
 import { type Effort, PathSearch, type SearchOutcome } from "./path-search";
 import type { TripCosts } from "./trip-costs";
 
@@ -11,6 +12,7 @@ import type { TripCosts } from "./trip-costs";
  */
 const WEIGHT = { least: 1.015, perHour: 0.005, most: 1.2 };
 const USUAL_MAX_LABELS = 100_000;
+const RESUME_MAX_LABELS = 30_000;
 /** On a short trip a minute's error counts, and searching all round an obstacle seldom takes long. */
 const SHORT_TRIP = { costS: 3 * 3600, maxLabels: 8000 };
 /** Where the estimates prove far out, the search starts again, greedier, rather than cover a whole state. */
@@ -24,26 +26,38 @@ const SCOPE_FACTORS = { clear: 1.3, obstructed: 3 };
 /** The longer a search takes, the likelier that an end is walled in, and the more the checks get to do. */
 const ENCLOSURE_STEPS = { slicesForEach: 128, most: 16 };
 
-type Attempt = [guide: () => Work<Guide>, effort: Effort];
+const effortFor = (costS: number, maxLabels = USUAL_MAX_LABELS): Effort => ({
+  estimateWeight: Math.min(WEIGHT.most, WEIGHT.least + (WEIGHT.perHour * costS) / 3600),
+  maxLabels,
+});
 
-function quickAttempts(guides: Guides, { graph }: TripCosts): Attempt[] {
-  const estimateWeight = Math.min(WEIGHT.most, WEIGHT.least + (WEIGHT.perHour * guides.plainCostS) / 3600);
-  const usual = { estimateWeight, maxLabels: USUAL_MAX_LABELS };
-  if (graph.obstacles.isEmpty) return [[() => guides.hopeful(SCOPE_FACTORS.clear), usual]];
-  const hopeful: Attempt = [
-    () => guides.hopeful(SCOPE_FACTORS.obstructed),
-    { estimateWeight, maxLabels: SHORT_TRIP.maxLabels },
-  ];
-  const wary: Attempt = [() => guides.wary(SCOPE_FACTORS.clear), usual];
-  return guides.plainCostS < SHORT_TRIP.costS ? [hopeful, wary] : [wary];
+function* soundPath(costs: TripCosts, leg: Leg, guide: Guide, effort: Effort): Work<ArcPath | undefined> {
+  const path = (yield* new PathSearch(costs, leg, guide.estimates, effort).run())?.path;
+  return path && path.costS <= guide.soundToS ? path : undefined;
 }
 
-function* searchWith(guides: Guides, costs: TripCosts, leg: Leg): Work<SearchOutcome> {
-  for (const [makeGuide, effort] of quickAttempts(guides, costs)) {
-    const { estimates, soundToS } = yield* makeGuide();
-    const outcome = yield* new PathSearch(costs, leg, estimates, effort).run();
-    if (outcome?.path && outcome.path.costS <= soundToS) return outcome;
+function* quickPath(
+  guides: Guides,
+  costs: TripCosts,
+  leg: Leg,
+  memory?: TripMemory,
+): Work<ArcPath | undefined> {
+  const { plainCostS } = guides;
+  if (costs.graph.obstacles.isEmpty)
+    return yield* soundPath(costs, leg, yield* guides.hopeful(SCOPE_FACTORS.clear), effortFor(plainCostS));
+  if (plainCostS < SHORT_TRIP.costS) {
+    const hopeful = yield* guides.hopeful(SCOPE_FACTORS.obstructed);
+    const path = yield* soundPath(costs, leg, hopeful, effortFor(plainCostS, SHORT_TRIP.maxLabels));
+    if (path) return path;
   }
+  const wary = yield* guides.wary(SCOPE_FACTORS.clear);
+  memory?.keep(costs, leg, wary.estimates);
+  return yield* soundPath(costs, leg, wary, effortFor(plainCostS));
+}
+
+function* searchWith(guides: Guides, costs: TripCosts, leg: Leg, memory?: TripMemory): Work<SearchOutcome> {
+  const path = yield* quickPath(guides, costs, leg, memory);
+  if (path) return { path };
   const { estimates } = yield* guides.hopeful(Infinity);
   for (const effort of LAST_EFFORTS) {
     const outcome = yield* new PathSearch(costs, leg, estimates, effort).run();
@@ -52,14 +66,20 @@ function* searchWith(guides: Guides, costs: TripCosts, leg: Leg): Work<SearchOut
   return { cutOff: "end", arcs: new Set(leg.ends.map(({ arc }) => arc)) };
 }
 
+/** A reroute by the estimates of the route before it, where they still hold. */
+export function* resumeLeg(costs: TripCosts, leg: Leg, memory: TripMemory): Work<ArcPath | undefined> {
+  const guide = memory.recall(costs, leg, SHORT_TRIP.costS);
+  return guide && (yield* soundPath(costs, leg, guide, effortFor(guide.costS, RESUME_MAX_LABELS)));
+}
+
 /** The fastest path of a leg, or the end of it that is walled in. */
-export function* searchLeg(costs: TripCosts, leg: Leg): Work<SearchOutcome> {
+export function* searchLeg(costs: TripCosts, leg: Leg, memory?: TripMemory): Work<SearchOutcome> {
   const guides = yield* Guides.of(costs, leg);
   const checks = [
     new EnclosureCheck(costs.graph, leg, "start", leg.departS),
     new EnclosureCheck(costs.graph, leg, "end", guides.arrivalS),
   ];
-  const search = searchWith(guides, costs, leg);
+  const search = searchWith(guides, costs, leg, memory);
   for (let slices = 1; ; slices++) {
     const step = search.next();
     if (step.done) return step.value;

@@ -67,7 +67,7 @@ export class CostEstimates {
   private readonly graph: RoadGraph;
 
   constructor(
-    private readonly riseCosts: RiseCosts,
+    readonly riseCosts: RiseCosts,
     private readonly known: NodeCosts,
     readonly scope: Scope,
   ) {

@@ -14,7 +14,7 @@ import { isOpenAt } from "../junction";
 import type { RoadGraph } from "../road-graph";
 import type { CostEstimates } from "./cost-estimates";
 import { DetourZones } from "./detour-zones";
-import { type LinksFromBelow, linksFromBelow } from "./hierarchy-links";
+import { type LinksFromBelow, linksFromBelow } from "./links";
 import { ListsByNumber } from "./lists-by-number";
 import { NodeCosts, type Seed } from "./node-costs";
 import type { Obstacle } from "./obstacles";

@@ -1,10 +1,10 @@
 import { distanceM } from "../../geo/coordinates";
-import { SLOT_BITS } from "../../map-package/road-page";
 import type { Work } from "../../map-package/work";
 import type { Leg } from "../leg";
 import type { TripCosts } from "../trip-costs";
 import { CostEstimates, type Scope, WHOLE_HIERARCHY } from "./cost-estimates";
 import { DetourSearch } from "./detour-search";
+import { bestVia, endSeeds, startSeeds, withTurnsS } from "./leg-seeds";
 import type { Seed } from "./node-costs";
 import { RiseCosts } from "./rise-costs";
 import { withSpeedUps } from "./speed-ups";
@@ -15,8 +15,6 @@ const SLOW_MPS = 4;
 const LONG_TRIP_S = 4 * 3600;
 /** A retorno or a gate can add this much to the shortest trip. */
 const SCOPE_EXTRA_S = 900;
-/** Turns add about this share to an estimate, and are few outside towns. */
-const TURNS = { share: 0.03, mostS: 480 };
 /** Obstacles that cost less than this are not worth a search for ways round. */
 const SLIGHT = { share: 0.003, extraS: 5 };
 
@@ -24,38 +22,6 @@ export interface Guide {
   estimates: CostEstimates;
   /** A route that costs more may not be the best, and with none found there may still be one. */
   soundToS: number;
-}
-
-const withTurnsS = (timeS: number): number => timeS + Math.min(TURNS.share * timeS, TURNS.mostS);
-
-function endSeeds(costs: TripCosts, { ends }: Leg, arrivalS: number): Seed[] {
-  return ends.map(({ arc, share }) => {
-    const kind = costs.graph.kind(arc);
-    const lengthM = costs.graph.lengthM(arc);
-    const timeS = costs.timeS(kind, lengthM, share, false, arrivalS);
-    return { node: arc >> SLOT_BITS, timeS, costS: timeS + costs.partPenaltyS(kind, lengthM, share, false) };
-  });
-}
-
-function startSeeds(costs: TripCosts, { starts, departS }: Leg): Seed[] {
-  return starts.map(({ arc, share, penaltyS }) => {
-    const kind = costs.graph.kind(arc);
-    const lengthM = costs.graph.lengthM(arc);
-    const timeS = costs.timeS(kind, lengthM, 1 - share, true, departS);
-    const costS = penaltyS + timeS + costs.partPenaltyS(kind, lengthM, 1 - share, true);
-    return { node: costs.graph.head(arc), timeS, costS };
-  });
-}
-
-/** The whole trip by the best of the seeds at the end that the estimates are not anchored to. */
-function bestVia(estimates: CostEstimates, seeds: readonly Seed[]): Seed {
-  return seeds
-    .map(({ node, costS, timeS }) => ({
-      node,
-      costS: costS + estimates.costS(node),
-      timeS: timeS + estimates.timeS(node),
-    }))
-    .reduce((a, b) => (b.costS < a.costS ? b : a));
 }
 
 function estimatesFromStart(costs: TripCosts, leg: Leg, limitS: number): CostEstimates {

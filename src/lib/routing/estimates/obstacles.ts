@@ -1,18 +1,10 @@
 import { distanceM, type LatLon } from "../../geo/coordinates";
 import type { Column } from "../../map-package/columns";
-import {
-  absoluteNode,
-  NODE_BITS,
-  NODE_MASK,
-  RISE_DOWN,
-  RISE_FLAG_BITS,
-  RISE_UP,
-  type RoadPage,
-  SLOT_BITS,
-} from "../../map-package/road-page";
+import { NODE_BITS, type RoadPage, SLOT_BITS } from "../../map-package/road-page";
 import type { Work } from "../../map-package/work";
 import type { RoadGraph } from "../road-graph";
-import type { Core } from "./hierarchy-links";
+import type { Core } from "./core";
+import { eachLinkBetween, eachShortcutOver, type Link } from "./links";
 
 /** A circle round roads that are closed, or slower than the hierarchy knows. */
 export interface Obstacle {
@@ -20,15 +12,6 @@ export interface Obstacle {
   radiusM: number;
 }
 
-/** One direction of a rise. */
-interface Link {
-  lower: number;
-  index: number;
-  flag: number;
-}
-
-/** The two directions of a road may share a rise, whose times are then this far out. */
-const TIME_TOLERANCE = 0.005;
 const LINKS_PER_SLICE = 16;
 
 const linkKey = (page: RoadPage, index: number, flag: number): number =>
@@ -71,7 +54,7 @@ export class Obstacles {
       const offM = ends.map((node) => distanceM(center, graph.position(node)));
       obstacle.radiusM = Math.max(obstacle.radiusM, ...offM);
       const [tail, head] = ends.map((node) => graph.storedId(node));
-      eachLinkBetween(graph, tail, head, (link) => mark(link, false));
+      eachLinkBetween(graph, tail, head, undefined, (link) => mark(link, false));
       yield;
     }
     for (let done = 0; done < pending.length; done++) {
@@ -90,44 +73,5 @@ export class Obstacles {
     if (!cause || causes.includes(cause)) return wasClear;
     this.causes.set(linkKey(page, index, flag), [...causes, cause]);
     return true;
-  }
-}
-
-/** A link is listed at the lower of its ends, and a page does not say which that is. */
-function eachLinkBetween(
-  graph: RoadGraph,
-  tail: number,
-  head: number,
-  visit: (link: Link, page: RoadPage) => void,
-): void {
-  for (let flag = RISE_UP; flag <= RISE_DOWN; flag++) {
-    const lower = flag === RISE_UP ? tail : head;
-    const higher = flag === RISE_UP ? head : tail;
-    const page = graph.page(lower >> NODE_BITS);
-    const { rises, firstRises } = page;
-    const last = firstRises[(lower & NODE_MASK) + 1];
-    for (let index = firstRises[lower & NODE_MASK]; index < last; index++) {
-      if (rises[index] & flag && absoluteNode(page, rises[index] >> RISE_FLAG_BITS) === higher)
-        visit({ lower, index, flag }, page);
-    }
-  }
-}
-
-/** A shortcut joins two links at their lower end, and is known by taking as long as both. */
-function eachShortcutOver(graph: RoadGraph, { lower, index, flag }: Link, visit: (link: Link) => void): void {
-  const page = graph.page(lower >> NODE_BITS);
-  const { rises, firstRises, riseTimes, riseUnitS } = page;
-  const end = absoluteNode(page, rises[index] >> RISE_FLAG_BITS);
-  let bothS = 0;
-  const match = (link: Link, { riseTimes: times, riseUnitS: unitS }: RoadPage): void => {
-    const gapS = Math.abs(times[link.index] * unitS - bothS);
-    if (gapS <= TIME_TOLERANCE * bothS + unitS + riseUnitS) visit(link);
-  };
-  for (let i = firstRises[lower & NODE_MASK]; i < firstRises[(lower & NODE_MASK) + 1]; i++) {
-    const otherEnd = absoluteNode(page, rises[i] >> RISE_FLAG_BITS);
-    if (!(rises[i] & (RISE_UP + RISE_DOWN - flag)) || otherEnd === end) continue;
-    bothS = (riseTimes[index] + riseTimes[i]) * riseUnitS;
-    if (flag === RISE_UP) eachLinkBetween(graph, otherEnd, end, match);
-    else eachLinkBetween(graph, end, otherEnd, match);
   }
 }

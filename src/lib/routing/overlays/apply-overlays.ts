@@ -105,10 +105,13 @@ export function* applyChanges(graph: RoadGraph, changes: readonly MapChange[]): 
     yield;
   }
   // Last, because a later change may have reopened a road.
+  const known = new Set<number>();
   for (const { change, arcs } of applied) {
     const isWorse = (arc: number): boolean =>
       change.type !== "roadClosed" || graph.kind(arc).closedDuring === ALWAYS;
-    yield* graph.obstacles.add(graph, arcs.filter(isWorse));
+    const worse = arcs.filter((arc) => isWorse(arc) && !known.has(arc));
+    worse.forEach((arc) => known.add(arc));
+    yield* graph.obstacles.add(graph, worse);
   }
 }
 

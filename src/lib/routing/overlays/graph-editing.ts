@@ -25,13 +25,23 @@ export function addKind(graph: RoadGraph, kind: ArcKind): number {
   return graph.store.kindCount + graph.edits.addedKinds.push(kind) - 1;
 }
 
+/** The next free style of each page whose style columns are copies of its own, with room to grow. */
+const nextStyles = new WeakMap<RoadPage, number>();
+
 export function setStyle(page: RoadPage, index: number, kindId: number, texts: string): void {
   const arcCount = page.links.length;
-  const style = Math.max(...page.styles.subarray(0, arcCount)) + 1;
-  page.kindIds = withValue(page.kindIds, style, style, kindId);
-  page.textIndexes = withValue(page.textIndexes, style, style, pageTexts(page).push(texts) - 1);
-  page.styles = withValue(page.styles, arcCount, index, style);
-  page.roads[style] = undefined;
+  const isFirstEdit = !nextStyles.has(page);
+  // A column of zeros may seem longer than it is, but no page is stored with more styles than arcs.
+  const style = nextStyles.get(page) ?? Math.min(page.kindIds.length, arcCount);
+  if (isFirstEdit) page.styles = withValue(page.styles, arcCount, index, 0);
+  if (isFirstEdit || style >= page.kindIds.length) {
+    page.kindIds = withValue(page.kindIds, style, 2 * style, 0);
+    page.textIndexes = withValue(page.textIndexes, style, 2 * style, 0);
+  }
+  nextStyles.set(page, style + 1);
+  page.kindIds[style] = kindId;
+  page.textIndexes[style] = pageTexts(page).push(texts) - 1;
+  page.styles[index] = style;
 }
 
 export function restyleArc(graph: RoadGraph, arc: number, kind: Partial<ArcKind>, texts?: ArcTexts): void {

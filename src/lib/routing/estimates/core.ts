@@ -1,0 +1,27 @@
+import { CORE_SHARE, NODE_BITS } from "../../map-package/road-page";
+import type { RoadStore } from "../../map-package/road-store";
+import type { Work } from "../../map-package/work";
+import type { RoadGraph } from "../road-graph";
+import { type LinksFromBelow, linksFromBelow } from "./links";
+
+/** The top of the hierarchy. Its links alone hold the fastest way between any two of its nodes. */
+export class Core {
+  private readonly firstId: number;
+  private readonly size: number;
+  private links: LinksFromBelow | undefined;
+
+  constructor(store: RoadStore) {
+    const lastRoadPage = store.page(store.pageBoxes.numItems - 1);
+    this.firstId = (lastRoadPage.id + 1) << NODE_BITS;
+    this.size = Math.floor(CORE_SHARE * (lastRoadPage.firstNode + lastRoadPage.firstArcs.length - 1));
+  }
+
+  has(node: number): boolean {
+    return node >= this.firstId && node < this.firstId + this.size;
+  }
+
+  *linksFromBelow(graph: RoadGraph): Work<LinksFromBelow> {
+    const nodes = (): number[] => Array.from({ length: this.size }, (_, i) => this.firstId + i);
+    return (this.links ??= yield* linksFromBelow(graph, nodes()));
+  }
+}
