@@ -1,7 +1,7 @@
 import { type Notice, noticePrompt, speakingTimeS } from "../directions/prompts";
 import { roomToSpeakS, soonestS, type Spot } from "./prompt-marks";
 import { alertsBetween, type AlertKind, type RouteAlert } from "./route-alerts";
-import { isVoiceBusy, speak } from "./speak";
+import { busyForS, isVoiceBusy, speak } from "./speak";
 import { ALERTS, MOTION, PROMPTS } from "./thresholds";
 import type { Speech, Step, Trip } from "./trip";
 
@@ -27,6 +27,10 @@ function dueAlerts({ course, speech }: Trip, spot: Spot, withinM: number): Route
   return alertsBetween(course.alerts, spot.alongM, spot.alongM + withinM).filter((each) =>
     isDue(each, spot, speech),
   );
+}
+
+export function isCameraDue(trip: Trip, spot: Spot): boolean {
+  return dueAlerts(trip, spot, ALERTS.cameraM + spot.leadM).some(({ kind }) => kind === "camera");
 }
 
 /** The ways to say it, fullest first. */
@@ -55,8 +59,8 @@ function tell(step: Step, { kind, atM, cameraId }: RouteAlert, text: string): vo
 
 /** A camera must not go untold: it takes a silence of any length, or queues if it would be passed before one. */
 function announceNearCamera(step: Step, spot: Spot, camera: RouteAlert): void {
-  const { trip, nowMs } = step;
-  const busyS = Math.max(0, trip.speech.busyUntilMs - nowMs) / 1000;
+  const { trip } = step;
+  const busyS = busyForS(step);
   const leftS = soonestS(trip, spot, Math.max(0, camera.atM - spot.alongM - ALERTS.cameraAheadM / 2));
   const text = noticePrompt({ kind: "camera" }, trip.wording);
   const canWait = leftS > busyS + PROMPTS.pauseS;

@@ -1,8 +1,9 @@
 import { maneuverPrompt, noticePrompt, roundaboutExitPrompt, speakingTimeS } from "../directions/prompts";
+import { isCameraDue } from "./announce-alerts";
 import { doneMarkM, LAST_MARK_M, marksOf, reachedMarkM, roomToSpeakS, type Spot } from "./prompt-marks";
 import { type Announcement, wordingsOf } from "./prompt-wordings";
 import { maneuverIndexAt, segmentAt } from "./route-lookup";
-import { isVoiceBusy, speak } from "./speak";
+import { busyForS, isVoiceBusy, speak } from "./speak";
 import { MOTION, PROMPTS } from "./thresholds";
 import type { Step } from "./trip";
 
@@ -13,7 +14,7 @@ const AT_MARK_M = 5;
 
 function say(step: Step, { index, leftM, markM }: Announcement, text: string, chainedIndex?: number): void {
   const distanceToManeuverM = Math.max(0, leftM);
-  const interrupts = step.trip.speech.busyUntilMs - step.nowMs > PROMPTS.longestWaitS * 1000;
+  const interrupts = busyForS(step) > PROMPTS.longestWaitS;
   speak(step, text, { maneuverIndex: index, distanceToManeuverM, interrupts });
   step.trip.speech = { ...step.trip.speech, maneuverIndex: index, markM, chainedIndex, owes: undefined };
 }
@@ -37,11 +38,11 @@ function announceMark(step: Step, spot: Spot, announcement: Announcement): void 
   say(step, announcement, text, thenIndex);
 }
 
-/** Between marks, with the true distance. It gives way when the next mark's prompt is about to come. */
+/** Between marks, with the true distance. It gives way to a camera, and to a mark that is about to come. */
 function announceBetweenMarks(step: Step, spot: Spot, announcement: Announcement): void {
   const { trip } = step;
   const { index, leftM, markM } = announcement;
-  if (isVoiceBusy(step)) return;
+  if (isVoiceBusy(step) || isCameraDue(trip, spot)) return;
   const nextMarkM = marksOf(trip.course.route.maneuvers[index]).find((each) => each < markM) ?? 0;
   const isOwed = trip.speech.owes === "instruction";
   if (!isOwed && (trip.speech.chainedIndex === index || leftM < nextMarkM * REPEAT_RATIO)) return;
@@ -55,7 +56,7 @@ function announceDeparture(step: Step, spot: Spot): boolean {
   trip.speech = { ...trip.speech, owes: undefined };
   const maneuver = trip.course.route.maneuvers[0];
   const [full, brief] = [false, true].map((isBrief) => maneuverPrompt({ maneuver, isBrief }, trip.wording));
-  const roomS = roomToSpeakS(trip, spot);
+  const roomS = roomToSpeakS(trip, spot) - busyForS(step);
   const text = speakingTimeS(full) <= roomS ? full : brief;
   if (speakingTimeS(text) > roomS && spot.speedMps >= MOTION.movingMps) return false;
   speak(step, text, { maneuverIndex: 0, distanceToManeuverM: 0 });

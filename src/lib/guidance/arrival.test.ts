@@ -110,6 +110,16 @@ describe("cameras", () => {
     ]);
   });
 
+  it("come before the instruction that is owed after a lost signal", () => {
+    const route = straight();
+    const drive = new TestDrive(route).send({
+      type: "cameras",
+      cameras: camerasBeside(route, [camera([0, 1000])]),
+    });
+    drive.to([0, 400]).loseSignal(40).forget().fix([0, 800], { speedMps: 10, headingDeg: 0 }).to([0, 900]);
+    expect(drive.texts.map((text) => text.split(" ")[0])).toEqual(["Sinal", "Radar", "Em"]);
+  });
+
   it("on another road are left out", () => {
     expect(warnings([camera([60, 1000])])).toEqual([]);
     const crossStreet = [{ ...at(18, 1000), offsetM: 0, bearingDeg: 90, segmentId: 2, road: road() }];

@@ -48,7 +48,9 @@ function followsGap({ fix: previous, earlier }: Motion, fix: Fix): boolean {
 }
 
 function isSteady(last: Motion, fix: Fix): boolean {
-  return secondsBetween(last.fix, fix) <= MOTION.spikeS && !outrunsSpeed(last, fix);
+  // A gap widens the car's reach so much that a stray fix can pass; less so with the receiver's own speed.
+  const longestS = fix.speedMps === undefined ? MOTION.spikeS : GPS.coastS;
+  return secondsBetween(last.fix, fix) <= longestS && !outrunsSpeed(last, fix);
 }
 
 /** A speed that is measured from a stray fix must not pass for the car's. */

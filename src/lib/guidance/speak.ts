@@ -5,6 +5,10 @@ export function isVoiceBusy({ trip, nowMs }: Step): boolean {
   return nowMs < trip.speech.busyUntilMs;
 }
 
+export function busyForS({ trip, nowMs }: Step): number {
+  return Math.max(0, trip.speech.busyUntilMs - nowMs) / 1000;
+}
+
 /** Unless it interrupts, the text waits for what is being said. */
 export function speak(
   { trip, effects, nowMs }: Step,
