@@ -34,7 +34,7 @@ export function parseTrack(file: string, text: string, dateOrder?: DateOrder, no
       `${file}, line ${stray.line}: ${stray.lat},${stray.lon} is not a latitude and a longitude`,
     );
   const order = dateOrder ?? findDateOrder(file, points);
-  const localOffsetMin = utcOffsetMinAt(points[0].lat, points[0].lon);
+  let localOffsetMin: number | undefined;
   let relativeStartMs: number | undefined;
 
   const fixes = points.map(({ line, time, ...fix }): Fix => {
@@ -45,8 +45,11 @@ export function parseTrack(file: string, text: string, dateOrder?: DateOrder, no
       throw new Error(
         `${where}: ${JSON.stringify(time.slice(0, 40))} is not a time such as 2027-01-06T08:00:00-03:00`,
       );
-    if (!read.isRelative)
-      return { ...fix, timeMs: read.clockMs - (read.utcOffsetMin ?? localOffsetMin) * 60_000 };
+    if (!read.isRelative) {
+      const offsetMin =
+        read.utcOffsetMin ?? (localOffsetMin ??= utcOffsetMinAt(points[0].lat, points[0].lon));
+      return { ...fix, timeMs: read.clockMs - offsetMin * 60_000 };
+    }
     relativeStartMs ??= read.clockMs;
     const isPastMidnight = read.clockMs < relativeStartMs - DAY_MS / 2;
     return { ...fix, timeMs: nowMs + read.clockMs - relativeStartMs + (isPastMidnight ? DAY_MS : 0) };

@@ -35,11 +35,13 @@ const BORDER: Traits = { layer: "borders", shape: LINE, minZoom: 0, properties: 
 
 /** A line that crosses the date line carries on past it, instead of jumping across the world. */
 function project(positions: Position[]): Path {
-  let turns = 0;
-  return positions.flatMap(([lon, lat], i) => {
+  const path: Path = [];
+  for (let i = 0, turns = 0; i < positions.length; i++) {
+    const lon = positions[i][0];
     if (i > 0) turns -= Math.round((lon - positions[i - 1][0]) / 360);
-    return [worldX(lon + 360 * turns), worldY(lat)];
-  });
+    path.push(worldX(lon + 360 * turns), worldY(positions[i][1]));
+  }
+  return path;
 }
 
 function polygonsOf(geometry: Polygon | MultiPolygon): Path[][] {

@@ -11,29 +11,30 @@ const CANDIDATE_COUNT = 128;
  */
 export function inNearOrder(shapes: Path[][], mayReverse = false): Path[][] {
   if (shapes.length < 2) return shapes;
-  const starts = (axis: number) => Int32Array.from(shapes, ([path]) => path[axis]);
-  const waiting =
-    shapes.length > CANDIDATE_COUNT
-      ? Array.from(hilbertOrder(starts(0), starts(1)), (i) => shapes[i])
-      : shapes.slice();
-  let [x, y] = [0, 0];
-  const moveTo = (path: Path, at: number) => Math.abs(path[at] - x) + Math.abs(path[at + 1] - y);
-  for (let next = 0; next < waiting.length; next++) {
+  const startXs = new Int32Array(shapes.length).map((_, i) => shapes[i][0][0]);
+  const startYs = startXs.map((_, i) => shapes[i][0][1]);
+  const endXs = mayReverse ? startXs.map((_, i) => shapes[i][0].at(-2)!) : startXs;
+  const endYs = mayReverse ? startXs.map((_, i) => shapes[i][0].at(-1)!) : startYs;
+  const waiting = shapes.length > CANDIDATE_COUNT ? hilbertOrder(startXs, startYs) : startXs.map((_, i) => i);
+  const ordered: Path[][] = [];
+  for (let next = 0, x = 0, y = 0; next < waiting.length; next++) {
     let best = next;
     let bestMove = Infinity;
     let isBestReversed = false;
-    for (let i = next; i < Math.min(waiting.length, next + CANDIDATE_COUNT); i++) {
-      const path = waiting[i][0];
-      const toStart = moveTo(path, 0);
-      const toEnd = mayReverse ? moveTo(path, path.length - 2) : Infinity;
+    for (let i = next, end = Math.min(waiting.length, next + CANDIDATE_COUNT); i < end; i++) {
+      const index = waiting[i];
+      const toStart = Math.abs(startXs[index] - x) + Math.abs(startYs[index] - y);
+      const toEnd = Math.abs(endXs[index] - x) + Math.abs(endYs[index] - y);
       if (toStart >= bestMove && toEnd >= bestMove) continue;
       best = i;
       bestMove = Math.min(toStart, toEnd);
       isBestReversed = toEnd < toStart;
     }
-    const shape = isBestReversed ? [reversed(waiting[best][0])] : waiting[best];
-    waiting.copyWithin(next + 1, next, best)[next] = shape;
-    [x, y] = shape[shape.length - 1].slice(-2);
+    const shape = isBestReversed ? [reversed(shapes[waiting[best]][0])] : shapes[waiting[best]];
+    ordered.push(shape);
+    waiting.copyWithin(next + 1, next, best);
+    x = shape.at(-1)!.at(-2)!;
+    y = shape.at(-1)!.at(-1)!;
   }
-  return waiting;
+  return ordered;
 }
