@@ -14,9 +14,9 @@ export const FEATURE_DELAY_S: Record<RoadFeature["kind"], number> = {
 export const FERRY_WAIT_S = 15 * 60;
 
 const STRAIGHT_DEG = 25;
-/** For a right angle. Traffic keeps right, so a left turn crosses the oncoming lane. */
-const RIGHT_TURN_S = 4;
-const LEFT_TURN_S = 7;
+/** For a right angle, braking and pulling away included. Traffic keeps right, so a left turn crosses the oncoming lane. */
+const RIGHT_TURN_S = 10;
+const LEFT_TURN_S = 15;
 /** Giving way, and more for each class by which the other road outranks ours. */
 const GIVE_WAY_S = 2;
 const GIVE_WAY_PER_CLASS_S = 1;

@@ -5,7 +5,7 @@ import type { CostEstimates } from "./cost-estimates";
 import type { Seed } from "./node-costs";
 
 /** Turns add about this share to an estimate, and are few outside towns. */
-const TURNS = { share: 0.03, mostS: 480 };
+const TURNS = { share: 0.06, mostS: 480 };
 
 export const withTurnsS = (timeS: number): number => timeS + Math.min(TURNS.share * timeS, TURNS.mostS);
 
