@@ -1,6 +1,7 @@
 import { fetch } from "expo/fetch";
 import { PACKAGE_FORMAT_VERSION } from "@/lib/map-package/package-info";
 import { backendUrl } from "@/platform/backend-url";
+import { takeFetchedChunk } from "@/platform/files/background-chunks";
 import { sha256Hex } from "@/platform/files/sha256";
 import { manifestSchema, type Manifest } from "@/types/api";
 import { DownloadFault, failAs } from "./download-fault";
@@ -54,6 +55,14 @@ export function chunkLength({ sizeBytes, chunkBytes }: Manifest, index: number):
   return Math.min(chunkBytes, sizeBytes - index * chunkBytes);
 }
 
+export function rangeOf(manifest: Manifest, index: number): string {
+  const start = index * manifest.chunkBytes;
+  return `bytes=${start}-${start + chunkLength(manifest, index) - 1}`;
+}
+
+let urlWithRanges: string | undefined;
+export const answersRanges = ({ url }: Manifest): boolean => url === urlWithRanges;
+
 interface ChunkListener {
   onChunk(index: number, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** How far into the package the bytes have come. */
@@ -61,15 +70,19 @@ interface ChunkListener {
 }
 
 /** Asks for one chunk. A server that ignores Range sends the whole package, and each chunk of it is handed over. */
-export function fetchChunks(
+export async function fetchChunks(
   manifest: Manifest,
   wantedIndex: number,
   signal: AbortSignal,
   { onChunk, onProgress }: ChunkListener,
 ): Promise<void> {
+  const early = await takeFetchedChunk(manifest.chunkChecksums[wantedIndex]).catch(() => undefined);
+  if (early) {
+    await onChunk(wantedIndex, early);
+    return onProgress(wantedIndex * manifest.chunkBytes + early.length);
+  }
   return whileAlive(signal, async (requestSignal, heard) => {
-    const start = wantedIndex * manifest.chunkBytes;
-    const range = `bytes=${start}-${start + chunkLength(manifest, wantedIndex) - 1}`;
+    const range = rangeOf(manifest, wantedIndex);
     // Browsers would keep a second copy of the package in their HTTP cache.
     const options = { headers: { Range: range }, signal: requestSignal, cache: "no-store" };
     const response = await fetch(manifest.url, options);
@@ -77,6 +90,7 @@ export function fetchChunks(
     if (!reader) throw new DownloadFault("server");
 
     const isRange = response.status === 206;
+    urlWithRanges = isRange ? manifest.url : undefined;
     const endIndex = isRange ? wantedIndex + 1 : manifest.chunkChecksums.length;
     let unread: Uint8Array = new Uint8Array(0);
     for (let index = isRange ? wantedIndex : 0; index < endIndex; index++) {

@@ -2,6 +2,7 @@ import { AppState } from "react-native";
 import { openPackage } from "@/platform/engine/open-package";
 import { mapFiles } from "@/platform/files/map-files";
 import { downloadMap, showOffer } from "./download-actions";
+import { downloadWhileAway } from "./download-while-away";
 import { useMapPackageStore } from "./map-package-store";
 import { folderOf, loadMapRecord, mapRecord, removeUnusedFolders, type MapRecord } from "./map-record";
 import { switchToMap } from "./open-map";
@@ -39,7 +40,10 @@ async function start(): Promise<void> {
     setState({ state: "paused" });
   }
   resumeIfCutOff();
-  AppState.addEventListener("change", resumeIfCutOff);
+  AppState.addEventListener("change", (appState) => {
+    downloadWhileAway(appState);
+    resumeIfCutOff();
+  });
 }
 
 let starting: Promise<void> | undefined;

@@ -41,6 +41,16 @@ class Directory extends Entry {
 }
 
 class File extends Entry {
+  /** As on iOS, the file appears only when it is whole. */
+  static createDownloadTask = (url: string, file: File, { headers, signal }: RequestInit) => ({
+    async downloadAsync() {
+      const bytes = await (await fetch(url, { headers, signal })).arrayBuffer();
+      file.create({ intermediates: true, overwrite: true });
+      file.write(new Uint8Array(bytes));
+    },
+  });
+  bytes = async () => new Uint8Array(fs.readFileSync(this.path));
+  delete = () => fs.rmSync(this.path);
   get size() {
     return fs.statSync(this.path).size;
   }
@@ -75,6 +85,9 @@ export const fileSystem = {
   File,
   FileMode: { ReadOnly: "r", ReadWrite: "rw" },
   Paths: {
+    get cache() {
+      return new Directory(phone.documents, "cache");
+    },
     get document() {
       return new Directory(phone.documents);
     },

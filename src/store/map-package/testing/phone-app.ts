@@ -15,8 +15,8 @@ export const town = await compileAsciiMap({
 });
 
 const root = temporaryFolder();
-let onAppStateChange: () => void;
-export const comeToFront = () => onAppStateChange();
+export let changeAppState: (state: string) => void;
+export const comeToFront = () => changeAppState("active");
 
 vi.doMock("expo-file-system", () => fakes.fileSystem);
 vi.doMock("expo-file-system/legacy", () => fakes.legacyFileSystem);
@@ -31,7 +31,7 @@ vi.doMock("@/platform/voice/drive-support", () => ({
 vi.doMock("react-native", () => ({
   AppState: {
     currentState: "active",
-    addEventListener: (_: string, listener: () => void) => (onAppStateChange = listener),
+    addEventListener: (_: string, listener: () => void) => (changeAppState = listener),
   },
 }));
 
