@@ -1,4 +1,5 @@
 import type { LatLon } from "../geo/coordinates";
+import { pointsOf } from "../geo/geojson";
 import { lineLengthM, lineThrough, type MeasuredLine, pointAlong, projectOnLine } from "../geo/measured-line";
 import type { MapChange } from "../map-package/map-change";
 import type { Search } from "./candidates";
@@ -33,11 +34,10 @@ export class ChangedStreets {
       a.publishedDate.localeCompare(b.publishedDate),
     )) {
       if ((type !== "name" && type !== "newRoad") || !attrs.name) continue;
-      const positions =
-        geometry.type === "Point" ? [geometry.coordinates, geometry.coordinates] : geometry.coordinates;
-      const line = lineThrough(positions.map(([lon, lat]) => ({ lat, lon })));
+      const points = pointsOf(geometry);
+      const line = lineThrough(points.length > 1 ? points : [...points, ...points]);
       const middle = pointAlong(line, lineLengthM(line) / 2);
-      byPlace.set(JSON.stringify(positions), { name: attrs.name, line, middle, isRename: type === "name" });
+      byPlace.set(JSON.stringify(points), { name: attrs.name, line, middle, isRename: type === "name" });
     }
     this.streets = [...byPlace.values()];
   }

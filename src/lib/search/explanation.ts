@@ -52,7 +52,9 @@ export function takeAreas(
 export function takeOwnStreet({ query }: Search, entry: Entry, words: Explanation): void {
   const street = rememberedName(entry.street).words;
   query.words.forEach((typed, i) => {
-    const fits = streetTypeOf(typed) >= 0 || street.some((word) => wordCost(typed, word) !== undefined);
+    // A last "est" is the start of "Estação" sooner than "Estrada".
+    const isStreetType = streetTypeOf(typed) >= 0 && i < query.words.length - 1;
+    const fits = isStreetType || street.some((word) => wordCost(typed, word) !== undefined);
     if (fits) words.isExplained[i] = true;
   });
 }
