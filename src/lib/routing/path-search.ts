@@ -55,6 +55,7 @@ export class PathSearch {
   /** Gives nothing when the effort runs out. */
   *run(): Work<SearchOutcome | undefined> {
     const { labels } = this;
+    yield;
     this.addStarts();
     while (labels.queue.length > 0) {
       if (labels.arcs.length > this.effort.maxLabels) return undefined;

@@ -10,7 +10,7 @@ import type { TripCosts } from "./trip-costs";
  * The weight allows for turns, which the estimates leave out. On a long trip they also spread the rush of
  * a city over a link of several hours, and a few minutes matter less.
  */
-const WEIGHT = { least: 1.015, perHour: 0.005, most: 1.2 };
+const WEIGHT = { least: 1.02, perHour: 0.005, most: 1.2 };
 const USUAL_MAX_LABELS = 100_000;
 const RESUME_MAX_LABELS = 30_000;
 /** On a short trip a minute's error counts, and searching all round an obstacle seldom takes long. */

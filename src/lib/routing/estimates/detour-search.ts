@@ -63,10 +63,11 @@ export class DetourSearch {
     private readonly riseCosts: RiseCosts,
     private readonly fromStart: CostEstimates,
     private readonly starts: readonly Seed[],
+    tripS: number,
   ) {
     this.graph = riseCosts.trip.graph;
     this.reached = new NodeCosts(this.graph.pageCount);
-    this.zones = new DetourZones(this.graph);
+    this.zones = new DetourZones(this.graph, tripS);
   }
 
   *run(seeds: readonly Seed[]): Work<NodeCosts> {

@@ -6,6 +6,8 @@ import type { Obstacle } from "./obstacles";
 
 /** A way round an obstacle is sought on the nearest pages: those of some towns, or of a city's district. */
 const ZONE = { leastPages: 16, mostPages: 64, radiusUnits: (6000 * UNITS_PER_DEGREE) / METRES_PER_DEGREE };
+/** Past this, the minutes that a whole district could save matter less and less. */
+const LONG_TRIP_S = 3 * 3600;
 /** A road matters as far from an obstacle as town traffic gets in the road's reach, and a block more. */
 const ZONE_REACH = { speedMps: 15, extraM: 200, arcLengths: 3 };
 
@@ -22,7 +24,14 @@ export class DetourZones {
   private readonly byPage = new ListsByNumber<Zone>();
   private readonly byAwaitedNode = new ListsByNumber<Zone>();
 
-  constructor(private readonly graph: RoadGraph) {}
+  private readonly mostPages: number;
+
+  constructor(
+    private readonly graph: RoadGraph,
+    tripS: number,
+  ) {
+    this.mostPages = Math.ceil(ZONE.mostPages * Math.min(1, LONG_TRIP_S / tripS));
+  }
 
   /** Opens an obstacle's zone until `node` is reached. Returns the pages that this opens. */
   openUntil(obstacle: Obstacle, node: number): readonly number[] {
@@ -60,7 +69,7 @@ export class DetourZones {
     const { lat, lon } = obstacle.center;
     const nearest = (count: number, withinUnits?: number): number[] =>
       this.graph.store.pageBoxes.neighbors(lonToUnits(lon), latToUnits(lat), count, withinUnits);
-    const district = nearest(ZONE.mostPages, ZONE.radiusUnits);
+    const district = nearest(this.mostPages, ZONE.radiusUnits);
     const pageIds = district.length >= ZONE.leastPages ? district : nearest(ZONE.leastPages);
     const zone = { obstacle, pageIds, awaited: new Set<number>() };
     this.byObstacle.set(obstacle, zone);

@@ -50,6 +50,7 @@ export class Guides {
     const [from, to] = [costs.graph.head(leg.starts[0].arc), ends[0].node].map((node) =>
       costs.graph.position(node),
     );
+    yield;
     const guessS = distanceM(from, to) / SLOW_MPS + SCOPE_EXTRA_S;
     let fromStart = estimatesFromStart(costs, leg, guessS > LONG_TRIP_S ? Infinity : guessS);
     yield;
@@ -92,13 +93,13 @@ export class Guides {
   }
 
   private *aroundObstacles(): Work<CostEstimates> {
-    const { costs, leg, riseCosts } = this;
+    const { costs, leg, riseCosts, plainCostS } = this;
     yield;
     const fromStart =
       this.fromStart.scope.limitS === Infinity ? this.fromStart : estimatesFromStart(costs, leg, Infinity);
     const scope = { limitS: Infinity, risesByPage: costs.graph.obstacles.clearRises };
     return yield* this.withSpeedUps(function* (seeds) {
-      const search = new DetourSearch(riseCosts, fromStart, startSeeds(costs, leg));
+      const search = new DetourSearch(riseCosts, fromStart, startSeeds(costs, leg), plainCostS);
       const reached = yield* search.run(seeds);
       const arrivalS = leg.departS + withTurnsS(search.durationS);
       if (!(arrivalS < Infinity)) return new CostEstimates(riseCosts, reached, scope);

@@ -12,7 +12,7 @@ export interface Obstacle {
   radiusM: number;
 }
 
-const LINKS_PER_SLICE = 16;
+const LINKS_PER_SLICE = 8;
 
 const linkKey = (page: RoadPage, index: number, flag: number): number =>
   (page.id * 2 ** 24 + index) * 4 + flag;
