@@ -25,6 +25,8 @@ export function openPackageFile(path: string): PackageFile {
     close: () => void database.close(),
   };
   try {
+    // Keeps the read lock, whose taking costs as much as reading a road page.
+    database.pragma("locking_mode = EXCLUSIVE");
     readPackageInfo(file);
     const [{ sizeBytes }] = file.all<{ sizeBytes: number }>(
       "SELECT page_count * page_size AS sizeBytes FROM pragma_page_count, pragma_page_size",
