@@ -49,7 +49,8 @@ export async function openPackage(folderName: string): Promise<OpenMap> {
   );
   const database = keepingStatements(sqlite);
   try {
-    await sqlite.execAsync("PRAGMA query_only = ON");
+    // With nothing written, this only keeps the read lock between queries. MapLibre can still read.
+    await sqlite.execAsync("PRAGMA query_only = ON; PRAGMA locking_mode = EXCLUSIVE");
     const { engine, drain } = sliceEngine(openMapEngine(database), letScreenDraw);
     await unpackAssets(sqlite, folder);
     return {
