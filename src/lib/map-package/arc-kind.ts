@@ -1,5 +1,4 @@
-import type { Road } from "./road";
-import { ROAD_CLASSES } from "./road";
+import { type Road, ROAD_CLASSES, type RoadFlags } from "./road";
 import type { WeekSpan } from "./week-time";
 
 export const FEATURE_KINDS = ["trafficSignal", "speedBump", "tollBooth", "gate", "miniRoundabout"] as const;
@@ -9,16 +8,8 @@ export type FeatureKind = (typeof FEATURE_KINDS)[number];
 export const SCRAP_NETWORK = 255;
 
 /** All that an arc has besides its shape and its texts. Millions of arcs share some thousands of kinds. */
-export interface ArcKind {
+export interface ArcKind extends RoadFlags {
   isOpen: boolean;
-  isLink: boolean;
-  isRoundabout: boolean;
-  isOneWay: boolean;
-  isToll: boolean;
-  isUnpaved: boolean;
-  isBridge: boolean;
-  isTunnel: boolean;
-  isLocalAccess: boolean;
   /** Some banned sequence of arcs starts with this one. */
   startsBan: boolean;
   classIndex: number;

@@ -15,9 +15,7 @@ export const ROAD_CLASSES = [
 
 export type RoadClass = (typeof ROAD_CLASSES)[number];
 
-/** A stretch of road as seen in one direction of travel. Text fields hold OSM's values as mapped. */
-export interface Road {
-  roadClass: RoadClass;
+export interface RoadFlags {
   isLink: boolean;
   isRoundabout: boolean;
   isOneWay: boolean;
@@ -27,6 +25,11 @@ export interface Road {
   isTunnel: boolean;
   /** Private, for residents, or a driveway or parking aisle: only for starting or ending a trip. */
   isLocalAccess: boolean;
+}
+
+/** A stretch of road as seen in one direction of travel. Text fields hold OSM's values as mapped. */
+export interface Road extends RoadFlags {
+  roadClass: RoadClass;
   speedLimitKmh?: number;
   /** Lanes in this direction. */
   laneCount?: number;

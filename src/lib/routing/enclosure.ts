@@ -13,18 +13,23 @@ export class EnclosureCheck {
   private readonly frontier: Iterator<number>;
   private readonly junction: Junction;
   private readonly goals: number[];
-  private hasMetGoal = false;
+  /** When the car would pass is unknown, so a road counts as open if it is at either end of the trip. */
+  private readonly epochsS: number[];
+  private hasMetGoal: boolean;
 
   constructor(
     private readonly graph: RoadGraph,
-    { starts, ends }: Leg,
+    { starts, ends, departS }: Leg,
     readonly side: "start" | "end",
-    private readonly epochS: number,
+    arrivalS: number,
   ) {
     const [own, other] = side === "start" ? [starts, ends] : [ends, starts];
     this.inside = new Set(own.map(({ arc }) => arc));
     this.goals = other.map(({ arc }) => arc);
-    this.hasMetGoal = this.goals.some((arc) => this.inside.has(arc));
+    this.hasMetGoal = starts.some((start) =>
+      ends.some((end) => end.arc === start.arc && end.share >= start.share),
+    );
+    this.epochsS = [departS, arrivalS];
     this.frontier = this.inside.values();
     this.junction = new Junction(graph);
   }
@@ -34,8 +39,10 @@ export class EnclosureCheck {
     for (let step = 0; step < stepCount && !this.hasMetGoal; step++) {
       const next = this.frontier.next();
       if (next.done) return true;
-      if (this.side === "start") this.addArcsAfter(next.value);
-      else this.addArcsBefore(next.value);
+      for (const epochS of this.epochsS) {
+        if (this.side === "start") this.addArcsAfter(next.value, epochS);
+        else this.addArcsBefore(next.value, epochS);
+      }
     }
     return false;
   }
@@ -45,20 +52,20 @@ export class EnclosureCheck {
     this.hasMetGoal ||= this.goals.includes(arc);
   }
 
-  private addArcsAfter(arc: number): void {
+  private addArcsAfter(arc: number, epochS: number): void {
     const { junction } = this;
-    junction.arriveBy(arc, this.epochS, undefined);
+    junction.arriveBy(arc, epochS, undefined);
     for (let slot = 0; slot < junction.degree; slot++) {
       if (junction.delaysS[slot] !== NO_ENTRY) this.add(junction.firstArc + slot);
     }
   }
 
-  private addArcsBefore(next: number): void {
+  private addArcsBefore(next: number, epochS: number): void {
     const { graph, junction } = this;
     for (const back of graph.arcsLeaving(next >> SLOT_BITS)) {
       const arc = graph.twin(back);
-      if (this.inside.has(arc) || !graph.kind(arc).isOpen) continue;
-      junction.arriveBy(arc, this.epochS, undefined);
+      if (!graph.kind(arc).isOpen) continue;
+      junction.arriveBy(arc, epochS, undefined);
       if (junction.delaysS[next & SLOT_MASK] !== NO_ENTRY) this.add(arc);
     }
   }

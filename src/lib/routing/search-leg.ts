@@ -76,7 +76,7 @@ export function* resumeLeg(costs: TripCosts, leg: Leg, memory: TripMemory): Work
 export function* searchLeg(costs: TripCosts, leg: Leg, memory?: TripMemory): Work<SearchOutcome> {
   const guides = yield* Guides.of(costs, leg);
   const checks = [
-    new EnclosureCheck(costs.graph, leg, "start", leg.departS),
+    new EnclosureCheck(costs.graph, leg, "start", guides.arrivalS),
     new EnclosureCheck(costs.graph, leg, "end", guides.arrivalS),
   ];
   const search = searchWith(guides, costs, leg, memory);

@@ -1,22 +1,22 @@
 import { beforeAll, expect, it } from "vitest";
 import { compileAsciiMap, compiledExtract, describeWithShared } from "../../../../mapmaker/testing";
+import { movePoint } from "../../geo/coordinates";
 import { finishWork } from "../../map-package/work";
 import { PathSearch } from "../path-search";
 import { Router } from "../router";
 import { snap } from "../snapping";
-import { ban, drawnRoads, NIGHT } from "../testing/drawn-roads";
+import { ban, drawnRoads, highway, NIGHT, street } from "../testing/drawn-roads";
 import { closureAt, closureHalfway, seededLegs } from "../testing/reference-comparison";
 import { referenceSearch } from "../testing/reference-search";
 import { Guides } from "./guide";
 
 const departS = Date.parse(NIGHT) / 1000;
-const highway = { highway: "trunk", maxspeed: "100" };
 const LONG_TRIP = {
   gridM: 10_000,
   map: `
     s-------------------a-m-b-------------------t
                         c---d`,
-  ways: { sa: highway, amb: highway, bt: highway, acdb: { highway: "residential" } },
+  ways: { sa: highway, amb: highway, bt: highway, acdb: street },
   only: ["roads"],
 };
 let country;
@@ -55,8 +55,21 @@ it("forgets a closure that was lifted", () => {
   expect(estimateWith([closure, lifted]).router.graph.obstacles.isEmpty).toBe(true);
 });
 
+it("reroutes a long trip among closures as a fresh search would", () => {
+  const changes = [closureAt(country.at("m"))];
+  const [driving, fresh] = [estimateWith(changes).router, estimateWith(changes).router];
+  const trip = { from: country.at("s"), to: country.at("t"), departAtMs: 1000 * departS };
+  finishWork(driving.fastest(trip));
+  const from = movePoint(trip.from, 90, 20_000);
+  for (const laterS of [900, 12 * 3600]) {
+    const reroute = { ...trip, from, headingDeg: 90, departAtMs: 1000 * (departS + laterS) };
+    expect(finishWork(driving.fastest(reroute))).toEqual(finishWork(fresh.fastest(reroute)));
+  }
+  const elsewhere = { ...trip, from, headingDeg: 90, to: country.at("c") };
+  expect(finishWork(driving.fastest(elsewhere)).distanceM).toBeCloseTo(190_000, -3);
+});
+
 it("goes round the block where a turn is banned hours from both ends", async () => {
-  const street = { highway: "residential" };
   const { path } = await drawnRoads({
     gridM: 400,
     map: `

@@ -1,5 +1,6 @@
 import type { LatLon } from "../../geo/coordinates";
 import { pointsOf } from "../../geo/geojson";
+import { LIMIT_SHARE } from "../../map-package/class-speeds";
 import type { MapChange, TrafficIncident } from "../../map-package/map-change";
 import { SLOT_BITS } from "../../map-package/road-page";
 import { WEEK_S, type WeekSpan } from "../../map-package/week-time";
@@ -7,7 +8,7 @@ import type { Work } from "../../map-package/work";
 import type { RoadGraph } from "../road-graph";
 import { pageIdOfArc, restyleArc, setBans } from "./graph-editing";
 import { arcAtPoint, arcsAlong } from "./line-matching";
-import { addNewRoad, LIMIT_SHARE } from "./new-road";
+import { addNewRoad } from "./new-road";
 
 const ALWAYS: readonly WeekSpan[] = [[0, WEEK_S / 60]];
 
@@ -20,7 +21,7 @@ function changeLimit(graph: RoadGraph, run: readonly number[], limitKmh: number,
     const scaledKmh =
       speedLimitKmh > 0 && !isUnpaved
         ? (freeFlowKmh * limitKmh) / speedLimitKmh
-        : Math.min(freeFlowKmh, LIMIT_SHARE * limitKmh);
+        : Math.min(freeFlowKmh, LIMIT_SHARE.town * limitKmh);
     isFaster ||= isOpen && scaledKmh > freeFlowKmh;
     if (scaledKmh < freeFlowKmh) slowed.push(arc);
     restyleArc(graph, arc, { speedLimitKmh: limitKmh, freeFlowKmh: scaledKmh });

@@ -1,165 +1,20 @@
 import { distanceM, type LatLon } from "../../geo/coordinates";
-import { lineLengthM, lineThrough, pointsBetween } from "../../geo/measured-line";
+import { lineLengthM, lineThrough } from "../../geo/measured-line";
 import { type ArcKind, readArcKind, storeArcTexts } from "../../map-package/arc-kind";
-import { storeBearing } from "../../map-package/arc-shape";
+import { CLASS_SPEEDS, LIMIT_SHARE } from "../../map-package/class-speeds";
 import type { MapChange } from "../../map-package/map-change";
-import { ROAD_CLASSES, type RoadClass } from "../../map-package/road";
-import {
-  arcIndex,
-  emptyPageColumns,
-  latToUnits,
-  LINK_FLAG_BITS,
-  LINK_HAS_SHAPE,
-  LINK_IS_FORWARD,
-  lonToUnits,
-  NODE_BITS,
-  NODE_MASK,
-  NODES_PER_PAGE,
-  readPage,
-  RISE_DOWN,
-  RISE_FLAG_BITS,
-  RISE_UP,
-  SLOT_BITS,
-  SLOT_MASK,
-  storePage,
-} from "../../map-package/road-page";
+import { ROAD_CLASSES } from "../../map-package/road";
+import { NODE_BITS, RISE_DOWN, RISE_UP, SLOT_BITS, SLOT_MASK } from "../../map-package/road-page";
 import { edgesNear } from "../nearby-edges";
 import type { RoadGraph } from "../road-graph";
-import { addKind, pageIdOfArc, setBans, setStyle, withValue } from "./graph-editing";
+import { addNode, addSlot, joinArcs, splitEdge } from "./node-editing";
 
 const JOIN_RADIUS_M = 60;
 /** An end this near a junction joins there, and cuts no road. */
 const AT_JUNCTION_M = 12;
-const RISE_UNIT_S = 0.1;
-const NEW_ROAD_KMH: Partial<Record<RoadClass, number>> = {
-  motorway: 90,
-  trunk: 65,
-  primary: 50,
-  secondary: 42,
-  tertiary: 35,
-};
-const STREET_KMH = 25;
 const UNPAVED_KMH = 35;
-export const LIMIT_SHARE = 0.8;
 
 type NewRoad = Extract<MapChange, { type: "newRoad" }>;
-
-/** Adds a node in a page of its own, below the given neighbours in the hierarchy. */
-function addNode(
-  graph: RoadGraph,
-  at: LatLon,
-  radiusM: number,
-  rises: { node: number; flag: number; timeS: number }[],
-): number {
-  const id = graph.pageCount;
-  const columns = emptyPageColumns();
-  Object.assign(columns, { nodeLats: [0], nodeLons: [0], reaches: [255], firstRises: [0, rises.length] });
-  rises.forEach(({ node, flag, timeS }, i) => {
-    columns.foreignNodes.push(node);
-    columns.rises.push(((NODES_PER_PAGE + i) << RISE_FLAG_BITS) | flag);
-    columns.riseTimes.push(Math.round(timeS / RISE_UNIT_S));
-    for (const column of [columns.riseRushes, columns.riseTolls, columns.riseUnpaveds, columns.riseGates])
-      column.push(0);
-  });
-  const header = {
-    cornerLat: latToUnits(at.lat),
-    cornerLon: lonToUnits(at.lon),
-    utcOffsetMin: 0,
-    riseUnitS: RISE_UNIT_S,
-  };
-  const stored = storePage(header, columns, [], []);
-  graph.edits.addedPages.push(() => ({ ...readPage(id, stored), firstArcs: new Uint32Array(2) }));
-  graph.edits.outgrownPages.push({ id, center: at, radiusM });
-  return id << NODE_BITS;
-}
-
-/** Makes room for one more arc at a node. */
-function addSlot(graph: RoadGraph, node: number): number {
-  const degree = graph.arcsLeaving(node).length;
-  graph.editPage(node >> NODE_BITS, (page) => {
-    const next = (node & NODE_MASK) + 1;
-    const [index, arcCount] = [page.firstArcs[next], page.links.length];
-    for (const name of ["links", "bearings", "lengthsDm", "styles"] as const) {
-      page[name] = withValue(page[name], arcCount, arcCount, 0)
-        .copyWithin(index + 1, index)
-        .fill(0, index, index + 1);
-    }
-    page.firstArcs = Uint32Array.from(page.firstArcs, (first, i) => (i >= next ? first + 1 : first));
-  });
-  return (node << SLOT_BITS) | degree;
-}
-
-/** Makes two arcs each other's twins, along the given points. */
-function joinArcs(
-  graph: RoadGraph,
-  arcs: [number, number],
-  points: readonly LatLon[],
-  kinds: ArcKind[],
-  texts: string[],
-): void {
-  graph.edits.shapes.set(arcs[0], points.slice(1, -1));
-  arcs.forEach((arc, side) => {
-    const twin = arcs[1 - side];
-    const line = lineThrough(side === 0 ? points : [...points].reverse());
-    const kindId = addKind(graph, kinds[side]);
-    graph.editPage(pageIdOfArc(arc), (page) => {
-      const [index, arcCount, foreign] = [arcIndex(page, arc), page.links.length, page.foreignNodes.length];
-      const link = ((NODES_PER_PAGE + foreign) << SLOT_BITS) | (twin & SLOT_MASK);
-      // The stored shape stays marked, so that the shapes after it are still found.
-      const flags = (page.links[index] & LINK_HAS_SHAPE) | (side === 0 ? LINK_IS_FORWARD : 0);
-      page.foreignNodes = withValue(page.foreignNodes, foreign, foreign, twin >> SLOT_BITS);
-      page.links = withValue(page.links, arcCount, index, (link << LINK_FLAG_BITS) | flags);
-      page.bearings = withValue(page.bearings, arcCount, index, storeBearing(line));
-      page.lengthsDm = withValue(
-        page.lengthsDm,
-        arcCount,
-        index,
-        Math.max(1, Math.round(10 * lineLengthM(line))),
-      );
-      setStyle(page, index, kindId, texts[side]);
-    });
-  });
-}
-
-/** Cuts the road of a forward arc in two, and returns the node between them. */
-function splitEdge(graph: RoadGraph, forward: number, alongM: number, radiusM: number): number {
-  const arcs = [forward, graph.twin(forward)];
-  const line = graph.line(forward);
-  const halves = [pointsBetween(line, 0, alongM), pointsBetween(line, alongM, lineLengthM(line))];
-  const lengthsM = [alongM, lineLengthM(line) - alongM];
-  const kinds = arcs.map((arc) => graph.kind(arc));
-  const texts = arcs.map((arc) => storeArcTexts(graph.road(arc)));
-  const bans = arcs.map((arc) => graph.bansStartingWith(arc));
-  const rises = arcs.flatMap((arc, side) =>
-    [RISE_DOWN, RISE_UP].flatMap((flag) => {
-      const kind = kinds[flag === RISE_DOWN ? side : 1 - side];
-      return kind.isOpen
-        ? [{ node: arc >> SLOT_BITS, flag, timeS: (3.6 * lengthsM[side]) / kind.freeFlowKmh }]
-        : [];
-    }),
-  );
-  const node = addNode(graph, halves[1][0], Math.max(radiusM, lengthsM[1]), rises);
-  const onward = [addSlot(graph, node), addSlot(graph, node)];
-  const [plainForward, plainBack] = kinds.map((kind) => ({
-    ...kind,
-    endFeature: undefined,
-    delayS: 0,
-    gateCount: 0,
-  }));
-  joinArcs(graph, [arcs[0], onward[1]], halves[0], [plainForward, kinds[1]], texts);
-  joinArcs(graph, [onward[0], arcs[1]], halves[1], [kinds[0], plainBack], texts);
-  // A ban at either junction now starts with the piece that reaches it.
-  bans.forEach((list, side) => {
-    if (list.length === 0) return;
-    setBans(graph, arcs[side], []);
-    setBans(
-      graph,
-      onward[side],
-      list.map((ban) => ({ ...ban, arcs: [onward[side], ...ban.arcs.slice(1)] })),
-    );
-  });
-  return node;
-}
 
 function nodeToJoin(graph: RoadGraph, point: LatLon, radiusM: number): number | undefined {
   const hit = edgesNear(graph, point, JOIN_RADIUS_M)[0];
@@ -173,7 +28,8 @@ function nodeToJoin(graph: RoadGraph, point: LatLon, radiusM: number): number | 
 
 function kindsFor({ attrs }: NewRoad, neighbour: ArcKind): ArcKind[] {
   const roadClass = attrs.roadClass ?? "residential";
-  const usualKmh = attrs.limitKmh ? LIMIT_SHARE * attrs.limitKmh : (NEW_ROAD_KMH[roadClass] ?? STREET_KMH);
+  const { townKmh, countryKmh } = CLASS_SPEEDS[roadClass];
+  const usualKmh = attrs.limitKmh ? LIMIT_SHARE.town * attrs.limitKmh : (townKmh + countryKmh) / 2;
   const freeFlowKmh = Math.min(usualKmh, attrs.unpaved ? UNPAVED_KMH : Infinity);
   const { profileId, utcOffsetMin, network } = neighbour;
   const plain = readArcKind([

@@ -8,6 +8,10 @@ import { finishWork } from "../../map-package/work";
 export const NIGHT = "2027-01-06T03:00-03:00";
 export const RUSH = "2027-01-06T18:00-03:00";
 
+export const street = { highway: "residential" };
+export const avenue = { highway: "primary" };
+export const highway = { highway: "trunk", maxspeed: "100" };
+
 type TripOptions = Partial<RouteRequest> & { departAt?: string | number };
 
 export function requestFor(
