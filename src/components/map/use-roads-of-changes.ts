@@ -2,8 +2,9 @@ import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import type { CameraRig } from "@/lib/camera/camera-rig";
 import { distanceM, type LatLon } from "@/lib/geo/coordinates";
+import { pointsOf } from "@/lib/geo/geojson";
 import type { MapChange } from "@/lib/map-package/map-change";
-import { pointsOf, type RoadsOfChanges } from "@/lib/route-drawing/change-shapes";
+import type { RoadsOfChanges } from "@/lib/route-drawing/change-shapes";
 import { traceRoad } from "@/lib/route-drawing/trace-road";
 import { letScreenDraw } from "@/platform/engine/let-screen-draw";
 import type { EngineClient } from "@/platform/engine/engine-client";
@@ -23,7 +24,7 @@ async function findRoads(
   for (const change of changes) {
     if (change.geometry.type !== "Point" || (change.type !== "name" && change.type !== "roadClosed"))
       continue;
-    const [point] = pointsOf(change);
+    const [point] = pointsOf(change.geometry);
     if (distanceM(point, around) > REACH_M) continue;
     if (!traced.has(change)) {
       traced.set(change, await traceRoad(engine.roadsNear, point));

@@ -20,13 +20,16 @@ interface Props {
   destination: LatLon;
   /** The routes start from a stand-in point, not from the user's position. */
   hasStandInStart: boolean;
+  /** The map waits for the first route, as the streets around the destination would be drawn for nothing. */
+  isAwaitingRoute: boolean;
   viewport: Viewport;
   scheme: MapScheme;
   onChoose(index: number): void;
 }
 
 export const PreviewMap = memo(function PreviewMap(props: Props) {
-  const { routes, chosenIndex, destination, hasStandInStart, viewport, scheme, onChoose } = props;
+  const { routes, chosenIndex, destination, hasStandInStart, isAwaitingRoute, viewport, scheme, onChoose } =
+    props;
   const camera = useMapCamera({ recentersItself: false });
   const lines = useMemo(() => routes.map(({ line }) => line), [routes]);
   const others = useMemo(
@@ -39,8 +42,8 @@ export const PreviewMap = memo(function PreviewMap(props: Props) {
 
   useEffect(() => camera.rig.setMode("overview"), [camera, bounds]);
   useEffect(() => {
-    if (camera.rig.getState().mode !== "free") camera.rig.swingTo(pose);
-  }, [camera, pose]);
+    if (!isAwaitingRoute && camera.rig.getState().mode !== "free") camera.rig.swingTo(pose);
+  }, [camera, isAwaitingRoute, pose]);
 
   const chosen: Route | undefined = routes[chosenIndex];
   const start = chosen && pointAlong(chosen.line, 0);

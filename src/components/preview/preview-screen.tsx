@@ -26,6 +26,7 @@ export function PreviewScreen({ destination }: { destination: Place }): ReactEle
   const { height, margin, isLandscape, column, onLayout } = frame;
   const scheme = useDeviceMapScheme();
   const routes = useTripStore((trip) => trip.routes);
+  const isAwaitingRoute = useTripStore((trip) => trip.routes.length === 0 && !trip.routingError);
   const chosenIndex = useTripStore((trip) => trip.routeIndex);
   const chooseRoute = useTripStore((trip) => trip.chooseRoute);
   const startLabel = useTripStore(({ origin }) => origin?.label);
@@ -39,7 +40,7 @@ export function PreviewScreen({ destination }: { destination: Place }): ReactEle
   return (
     <View style={styles.screen} onLayout={onLayout}>
       <PreviewMap
-        {...{ routes, chosenIndex, destination, hasStandInStart, viewport, scheme }}
+        {...{ routes, chosenIndex, destination, hasStandInStart, isAwaitingRoute, viewport, scheme }}
         onChoose={chooseRoute}
       />
       <View style={[styles.credit, { right: margin.right, bottom: viewport.covered.bottom + SPACE.xs }]}>

@@ -1,5 +1,6 @@
 import type { Feature, FeatureCollection } from "geojson";
 import { bearingDeg, type LatLon, movePoint } from "../geo/coordinates";
+import { pointsOf } from "../geo/geojson";
 import { lineLengthM, lineThrough, pointAlong } from "../geo/measured-line";
 import type { MapChange } from "../map-package/map-change";
 import { shortStreetName } from "../map-style/short-street-name";
@@ -12,11 +13,6 @@ const NAME_SPACING_M = 250;
 /** Long enough for a name at zoom 15, and short enough that no tile's edge cuts it. */
 const BASELINE_REACH_M = 220;
 const BEARING_REACH_M = 30;
-
-export function pointsOf({ geometry }: MapChange): LatLon[] {
-  const positions = geometry.type === "Point" ? [geometry.coordinates] : geometry.coordinates;
-  return positions.map(([lon, lat]) => ({ lat, lon }));
-}
 
 function middleOf(points: readonly LatLon[]): LatLon {
   if (points.length === 1) return points[0];
@@ -43,7 +39,7 @@ function baselines(points: readonly LatLon[], name: string | undefined): Feature
 }
 
 function shapesOf(change: MapChange, roads: RoadsOfChanges): Feature[] {
-  const road = roads.get(change.id) ?? pointsOf(change);
+  const road = roads.get(change.id) ?? pointsOf(change.geometry);
   const along = (kind: string): Feature[] => (road.length > 1 ? [lineShape(road, { kind })] : []);
   switch (change.type) {
     case "roadClosed":
@@ -63,7 +59,7 @@ function shapesOf(change: MapChange, roads: RoadsOfChanges): Feature[] {
 export function changeShapes(changes: readonly MapChange[], roads: RoadsOfChanges): FeatureCollection {
   const latest = new Map<string, MapChange>();
   for (const change of changes) {
-    const { lat, lon } = middleOf(roads.get(change.id) ?? pointsOf(change));
+    const { lat, lon } = middleOf(roads.get(change.id) ?? pointsOf(change.geometry));
     const key = `${change.type} ${lat.toFixed(4)} ${lon.toFixed(4)}`;
     if (change.publishedDate >= (latest.get(key)?.publishedDate ?? "")) latest.set(key, change);
   }
