@@ -11,6 +11,13 @@ describe("leaving the route", () => {
     expect(drive.to([0, 1100]).trip).toMatchObject({ state: "rerouting", rerouteCount: 1 });
   });
 
+  it("counts those 5 s from the nearest part of the route, also one that runs another way", () => {
+    const route = drawnRoute([{ to: [0, 1000] }, { to: [15, 1020], isBend: true }, { to: [1000, 1020] }]);
+    const drive = new TestDrive(route).to([0, 1000]).to([12, 1080], 5);
+    expect(drive.trip.state).toBe("guiding");
+    expect(drive.to([12, 1100], 5).trip.state).toBe("rerouting");
+  });
+
   it("reroutes on a parallel road after 15 s over 40 m off", () => {
     const drive = underWay().to([50, 500]).to([50, 610]);
     expect(drive.trip.state).toBe("guiding");

@@ -80,14 +80,14 @@ function breaksRule(deviation: Deviation, { path, match, motion }: Observation):
 
 export function nextDeviation(last: Deviation, observation: Observation): Deviation {
   const { path, match, motion, road, elapsedS } = observation;
-  const isOff = match.offsetM > offRouteM(motion.fix);
+  const isOff = match.nearestM > offRouteM(motion.fix);
   const isMoving = motion.speedMps >= MOTION.movingMps;
   const isBackwards =
     motion.headingDeg === undefined
       ? last.backwardsS !== undefined
       : angleBetweenDeg(motion.headingDeg, match.bearingDeg) > DEVIATION.backwardsDeg;
   const deviation: Deviation = {
-    isOnRoute: !isOff && !isBackwards && !isOnOtherRoad(last, observation),
+    isOnRoute: match.offsetM <= offRouteM(motion.fix) && !isBackwards && !isOnOtherRoad(last, observation),
     hasDeparted: false,
     hasJoined:
       last.hasJoined ||
@@ -97,7 +97,7 @@ export function nextDeviation(last: Deviation, observation: Observation): Deviat
     furthestM: isBackwards ? Math.max(last.furthestM, match.alongM) : match.alongM,
     offS: timed(isOff, last.offS, elapsedS),
     offMovingS: last.offS !== undefined && isOff ? last.offMovingS + (isMoving ? elapsedS : 0) : 0,
-    farOffS: timed(match.offsetM > DEVIATION.farOffM, last.farOffS, elapsedS),
+    farOffS: timed(match.nearestM > DEVIATION.farOffM, last.farOffS, elapsedS),
     backwardsS: timed(isBackwards, last.backwardsS, elapsedS),
   };
   const isOutOfCarPark =

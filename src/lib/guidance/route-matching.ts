@@ -12,6 +12,8 @@ export interface Match {
   /** Negative while the car approaches a route that was planned from ahead of it. */
   alongM: number;
   offsetM: number;
+  /** To the nearest spot within reach, whichever way the route runs there. The rerouting limits go by this. */
+  nearestM: number;
   /** The route's direction at the matched spot. */
   bearingDeg: number;
   /** The last fix that was on the route. The next is looked for within the car's reach from it. */
@@ -22,7 +24,7 @@ export interface Match {
   fitCount?: number;
 }
 
-export const AT_ROUTE_START: Match = { alongM: 0, offsetM: 0, bearingDeg: 0 };
+export const AT_ROUTE_START: Match = { alongM: 0, offsetM: 0, nearestM: 0, bearingDeg: 0 };
 
 /** Noise of this size along the road is not progress. */
 const DRIFT_M = 25;
@@ -35,8 +37,10 @@ function bestSpot({ line }: RoadPath, last: Match, motion: Motion, window: Match
   const lastPiece = pointIndexAt(line, toM);
   let best = last;
   let bestCost = Infinity;
+  let nearestM = Infinity;
   for (let piece = pointIndexAt(line, fromM); piece <= lastPiece; piece++) {
     const { alongM, offsetM } = projectOnLine(line, motion.fix, piece, piece + 1);
+    nearestM = Math.min(nearestM, offsetM);
     const jumpM = Math.max(0, Math.abs(alongM - expectedM) - slackM);
     const placeCost = offsetM * offsetWeight + jumpM * MATCHING.jumpCost;
     if (placeCost >= bestCost) continue;
@@ -48,9 +52,9 @@ function bestSpot({ line }: RoadPath, last: Match, motion: Motion, window: Match
     const cost = placeCost + slipCost + headingCostM(motion.headingDeg, pieceDeg);
     if (cost >= bestCost) continue;
     bestCost = cost;
-    best = { alongM, offsetM, bearingDeg: pieceDeg };
+    best = { alongM, offsetM, nearestM, bearingDeg: pieceDeg };
   }
-  return best;
+  return { alongM: best.alongM, offsetM: best.offsetM, nearestM, bearingDeg: best.bearingDeg };
 }
 
 export function misfitM({ offsetM, bearingDeg }: Match, { headingDeg }: Motion): number {
@@ -68,7 +72,8 @@ function beforeStart(path: RoadPath, { fix }: Motion, leadInM: number): Match | 
   const radians = angleBetweenDeg(bearingDeg(fix, start), startDeg) * RADIANS_PER_DEGREE;
   const behindM = distanceM(fix, start) * Math.cos(radians);
   if (behindM <= 0 || behindM > leadInM + DRIFT_M) return undefined;
-  return { alongM: -behindM, offsetM: distanceM(fix, start) * Math.sin(radians), bearingDeg: startDeg };
+  const offsetM = distanceM(fix, start) * Math.sin(radians);
+  return { alongM: -behindM, offsetM, nearestM: offsetM, bearingDeg: startDeg };
 }
 
 /**
@@ -135,8 +140,8 @@ export function matchToRoute(path: RoadPath, last: Match, motion: Motion, leadIn
   const nearby = spotFromAnchor(path, last, motion, leadInM);
   const recovered = spotFromSurePlace(path, last, motion, nearby);
   const found = recovered ?? nearby;
-  const { offsetM, bearingDeg } = found;
-  if (offsetM > offRouteM(fix)) return { ...last, alongM: found.alongM, offsetM, bearingDeg };
+  const { offsetM, nearestM, bearingDeg } = found;
+  if (offsetM > offRouteM(fix)) return { ...last, alongM: found.alongM, offsetM, nearestM, bearingDeg };
 
   const alongM = recovered ? found.alongM : steadied(path, found, last.anchor, motion);
   const anchor = { fix, alongM, speedMps };
@@ -147,5 +152,5 @@ export function matchToRoute(path: RoadPath, last: Match, motion: Motion, leadIn
       ? 0
       : (last.fitCount ?? 0) + Number(headingDeg !== undefined && fits(found, motion));
   const sure = fitCount >= MATCHING.sureAfterFixes ? anchor : (last.sure ?? { ...anchor, alongM: 0 });
-  return { alongM, offsetM, bearingDeg, anchor, sure, fitCount };
+  return { alongM, offsetM, nearestM, bearingDeg, anchor, sure, fitCount };
 }
