@@ -1,5 +1,6 @@
 import type { Work } from "../map-package/work";
 import { EnclosureCheck } from "./enclosure";
+import type { CostEstimates } from "./estimates/cost-estimates";
 import { type Guide, Guides } from "./estimates/guide";
 import type { TripMemory } from "./estimates/trip-memory";
 import type { ArcPath, Leg } from "./leg";
@@ -14,7 +15,7 @@ const WEIGHT = { least: 1.02, perHour: 0.005, most: 1.2 };
 const USUAL_MAX_LABELS = 100_000;
 const RESUME_MAX_LABELS = 30_000;
 /** On a short trip a minute's error counts, and searching all round an obstacle seldom takes long. */
-const SHORT_TRIP = { costS: 3 * 3600, maxLabels: 8000 };
+const SHORT_TRIP = { costS: 3 * 3600, maxLabels: 2500 };
 /** Where the estimates prove far out, the search starts again, greedier, rather than cover a whole state. */
 const LAST_EFFORTS: readonly Effort[] = [
   { estimateWeight: WEIGHT.least, maxLabels: USUAL_MAX_LABELS },
@@ -31,45 +32,69 @@ const effortFor = (costS: number, maxLabels = USUAL_MAX_LABELS): Effort => ({
   maxLabels,
 });
 
-function* soundPath(costs: TripCosts, leg: Leg, guide: Guide, effort: Effort): Work<ArcPath | undefined> {
-  const path = (yield* new PathSearch(costs, leg, guide.estimates, effort).run())?.path;
-  return path && path.costS <= guide.soundToS ? path : undefined;
+/** Keeps the best path of several searches for one leg. */
+class Attempts {
+  best: ArcPath | undefined;
+
+  constructor(
+    private readonly costs: TripCosts,
+    private readonly leg: Leg,
+  ) {}
+
+  *search(estimates: CostEstimates, effort: Effort): Work<SearchOutcome | undefined> {
+    const outcome = yield* new PathSearch(this.costs, this.leg, estimates, effort).run();
+    if (outcome?.path && outcome.path.costS < (this.best?.costS ?? Infinity)) this.best = outcome.path;
+    return outcome;
+  }
+
+  /** Tells whether the guide's path leaves no reason to look further. */
+  *follow({ estimates, soundToS }: Guide, effort: Effort): Work<boolean> {
+    const path = (yield* this.search(estimates, effort))?.path;
+    return path !== undefined && path.costS <= soundToS;
+  }
 }
 
-function* quickPath(
+function* searchQuickly(
   guides: Guides,
+  attempts: Attempts,
   costs: TripCosts,
   leg: Leg,
   memory?: TripMemory,
-): Work<ArcPath | undefined> {
+): Work<boolean> {
   const { plainCostS } = guides;
   if (costs.graph.obstacles.isEmpty)
-    return yield* soundPath(costs, leg, yield* guides.hopeful(SCOPE_FACTORS.clear), effortFor(plainCostS));
+    return yield* attempts.follow(yield* guides.hopeful(SCOPE_FACTORS.clear), effortFor(plainCostS));
   if (plainCostS < SHORT_TRIP.costS) {
     const hopeful = yield* guides.hopeful(SCOPE_FACTORS.obstructed);
-    const path = yield* soundPath(costs, leg, hopeful, effortFor(plainCostS, SHORT_TRIP.maxLabels));
-    if (path) return path;
+    if (yield* attempts.follow(hopeful, effortFor(plainCostS, SHORT_TRIP.maxLabels))) return true;
   }
   const wary = yield* guides.wary(SCOPE_FACTORS.clear);
   memory?.keep(costs, leg, wary.estimates);
-  return yield* soundPath(costs, leg, wary, effortFor(plainCostS));
+  return yield* attempts.follow(wary, effortFor(plainCostS));
 }
 
 function* searchWith(guides: Guides, costs: TripCosts, leg: Leg, memory?: TripMemory): Work<SearchOutcome> {
-  const path = yield* quickPath(guides, costs, leg, memory);
-  if (path) return { path };
-  const { estimates } = yield* guides.hopeful(Infinity);
-  for (const effort of LAST_EFFORTS) {
-    const outcome = yield* new PathSearch(costs, leg, estimates, effort).run();
-    if (outcome) return outcome;
+  const attempts = new Attempts(costs, leg);
+  if (!(yield* searchQuickly(guides, attempts, costs, leg, memory))) {
+    const { estimates } = yield* guides.hopeful(Infinity);
+    for (const effort of LAST_EFFORTS) {
+      const outcome = yield* attempts.search(estimates, effort);
+      if (attempts.best) break;
+      if (outcome) return outcome;
+    }
   }
-  return { cutOff: "end", arcs: new Set(leg.ends.map(({ arc }) => arc)) };
+  return attempts.best
+    ? { path: attempts.best }
+    : { cutOff: "end", arcs: new Set(leg.ends.map(({ arc }) => arc)) };
 }
 
 /** A reroute by the estimates of the route before it, where they still hold. */
 export function* resumeLeg(costs: TripCosts, leg: Leg, memory: TripMemory): Work<ArcPath | undefined> {
   const guide = memory.recall(costs, leg, SHORT_TRIP.costS);
-  return guide && (yield* soundPath(costs, leg, guide, effortFor(guide.costS, RESUME_MAX_LABELS)));
+  const attempts = new Attempts(costs, leg);
+  return guide && (yield* attempts.follow(guide, effortFor(guide.costS, RESUME_MAX_LABELS)))
+    ? attempts.best
+    : undefined;
 }
 
 /** The fastest path of a leg, or the end of it that is walled in. */

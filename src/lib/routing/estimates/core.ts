@@ -2,7 +2,9 @@ import { CORE_SHARE, NODE_BITS } from "../../map-package/road-page";
 import type { RoadStore } from "../../map-package/road-store";
 import type { Work } from "../../map-package/work";
 import type { RoadGraph } from "../road-graph";
-import { type LinksFromBelow, linksFromBelow } from "./links";
+import { type LinksFromBelow, listLinksUp } from "./links";
+
+const NODES_PER_SLICE = 64;
 
 /** The top of the hierarchy. Its links alone hold the fastest way between any two of its nodes. */
 export class Core {
@@ -21,7 +23,12 @@ export class Core {
   }
 
   *linksFromBelow(graph: RoadGraph): Work<LinksFromBelow> {
-    const nodes = (): number[] => Array.from({ length: this.size }, (_, i) => this.firstId + i);
-    return (this.links ??= yield* linksFromBelow(graph, nodes()));
+    if (this.links) return this.links;
+    const links: LinksFromBelow = new Map();
+    for (let i = 0; i < this.size; i++) {
+      listLinksUp(graph, this.firstId + i, links);
+      if (i % NODES_PER_SLICE === 0) yield;
+    }
+    return (this.links = links);
   }
 }

@@ -7,15 +7,13 @@ import {
   RISE_FLAG_BITS,
   RISE_UP,
   type RoadPage,
-  SLOT_BITS,
 } from "../../map-package/road-page";
 import type { Work } from "../../map-package/work";
 import { isOpenAt } from "../junction";
 import type { RoadGraph } from "../road-graph";
+import { findBypassNodes } from "./bypass-nodes";
 import type { CostEstimates } from "./cost-estimates";
-import { DetourZones } from "./detour-zones";
-import { type LinksFromBelow, linksFromBelow } from "./links";
-import { ListsByNumber } from "./lists-by-number";
+import { type LinksFromBelow, listLinksUp } from "./links";
 import { NodeCosts, type Seed } from "./node-costs";
 import type { Obstacle } from "./obstacles";
 import type { RiseCosts } from "./rise-costs";
@@ -24,6 +22,7 @@ import type { RiseCosts } from "./rise-costs";
 const MARGIN = { share: 0.01, extraS: 90 };
 const MIN_GAIN_S = 0.5;
 const STEPS_PER_SLICE = 16;
+const OPENINGS_PER_SLICE = 128;
 const ITEMS_PER_SLICE = 2048;
 /** A country cut in hundreds of places would take minutes to search. Past each count of nodes, the search gets greedier. */
 const HASTE = [
@@ -35,6 +34,14 @@ const MAX_NODES = 400_000;
 /** In place of a page: the last step was along an arc. */
 const BY_ARC = -1;
 
+interface BlockedLink {
+  causes: readonly Obstacle[];
+  tail: number;
+  headEntry: number;
+  /** From the tail to the trip's end, had the link been clear. */
+  costS: number;
+}
+
 /**
  * Finds the true costs to a trip's end when obstacles lie on the way. It is A* backwards from the end: up
  * the hierarchy, across its core in both directions and down to the start, over clear links alone. Where
@@ -45,17 +52,19 @@ export class DetourSearch {
   durationS = Infinity;
   private readonly graph: RoadGraph;
   private readonly reached: NodeCosts;
-  private readonly zones: DetourZones;
   /** An entry of `reached`, or the complement of an index into `blocked`. */
   private readonly queue = new FlatQueue<number>();
-  private readonly blocked: { causes: readonly Obstacle[]; tail: number; costS: number }[] = [];
+  private readonly blocked: BlockedLink[] = [];
   /** By entry: whether it was followed at its present cost, and its first step, a rise or an arc, to the entry `parents`. */
   private readonly isFollowed = [false];
   private readonly parents = [0];
   private readonly stepPageIds = [0];
   private readonly stepIndexes = [0];
-  private readonly followedByPage = new ListsByNumber<number>();
-  private readonly linkLists: LinksFromBelow[] = [];
+  private coreLinks: LinksFromBelow = new Map();
+  /** The nodes below the core that the search may go down to, and their links. */
+  private readonly opened = new Set<number>();
+  private readonly openedLinks: LinksFromBelow = new Map();
+  private readonly metObstacles = new Set<Obstacle>();
   private horizonS = Infinity;
   private weight = 1;
 
@@ -63,18 +72,16 @@ export class DetourSearch {
     private readonly riseCosts: RiseCosts,
     private readonly fromStart: CostEstimates,
     private readonly starts: readonly Seed[],
-    tripS: number,
+    private readonly toleranceS: number,
   ) {
     this.graph = riseCosts.trip.graph;
     this.reached = new NodeCosts(this.graph.pageCount);
-    this.zones = new DetourZones(this.graph, tripS);
   }
 
   *run(seeds: readonly Seed[]): Work<NodeCosts> {
     const { graph } = this;
-    const { core } = graph.obstacles;
-    const belowCore = this.fromStart.climbed.filter((node) => !core.has(node));
-    this.linkLists.push(yield* core.linksFromBelow(graph), yield* linksFromBelow(graph, belowCore));
+    this.coreLinks = yield* graph.obstacles.core.linksFromBelow(graph);
+    yield* this.open(this.starts.map(({ node }) => node));
     for (const { node, costS, timeS } of seeds) this.offer(node, costS, timeS, 0, 0, 0);
     for (const { nodeCount, weight } of HASTE) {
       yield* this.searchUpTo(nodeCount);
@@ -111,7 +118,11 @@ export class DetourSearch {
   }
 
   private *searchUpTo(nodeCount: number): Work<void> {
-    while (this.reached.nodes.length < nodeCount && this.searchSlice()) yield;
+    while (this.reached.nodes.length < nodeCount && this.hasWork()) {
+      const blocked = this.searchSlice();
+      if (blocked) yield* this.goRound(blocked);
+      yield;
+    }
   }
 
   private *reorder(weight: number): Work<void> {
@@ -131,16 +142,18 @@ export class DetourSearch {
     this.queue.push(id, costS + this.weight * this.fromStart.costS(node));
   }
 
-  /** Tells whether there is more to do. */
-  private searchSlice(): boolean {
-    const { queue } = this;
-    for (let step = 0; step < STEPS_PER_SLICE; step++) {
-      if (!((queue.peekValue() ?? Infinity) < this.horizonS)) return false;
-      const next = queue.pop() as number;
-      if (next < 0) this.openZones(this.blocked[~next].causes, this.blocked[~next].tail);
-      else if (!this.isFollowed[next]) this.follow(next);
+  private hasWork(): boolean {
+    return (this.queue.peekValue() ?? Infinity) < this.horizonS;
+  }
+
+  /** Stops at a blocked link that would have served. */
+  private searchSlice(): BlockedLink | undefined {
+    for (let step = 0; step < STEPS_PER_SLICE && this.hasWork(); step++) {
+      const next = this.queue.pop() as number;
+      if (next < 0) return this.blocked[~next];
+      if (!this.isFollowed[next]) this.follow(next);
     }
-    return true;
+    return undefined;
   }
 
   private offer(
@@ -167,9 +180,8 @@ export class DetourSearch {
     const { graph, reached } = this;
     const node = reached.nodes[entry];
     this.isFollowed[entry] = true;
-    this.zones.reach(node);
     for (const start of this.starts) {
-      if (start.node !== graph.roadNode(node)) continue;
+      if (start.node !== node) continue;
       const horizonS = (1 + MARGIN.share) * (start.costS + reached.costsS[entry]) + MARGIN.extraS;
       if (horizonS >= this.horizonS) continue;
       this.horizonS = horizonS;
@@ -182,13 +194,13 @@ export class DetourSearch {
       if (rises[i] & RISE_DOWN)
         this.cross(entry, page, i, RISE_DOWN, absoluteNode(page, rises[i] >> RISE_FLAG_BITS));
     }
-    for (const linkList of this.linkLists) {
-      const links = linkList.get(node);
-      for (let i = 0; links && i < links.length; i += 2)
-        this.cross(entry, graph.page(links[i] >> NODE_BITS), links[i + 1], RISE_UP, links[i]);
-    }
-    this.followedByPage.add(graph.roadNode(node) >> NODE_BITS, entry);
-    this.followRoads(entry);
+    this.descend(entry, this.coreLinks.get(node));
+    this.descend(entry, this.openedLinks.get(node));
+  }
+
+  private descend(entry: number, links: readonly number[] = []): void {
+    for (let i = 0; i < links.length; i += 2)
+      this.cross(entry, this.graph.page(links[i] >> NODE_BITS), links[i + 1], RISE_UP, links[i]);
   }
 
   private cross(entry: number, page: RoadPage, index: number, flag: number, tail: number): void {
@@ -200,29 +212,56 @@ export class DetourSearch {
     const causes = isClear ? undefined : obstacles.causesOf(page, index, flag);
     if (!isClear && !causes) return;
     const costS = spentS + riseCosts.costS(page, index, reached.timesS[entry]);
-    if (causes) this.enqueue(~(this.blocked.push({ causes, tail, costS }) - 1));
+    if (causes)
+      this.enqueue(
+        ~(this.blocked.push({ causes, tail, headEntry: entry, costS: costS + this.toleranceS }) - 1),
+      );
     else this.offer(tail, costS, reached.timesS[entry] + riseCosts.lastTimeS, entry, page.id, index);
   }
 
-  private openZones(causes: readonly Obstacle[], tail: number): void {
-    if (this.isFollowed[this.reached.entryOf(tail)]) return;
+  private *goRound({ causes, tail, headEntry, costS }: BlockedLink): Work<void> {
+    if (this.reached.costsS[this.reached.entryOf(tail)] <= costS) return;
+    this.driveArcs(tail, headEntry);
     for (const obstacle of causes) {
-      for (const pageId of this.zones.openUntil(obstacle, tail))
-        this.followedByPage.get(pageId)?.forEach((entry) => this.followRoads(entry));
+      if (this.metObstacles.has(obstacle)) continue;
+      this.metObstacles.add(obstacle);
+      yield* this.open((obstacle.bypassNodes ??= yield* findBypassNodes(this.graph, obstacle)));
     }
   }
 
-  private followRoads(entry: number): void {
+  /** A blocked link may be a jammed arc, or may have hidden a slower arc between the same nodes. */
+  private driveArcs(tail: number, headEntry: number): void {
     const { graph, reached, riseCosts } = this;
-    const node = graph.roadNode(reached.nodes[entry]);
-    if (!this.zones.covers(node)) return;
-    const timeS = reached.timesS[entry];
-    for (const back of graph.arcsLeaving(node)) {
-      const arc = graph.twin(back);
-      const tail = arc >> SLOT_BITS;
-      if (!this.zones.covers(tail) || !isOpenAt(graph.kind(arc), riseCosts.anchorEpochS - timeS)) continue;
-      const costS = reached.costsS[entry] + riseCosts.arcCostS(arc, timeS);
-      this.offer(graph.storedId(tail), costS, timeS + riseCosts.lastTimeS, entry, BY_ARC, arc);
+    const head = graph.roadNode(reached.nodes[headEntry]);
+    const timeS = reached.timesS[headEntry];
+    for (const arc of graph.arcsLeaving(graph.roadNode(tail))) {
+      if (graph.head(arc) !== head || !isOpenAt(graph.kind(arc), riseCosts.anchorEpochS - timeS)) continue;
+      const costS = reached.costsS[headEntry] + riseCosts.arcCostS(arc, timeS);
+      this.offer(tail, costS, timeS + riseCosts.lastTimeS, headEntry, BY_ARC, arc);
+    }
+  }
+
+  /** Lets the search go down to these nodes, and to all above them. */
+  private *open(lowest: readonly number[]): Work<void> {
+    const pending = lowest.slice();
+    for (let count = 1; pending.length > 0; count++) {
+      this.openNode(pending.pop() as number, pending);
+      if (count % OPENINGS_PER_SLICE === 0) yield;
+    }
+  }
+
+  private openNode(node: number, pending: number[]): void {
+    const { graph, opened, reached } = this;
+    if (opened.has(node) || graph.obstacles.core.has(node)) return;
+    opened.add(node);
+    listLinksUp(graph, node, this.openedLinks);
+    const page = graph.page(node >> NODE_BITS);
+    const { rises, firstRises } = page;
+    for (let i = firstRises[node & NODE_MASK], end = firstRises[(node & NODE_MASK) + 1]; i < end; i++) {
+      const higher = absoluteNode(page, rises[i] >> RISE_FLAG_BITS);
+      const entry = reached.entryOf(higher);
+      if (rises[i] & RISE_UP && this.isFollowed[entry]) this.cross(entry, page, i, RISE_UP, node);
+      if (!opened.has(higher)) pending.push(higher);
     }
   }
 }

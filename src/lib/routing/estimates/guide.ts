@@ -17,6 +17,8 @@ const LONG_TRIP_S = 4 * 3600;
 const SCOPE_EXTRA_S = 900;
 /** Obstacles that cost less than this are not worth a search for ways round. */
 const SLIGHT = { share: 0.003, extraS: 5 };
+/** Turns add less than this to a wary estimate. A dearer route has met a ban, and left the ways that were costed. */
+const SOUND = { share: 1.08, extraS: 240 };
 
 export interface Guide {
   estimates: CostEstimates;
@@ -72,12 +74,13 @@ export class Guides {
   *wary(scopeFactor: number): Work<Guide> {
     const { costs, leg, plainCostS } = this;
     const limitS = this.limitS(scopeFactor);
-    const estimates = yield* this.within({ limitS, risesByPage: costs.graph.obstacles.clearRises });
+    let estimates = yield* this.within({ limitS, risesByPage: costs.graph.obstacles.clearRises });
     yield;
-    const lossS = bestVia(estimates, startSeeds(costs, leg)).costS - plainCostS;
-    return lossS > SLIGHT.share * plainCostS + SLIGHT.extraS
-      ? { estimates: yield* this.aroundObstacles(), soundToS: Infinity }
-      : { estimates, soundToS: limitS };
+    const starts = startSeeds(costs, leg);
+    const slightS = SLIGHT.share * plainCostS + SLIGHT.extraS;
+    if (bestVia(estimates, starts).costS > plainCostS + slightS)
+      estimates = yield* this.aroundObstacles(slightS);
+    return { estimates, soundToS: SOUND.share * bestVia(estimates, starts).costS + SOUND.extraS };
   }
 
   private limitS(scopeFactor: number): number {
@@ -92,14 +95,14 @@ export class Guides {
     });
   }
 
-  private *aroundObstacles(): Work<CostEstimates> {
-    const { costs, leg, riseCosts, plainCostS } = this;
+  private *aroundObstacles(slightS: number): Work<CostEstimates> {
+    const { costs, leg, riseCosts } = this;
     yield;
     const fromStart =
       this.fromStart.scope.limitS === Infinity ? this.fromStart : estimatesFromStart(costs, leg, Infinity);
     const scope = { limitS: Infinity, risesByPage: costs.graph.obstacles.clearRises };
     return yield* this.withSpeedUps(function* (seeds) {
-      const search = new DetourSearch(riseCosts, fromStart, startSeeds(costs, leg), plainCostS);
+      const search = new DetourSearch(riseCosts, fromStart, startSeeds(costs, leg), slightS);
       const reached = yield* search.run(seeds);
       const arrivalS = leg.departS + withTurnsS(search.durationS);
       if (!(arrivalS < Infinity)) return new CostEstimates(riseCosts, reached, scope);

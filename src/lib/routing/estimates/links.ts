@@ -5,6 +5,7 @@ import {
   RISE_DOWN,
   RISE_FLAG_BITS,
   RISE_UP,
+  type RoadPage,
 } from "../../map-package/road-page";
 import type { Work } from "../../map-package/work";
 import type { RoadGraph } from "../road-graph";
@@ -18,6 +19,14 @@ export interface Link {
 
 /** The two directions of a road may share a rise, whose times are then this far out. */
 const TIME_TOLERANCE = 0.005;
+
+export function longestRiseS({ firstRises, riseTimes, riseUnitS }: RoadPage, place: number): number {
+  let longest = 0;
+  for (let i = firstRises[place], end = firstRises[place + 1]; i < end; i++) {
+    if (riseTimes[i] > longest) longest = riseTimes[i];
+  }
+  return longest * riseUnitS;
+}
 
 /** A link is listed at the lower of its ends, and a page does not say which that is. */
 export function eachLinkBetween(
@@ -62,28 +71,20 @@ export function eachShortcutOver(
   }
 }
 
-/** The links that lead up to each of a set of nodes, which the pages list only at their lower ends. */
+/**
+ * By node, the links that lead up to it, which the pages list only at their lower ends. Each link is two
+ * numbers: the lower node, and the index of the rise in its page.
+ */
 export type LinksFromBelow = Map<number, number[]>;
 
-const NODES_PER_SLICE = 256;
-
-/** Each link is two numbers: the lower node, and the index of the rise in its page. */
-export function* linksFromBelow(graph: RoadGraph, lowerNodes: readonly number[]): Work<LinksFromBelow> {
-  const links: LinksFromBelow = new Map();
-  const list = (lower: number): void => {
-    const page = graph.page(lower >> NODE_BITS);
-    const { rises, firstRises } = page;
-    for (let i = firstRises[lower & NODE_MASK], end = firstRises[(lower & NODE_MASK) + 1]; i < end; i++) {
-      if (!(rises[i] & RISE_UP)) continue;
-      const higher = absoluteNode(page, rises[i] >> RISE_FLAG_BITS);
-      const known = links.get(higher);
-      if (known) known.push(lower, i);
-      else links.set(higher, [lower, i]);
-    }
-  };
-  for (let first = 0; first < lowerNodes.length; first += NODES_PER_SLICE) {
-    lowerNodes.slice(first, first + NODES_PER_SLICE).forEach(list);
-    yield;
+export function listLinksUp(graph: RoadGraph, lower: number, links: LinksFromBelow): void {
+  const page = graph.page(lower >> NODE_BITS);
+  const { rises, firstRises } = page;
+  for (let i = firstRises[lower & NODE_MASK], end = firstRises[(lower & NODE_MASK) + 1]; i < end; i++) {
+    if (!(rises[i] & RISE_UP)) continue;
+    const higher = absoluteNode(page, rises[i] >> RISE_FLAG_BITS);
+    const known = links.get(higher);
+    if (known) known.push(lower, i);
+    else links.set(higher, [lower, i]);
   }
-  return links;
 }
