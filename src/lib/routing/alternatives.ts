@@ -17,6 +17,7 @@ const PLATEAU_TOLERANCE = 0.002;
 const MAX_WALKED_ARCS = 15_000;
 const MAX_SEARCHES = 4;
 const SHORT_ROUTE_NODES = 60;
+const ARCS_PER_SLICE = 128;
 
 interface Detour {
   viaArc: number;
@@ -49,7 +50,7 @@ function* walk(
     if (best < 0) return undefined;
     node = graph.head(best);
     seen.add(node);
-    if (arcs.push(best) % 128 === 0) yield;
+    if (arcs.push(best) % ARCS_PER_SLICE === 0) yield;
   }
   return arcs;
 }
@@ -62,11 +63,10 @@ function* findDetours(costs: TripCosts, fastest: ArcPath, departS: number): Work
   for (const arc of fastest.arcs.slice(0, -1)) alongM.set(graph.head(arc), (totalM += graph.lengthM(arc)));
   const [first, last] = [graph.head(fastest.arcs[0]), fastest.arcs[fastest.arcs.length - 1] >> SLOT_BITS];
   const arrivalS = departS + fastest.timeS;
-  const fromStart = CostEstimates.from(new RiseCosts(costs, "start", departS), [
+  const fromStart = yield* CostEstimates.from(new RiseCosts(costs, "start", departS), [
     { node: first, costS: 0, timeS: 0 },
   ]);
-  yield;
-  const toEnd = CostEstimates.from(new RiseCosts(costs, "end", arrivalS), [
+  const toEnd = yield* CostEstimates.from(new RiseCosts(costs, "end", arrivalS), [
     { node: last, costS: 0, timeS: 0 },
   ]);
   const throughS = (node: number): number => fromStart.costS(node) + toEnd.costS(node);
@@ -126,13 +126,14 @@ function* findDetours(costs: TripCosts, fastest: ArcPath, departS: number): Work
 }
 
 /** Two legs may each be legal and still break a ban where they meet, or come back to a junction. */
-function isSound({ graph }: TripCosts, arcs: readonly number[], departS: number): boolean {
+function* isSound({ graph }: TripCosts, arcs: readonly number[], departS: number): Work<boolean> {
   const junction = new Junction(graph);
   let pending: PendingBan[] | undefined;
   for (let i = 1; i < arcs.length; i++) {
     junction.arriveBy(arcs[i - 1], departS, pending);
     if (junction.delaysS[arcs[i] & SLOT_MASK] === NO_ENTRY) return false;
     pending = junction.pendingAfter(arcs[i] & SLOT_MASK);
+    if (i % ARCS_PER_SLICE === 0) yield;
   }
   return new Set(arcs.slice(1).map((arc) => arc >> SLOT_BITS)).size === arcs.length - 1;
 }
@@ -152,7 +153,7 @@ function* pathVia(
   if (!there || !onward) return undefined;
   const arcs = [...there.arcs, ...onward.arcs.slice(1)];
   const path = { ...fastest, arcs, timeS: there.timeS + onward.timeS, costS: there.costS + onward.costS };
-  return isSound(costs, arcs, departS) ? path : undefined;
+  return (yield* isSound(costs, arcs, departS)) ? path : undefined;
 }
 
 /** Up to two other routes that are little slower, mostly on other roads, and free of pointless detours. */

@@ -39,39 +39,45 @@ function snapOrRefuse(graph: RoadGraph, request: SnapRequest, role: "start" | "d
 }
 
 /** The nearest roads that lead into a network and out of it, which may be one-ways that are no part of it. */
-function snapThrough(
+function* snapThrough(
   costs: TripCosts,
   network: number,
   requests: readonly SnapRequest[],
   departS: number,
-): Snap[] {
+): Work<Snap[]> {
   const { graph } = costs;
-  return requests.flatMap((request, end) => {
+  const snaps: Snap[] = [];
+  for (const [end, request] of requests.entries()) {
     const inside = snap(graph, { ...request, accepts: (_, kind) => kind.network === network });
-    if (!inside) return [];
+    if (!inside) break;
     const seeds = [{ node: graph.head(inside.spots[0].arc), costS: 0, timeS: 0 }];
-    const estimates = CostEstimates.from(new RiseCosts(costs, end === 0 ? "end" : "start", departS), seeds);
+    const estimates = yield* CostEstimates.from(
+      new RiseCosts(costs, end === 0 ? "end" : "start", departS),
+      seeds,
+    );
     const accepts = (arc: number): boolean =>
       estimates.costS(end === 0 ? graph.head(arc) : arc >> SLOT_BITS) < Infinity;
-    return { ...(snap(graph, { ...request, accepts }) ?? inside), network };
-  });
+    snaps.push({ ...(snap(graph, { ...request, accepts }) ?? inside), network });
+  }
+  return snaps;
 }
 
 /** Moves the ends of a trip that lie on cut-off roads to the nearest network that serves both. */
-function snapToOneNetwork(
+function* snapToOneNetwork(
   costs: TripCosts,
   requests: readonly SnapRequest[],
   snaps: readonly Snap[],
   departS: number,
-): Snap[] | undefined {
+): Work<Snap[] | undefined> {
   const nearby = requests.map((request) =>
     snap(costs.graph, { ...request, accepts: (_, kind) => kind.network !== SCRAP_NETWORK }),
   );
   const networks = new Set([0, ...nearby.flatMap((found) => (found ? [found.network] : []))]);
   const extraM = (pair: readonly Snap[]): number =>
     pair[0].offsetM + pair[1].offsetM - snaps[0].offsetM - snaps[1].offsetM;
-  return [...networks]
-    .map((network) => snapThrough(costs, network, requests, departS))
+  const pairs: Snap[][] = [];
+  for (const network of networks) pairs.push(yield* snapThrough(costs, network, requests, departS));
+  return pairs
     .filter(
       (pair) =>
         pair.length === 2 && extraM(pair) < MAX_MOVED_SHARE * distanceM(requests[0].point, requests[1].point),
@@ -103,7 +109,7 @@ export function* findPath(costs: TripCosts, request: PathRequest, memory: TripMe
     yield;
 
     if (snaps[0].network !== snaps[1].network || snaps[0].network === SCRAP_NETWORK) {
-      const moved = snapToOneNetwork(costs, requests, snaps, departS);
+      const moved = yield* snapToOneNetwork(costs, requests, snaps, departS);
       if (!moved) break;
       nearest = snaps = moved;
       continue;

@@ -4,7 +4,6 @@ import type { CostEstimates } from "./estimates/cost-estimates";
 import { Junction, NO_ENTRY, type PendingBan } from "./junction";
 import { Labels, NO_LABEL } from "./labels";
 import type { ArcPath, ArcSpot, Leg } from "./leg";
-import { PageTable } from "./page-table";
 import { UTURN_PENALTY_S } from "./penalties";
 import type { RoadGraph } from "./road-graph";
 import type { TripCosts } from "./trip-costs";
@@ -33,9 +32,8 @@ export class PathSearch {
   private readonly labels = new Labels();
   private readonly junction: Junction;
   private readonly waiting: WaitingStreets;
-  private readonly bestByArc: PageTable;
-  /** A car partway through a ban via ways is in a state of its own. */
-  private readonly bestByBanState = new Map<string, number>();
+  /** The best label by arc. A car partway through a ban via ways is in a state of its own. */
+  private readonly bestByState = new Map<number | string, number>();
   private readonly endsByLabel = new Map<number, ArcSpot>();
   private readonly endJunctions: number[];
 
@@ -48,7 +46,6 @@ export class PathSearch {
     this.graph = costs.graph;
     this.junction = new Junction(this.graph);
     this.waiting = new WaitingStreets(this.labels.queue);
-    this.bestByArc = new PageTable(this.graph.pageCount);
     this.endJunctions = leg.ends.map(({ arc }) => arc >> SLOT_BITS);
   }
 
@@ -171,7 +168,7 @@ export class PathSearch {
 
   /** Tells whether the arc in a slot keeps to the estimated route. It gets a label if so, or if it is major. */
   private enter(label: number, slot: number, head: number, leftHereS: number, isMajor: boolean): boolean {
-    const { labels, junction, costs, bestByArc } = this;
+    const { labels, junction, costs, bestByState } = this;
     const { costsS, timesS } = labels;
     const { page } = junction;
     const index = junction.firstIndex + slot;
@@ -186,16 +183,14 @@ export class PathSearch {
     if (!(isOnRoute || isMajor) || leftS === Infinity) return false;
 
     const pending = junction.pendingAfter(slot);
-    const cell = bestByArc.startOf(page.id, page.links.length) + index;
-    const rival = pending ? (this.bestByBanState.get(banState(pending)) ?? NO_LABEL) : bestByArc.values[cell];
+    const state = pending ? banState(pending) : junction.firstArc + slot;
+    const rival = bestByState.get(state) ?? NO_LABEL;
     if (costsS[rival] <= costS + MIN_GAIN_S) return isOnRoute;
     timesS[rival] = -1;
     const priority = costS + this.effort.estimateWeight * leftS;
     const next = labels.add(junction.firstArc + slot, label, costS, enteredS + driveS, priority);
-    if (pending) {
-      labels.pendingBans.set(next, pending);
-      this.bestByBanState.set(banState(pending), next);
-    } else bestByArc.values[cell] = next;
+    bestByState.set(state, next);
+    if (pending) labels.pendingBans.set(next, pending);
     return isOnRoute;
   }
 

@@ -7,6 +7,7 @@ import {
   NODES_PER_PAGE,
   RISE_FLAG_BITS,
 } from "../../map-package/road-page";
+import type { Work } from "../../map-package/work";
 import type { RoadGraph } from "../road-graph";
 import { NodeCosts, type Seed } from "./node-costs";
 import type { RiseCosts } from "./rise-costs";
@@ -21,19 +22,33 @@ export interface Scope {
 
 export const WHOLE_HIERARCHY: Scope = { limitS: Infinity, risesByPage: [] };
 
+const NODES_PER_SLICE = 128;
+
 /** The costs of the nodes above the seeds in the hierarchy. */
-function climb(riseCosts: RiseCosts, seeds: readonly Seed[], { limitS, risesByPage }: Scope): NodeCosts {
-  const { graph } = riseCosts.trip;
-  const { awayFlag } = riseCosts;
-  const reached = new NodeCosts(graph.pageCount);
-  const { nodes, costsS, timesS } = reached;
+function* climb(riseCosts: RiseCosts, seeds: readonly Seed[], scope: Scope): Work<NodeCosts> {
+  const reached = new NodeCosts(riseCosts.trip.graph.pageCount);
   const queue = new FlatQueue<number>();
   for (const { node, costS, timeS } of seeds) {
     const entry = reached.entryOf(node);
-    if (costS < costsS[entry]) queue.push(reached.set(node, entry, costS, timeS), costS);
+    if (costS < reached.costsS[entry]) queue.push(reached.set(node, entry, costS, timeS), costS);
   }
-
   while (queue.length > 0) {
+    climbSlice(riseCosts, reached, queue, scope);
+    yield;
+  }
+  return reached;
+}
+
+function climbSlice(
+  riseCosts: RiseCosts,
+  reached: NodeCosts,
+  queue: FlatQueue<number>,
+  { limitS, risesByPage }: Scope,
+): void {
+  const { graph } = riseCosts.trip;
+  const { awayFlag } = riseCosts;
+  const { nodes, costsS, timesS } = reached;
+  for (let step = 0; step < NODES_PER_SLICE && queue.length > 0; step++) {
     const spentS = queue.peekValue() as number;
     const entry = queue.pop() as number;
     if (spentS > costsS[entry]) continue;
@@ -55,7 +70,6 @@ function climb(riseCosts: RiseCosts, seeds: readonly Seed[], { limitS, risesByPa
         queue.push(reached.set(higher, rival, costS, drivenS + riseCosts.lastTimeS), costS);
     }
   }
-  return reached;
 }
 
 /**
@@ -74,8 +88,8 @@ export class CostEstimates {
     this.graph = riseCosts.trip.graph;
   }
 
-  static from(riseCosts: RiseCosts, seeds: readonly Seed[], scope = WHOLE_HIERARCHY): CostEstimates {
-    return new CostEstimates(riseCosts, climb(riseCosts, seeds, scope), scope);
+  static *from(riseCosts: RiseCosts, seeds: readonly Seed[], scope = WHOLE_HIERARCHY): Work<CostEstimates> {
+    return new CostEstimates(riseCosts, yield* climb(riseCosts, seeds, scope), scope);
   }
 
   /** The nodes that the climb from the anchor reached. */

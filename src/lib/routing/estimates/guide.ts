@@ -26,7 +26,7 @@ export interface Guide {
   soundToS: number;
 }
 
-function estimatesFromStart(costs: TripCosts, leg: Leg, limitS: number): CostEstimates {
+function estimatesFromStart(costs: TripCosts, leg: Leg, limitS: number): Work<CostEstimates> {
   const riseCosts = new RiseCosts(costs, "start", leg.departS);
   return CostEstimates.from(riseCosts, startSeeds(costs, leg), { ...WHOLE_HIERARCHY, limitS });
 }
@@ -54,11 +54,9 @@ export class Guides {
     );
     yield;
     const guessS = distanceM(from, to) / SLOW_MPS + SCOPE_EXTRA_S;
-    let fromStart = estimatesFromStart(costs, leg, guessS > LONG_TRIP_S ? Infinity : guessS);
-    yield;
+    let fromStart = yield* estimatesFromStart(costs, leg, guessS > LONG_TRIP_S ? Infinity : guessS);
     if (bestVia(fromStart, ends).costS > fromStart.scope.limitS)
-      fromStart = estimatesFromStart(costs, leg, Infinity);
-    yield;
+      fromStart = yield* estimatesFromStart(costs, leg, Infinity);
     const trip = bestVia(fromStart, ends);
     const durationS = trip.timeS < Infinity ? withTurnsS(trip.timeS) : 0;
     return new Guides(costs, leg, fromStart, trip.costS, leg.departS + durationS);
@@ -75,7 +73,6 @@ export class Guides {
     const { costs, leg, plainCostS } = this;
     const limitS = this.limitS(scopeFactor);
     let estimates = yield* this.within({ limitS, risesByPage: costs.graph.obstacles.clearRises });
-    yield;
     const starts = startSeeds(costs, leg);
     const slightS = SLIGHT.share * plainCostS + SLIGHT.extraS;
     if (bestVia(estimates, starts).costS > plainCostS + slightS)
@@ -88,18 +85,15 @@ export class Guides {
   }
 
   private within(scope: Scope): Work<CostEstimates> {
-    const { riseCosts } = this;
-    return this.withSpeedUps(function* (seeds) {
-      yield;
-      return CostEstimates.from(riseCosts, seeds, scope);
-    });
+    return this.withSpeedUps((seeds) => CostEstimates.from(this.riseCosts, seeds, scope));
   }
 
   private *aroundObstacles(slightS: number): Work<CostEstimates> {
     const { costs, leg, riseCosts } = this;
-    yield;
     const fromStart =
-      this.fromStart.scope.limitS === Infinity ? this.fromStart : estimatesFromStart(costs, leg, Infinity);
+      this.fromStart.scope.limitS === Infinity
+        ? this.fromStart
+        : yield* estimatesFromStart(costs, leg, Infinity);
     const scope = { limitS: Infinity, risesByPage: costs.graph.obstacles.clearRises };
     return yield* this.withSpeedUps(function* (seeds) {
       const search = new DetourSearch(riseCosts, fromStart, startSeeds(costs, leg), slightS);
