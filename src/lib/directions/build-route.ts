@@ -23,7 +23,8 @@ import { LENGTHS_M } from "./thresholds";
 export interface RouteOptions {
   destination: LatLon;
   wording: Wording;
-  isAlternative: boolean;
+  /** For an alternative, the routes that are offered before it. */
+  rivals?: readonly Route[];
   /** The car's direction of travel; a path that starts against it begins with a U-turn. */
   headingDeg?: number;
   /** Where the car is. Its heading says nothing about a path that starts on another road. */
@@ -70,7 +71,7 @@ function findManeuvers(path: RoadPath, { destination, headingDeg: carDeg, from }
 
 /** Turns the roads of a path into what the driver is shown and told. */
 export function buildRoute(path: RoadPath, options: RouteOptions): Route {
-  const { destination, wording, isAlternative } = options;
+  const { destination, wording, rivals = [] } = options;
   const maneuvers = findManeuvers(path, options);
   // Backwards, so that a run of close maneuvers narrows the lanes of its first.
   for (let i = maneuvers.length - 1; i >= 0; i--) {
@@ -79,5 +80,9 @@ export function buildRoute(path: RoadPath, options: RouteOptions): Route {
     maneuver.text = maneuverText(maneuver, wording);
     maneuver.spoken = maneuverPrompt({ maneuver }, wording);
   }
-  return Object.assign({}, path, summarise(path), { destination, isAlternative, maneuvers });
+  return Object.assign({}, path, summarise(path, rivals), {
+    destination,
+    isAlternative: rivals.length > 0,
+    maneuvers,
+  });
 }

@@ -11,9 +11,9 @@ import type { MapEngine, RouteRequest } from "./engine-api";
 function routeOver(
   path: RoadPath,
   { from, to, wording, headingDeg }: RouteRequest,
-  isAlternative: boolean,
+  rivals?: readonly Route[],
 ): Route {
-  return buildRoute(path, { from, destination: to, wording, headingDeg, isAlternative });
+  return buildRoute(path, { from, destination: to, wording, headingDeg, rivals });
 }
 
 /** Reads only the package's description; routing and search each open their tables when first used. */
@@ -30,7 +30,7 @@ export function openMapEngine(database: PackageDatabase, openRouter?: Router): M
       try {
         const path = yield* router().fastest(request);
         yield;
-        return { route: routeOver(path, request, false) };
+        return { route: routeOver(path, request) };
       } catch (error) {
         if (error instanceof RoutingError) return { error: { code: error.code, message: error.message } };
         throw error;
@@ -40,7 +40,7 @@ export function openMapEngine(database: PackageDatabase, openRouter?: Router): M
       const routes: Route[] = [];
       for (const path of yield* router().alternatives(request, fastest)) {
         yield;
-        routes.push(routeOver(path, request, true));
+        routes.push(routeOver(path, request, [fastest, ...routes]));
       }
       return routes;
     },

@@ -2,7 +2,7 @@ import { SLOT_BITS, SLOT_MASK } from "../map-package/road-page";
 import type { Work } from "../map-package/work";
 import { CostEstimates } from "./estimates/cost-estimates";
 import { RiseCosts } from "./estimates/rise-costs";
-import { Junction, NO_ENTRY, type PendingBan } from "./junction";
+import { isOpenAt, Junction, NO_ENTRY, type PendingBan } from "./junction";
 import type { ArcPath } from "./leg";
 import { searchLeg } from "./search-leg";
 import type { TripCosts } from "./trip-costs";
@@ -89,7 +89,7 @@ function* findDetours(costs: TripCosts, fastest: ArcPath, departS: number): Work
         viaS: fromStart.costS(node) + arcS(viaArc) + toEnd.costS(graph.head(viaArc)),
       }))
       .sort((a, b) => a.viaS - b.viaS);
-    if (exits.length > 0 && isNear(exits[0].viaS)) candidates.push(exits[0]);
+    candidates.push(...exits.slice(0, alongM.has(node) ? MAX_COUNT : 1).filter(({ viaS }) => isNear(viaS)));
   }
 
   const detours: Detour[] = [];
@@ -117,7 +117,13 @@ function* findDetours(costs: TripCosts, fastest: ArcPath, departS: number): Work
     const plateauShare = plateauM / lengthM;
     const doublesBack = [before[0], after[0]].some((arc) => arc === viaArc || arc === graph.twin(viaArc));
     if (!doublesBack && sharedShare <= MAX_SHARED_SHARE && plateauShare >= MIN_PLATEAU_SHARE) {
-      detours.push({ viaArc, arcs, score: (3 * viaS) / bestS + sharedShare - plateauShare / 2 });
+      // These estimates know no closures, and the closed way itself would otherwise come first.
+      const isCut = arcs.some((arc) => !isOpenAt(graph.kind(arc), departS));
+      detours.push({
+        viaArc,
+        arcs,
+        score: (3 * viaS) / bestS + sharedShare - plateauShare / 2 + Number(isCut),
+      });
     }
     if ((walkedArcs += arcs.length) > MAX_WALKED_ARCS) break;
     yield;

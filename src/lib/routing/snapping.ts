@@ -1,6 +1,7 @@
 import { type LatLon, turnAngleDeg } from "../geo/coordinates";
 import type { ArcKind } from "../map-package/arc-kind";
 import { ROAD_CLASSES } from "../map-package/road";
+import { SLOT_BITS } from "../map-package/road-page";
 import { allowsUturn } from "./junction";
 import type { ArcSpot, LegStart } from "./leg";
 import { type EdgeHit, edgesNear } from "./nearby-edges";
@@ -9,8 +10,10 @@ import type { RoadGraph } from "./road-graph";
 
 export const MAX_SNAP_M = 3000;
 const SEARCH_RADII_M = [25, 120, 600, MAX_SNAP_M];
-/** Roads this nearly as good all count, as at a junction. */
+/** Roads this nearly as good all count. */
 const TIE_M = 0.6;
+/** A spot this near a node lies in the crossing itself, and so on every road there. */
+const IN_JUNCTION_M = 4;
 /** A point this near a road is on it, whatever the road. */
 const ON_ROAD_M = 6;
 /** Nobody parks beside a motorway, in a tunnel or on a ferry, so these count as further off. */
@@ -56,6 +59,11 @@ function mayTurnBack(kind: ArcKind): boolean {
   return allowsUturn(kind) && kind.speedLimitKmh < FAST_ROAD_KMH;
 }
 
+function junctionAt(graph: RoadGraph, { arc, share }: ArcSpot): number | undefined {
+  if (Math.min(share, 1 - share) * graph.lengthM(arc) > IN_JUNCTION_M) return undefined;
+  return share < 0.5 ? arc >> SLOT_BITS : graph.head(arc);
+}
+
 function candidatesWithin(
   graph: RoadGraph,
   { point, headingDeg, accepts }: SnapRequest,
@@ -90,10 +98,13 @@ export function snap(graph: RoadGraph, request: SnapRequest): Snap | undefined {
     // A better score may still lie outside the circle.
     if (!best || (best.scoreM > radiusM && radiusM < MAX_SNAP_M)) continue;
     const isMoving = request.headingDeg !== undefined;
+    const junction = junctionAt(graph, best);
     const chosen = candidates.filter((other) =>
       isMoving
         ? other === best || (other.hit === best.hit && mayTurnBack(other.kind))
-        : other.hit === best.hit || other.scoreM <= best.scoreM + TIE_M,
+        : other.hit === best.hit ||
+          other.scoreM <= best.scoreM + TIE_M ||
+          (junction !== undefined && junction === junctionAt(graph, other)),
     );
     return {
       spots: chosen.map(({ arc, share, offHeadingDeg }) => ({

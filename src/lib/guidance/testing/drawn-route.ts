@@ -85,7 +85,7 @@ export function drawnRoute(
     trafficDelayS: segments.reduce((sumS, segment) => sumS + segment.trafficDelayS, 0),
   };
   const end = destination ? at(...destination) : points[legs.length];
-  return buildRoute(path, { destination: end, wording: PT_BR, isAlternative: false });
+  return buildRoute(path, { destination: end, wording: PT_BR });
 }
 
 /** 1,000 m north, right, and 1,000 m east. */

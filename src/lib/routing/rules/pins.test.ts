@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { movePoint } from "../../geo/coordinates";
 import { finishWork } from "../../map-package/work";
 import { drawnRoads, requestFor, street } from "../testing/drawn-roads";
 
@@ -35,4 +36,20 @@ describe("a pin off the road", () => {
       "destinationFarFromRoad",
     ]);
   });
+});
+
+it("reaches a pin in a crossing by any of its roads, and not round the block", async () => {
+  const { engine, at } = await drawnRoads({
+    gridM: 20,
+    map: `
+      s----a----b
+           |    |
+           |    |
+           d----c`,
+    ways: { sabcda: { ...street, oneway: "yes" } },
+  });
+  const drivenM = (southM) =>
+    finishWork(engine.route(requestFor(at("s"), movePoint(at("a"), 180, southM)))).route.distanceM;
+  expect(drivenM(2)).toBeCloseTo(100, -1);
+  expect(drivenM(20)).toBeCloseTo(400, -1);
 });
