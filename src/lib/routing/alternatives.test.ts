@@ -44,7 +44,7 @@ it.each([
 
 describeWithShared("alternatives in Brasília", () => {
   it("are close in time, mostly on other roads, and drive no road twice", async () => {
-    const { database } = await compiledExtract("brasilia");
+    const { database } = await compiledExtract("brasilia", ["roads"]);
     const engine = openMapEngine(database);
     const { graph } = new Router(database);
     const offers = seededLegs(graph, 20, 5).map((leg) => {

@@ -5,6 +5,7 @@ import { type Guide, Guides } from "./estimates/guide";
 import type { TripMemory } from "./estimates/trip-memory";
 import type { ArcPath, Leg } from "./leg";
 import { type Effort, PathSearch, type SearchOutcome } from "./path-search";
+import { GATE_PENALTY_S } from "./penalties";
 import type { TripCosts } from "./trip-costs";
 
 /**
@@ -56,7 +57,8 @@ class Attempts {
     }
     const guide = yield* isClear ? guides.hopeful(SCOPE_FACTORS.clear) : guides.wary(SCOPE_FACTORS.clear);
     memory?.keep(this.costs, this.leg, guide.estimates);
-    return yield* this.follow(guide, effortFor(plainCostS));
+    const outcome = yield* this.follow(guide, effortFor(plainCostS));
+    return this.cutsThroughPrivateGround(plainCostS) ? undefined : outcome;
   }
 
   *thorough(guides: Guides): Work<SearchOutcome> {
@@ -67,6 +69,13 @@ class Attempts {
       if (outcome) return outcome;
     }
     return { cutOff: "end", arcs: new Set(this.leg.ends.map(({ arc }) => arc)) };
+  }
+
+  /** A way with fewer gates may lie much further from the obstacles than wary estimates look. */
+  private cutsThroughPrivateGround(plainCostS: number): boolean {
+    const { best, costs } = this;
+    if (!best || best.costS < plainCostS + 2 * GATE_PENALTY_S) return false;
+    return best.arcs.reduce((count, arc) => count + costs.graph.kind(arc).gateCount, 0) >= 2;
   }
 
   private *search(estimates: CostEstimates, effort: Effort): Work<SearchOutcome | undefined> {

@@ -14,9 +14,10 @@ import type { RoadGraph } from "../road-graph";
 import { findBypassNodes } from "./bypass-nodes";
 import type { CostEstimates } from "./cost-estimates";
 import { type LinksFromBelow, listLinksUp } from "./links";
-import { NodeCosts, type Seed } from "./node-costs";
+import type { Seed } from "./node-costs";
 import type { Obstacle } from "./obstacles";
 import type { RiseCosts } from "./rise-costs";
+import { BY_ARC, WayTree } from "./way-tree";
 
 /** Ways this much dearer than the best are costed too, as turns and bans may yet favour them. */
 const MARGIN = { share: 0.01, extraS: 90 };
@@ -24,42 +25,38 @@ const MIN_GAIN_S = 0.5;
 const STEPS_PER_SLICE = 16;
 const OPENINGS_PER_SLICE = 128;
 const ITEMS_PER_SLICE = 2048;
-/** A country cut in hundreds of places would take minutes to search. Past each count of nodes, the search gets greedier. */
+/** Past each count of nodes the search gets greedier, so that a country cut in hundreds of places takes seconds. */
 const HASTE = [
-  { nodeCount: 40_000, weight: 1.15 },
-  { nodeCount: 80_000, weight: 1.5 },
-  { nodeCount: 140_000, weight: 2.5 },
+  { nodeCount: 3000, weight: 1.1 },
+  { nodeCount: 7000, weight: 1.2 },
+  { nodeCount: 25_000, weight: 1.5 },
+  { nodeCount: 60_000, weight: 2.5 },
 ];
 const MAX_NODES = 400_000;
-/** In place of a page: the last step was along an arc. */
-const BY_ARC = -1;
 
 interface BlockedLink {
   causes: readonly Obstacle[];
   tail: number;
   headEntry: number;
-  /** From the tail to the trip's end, had the link been clear. */
+  /** From the tail to the trip's end, had the link been clear, and the tolerance. */
   costS: number;
 }
 
 /**
  * Finds the true costs to a trip's end when obstacles lie on the way. It is A* backwards from the end: up
  * the hierarchy, across its core in both directions and down to the start, over clear links alone. Where
- * a blocked link would have served, it also spreads over the real roads around the obstacle.
+ * a blocked link would have served, it also goes down to the obstacle's bypass nodes.
  */
 export class DetourSearch {
   /** Of the best way found. */
   durationS = Infinity;
   private readonly graph: RoadGraph;
-  private readonly reached: NodeCosts;
+  private readonly reached: WayTree;
   /** An entry of `reached`, or the complement of an index into `blocked`. */
   private readonly queue = new FlatQueue<number>();
   private readonly blocked: BlockedLink[] = [];
-  /** By entry: whether it was followed at its present cost, and its first step, a rise or an arc, to the entry `parents`. */
+  /** By entry: whether it was followed at its present cost. */
   private readonly isFollowed = [false];
-  private readonly parents = [0];
-  private readonly stepPageIds = [0];
-  private readonly stepIndexes = [0];
   private coreLinks: LinksFromBelow = new Map();
   /** The nodes below the core that the search may go down to, and their links. */
   private readonly opened = new Set<number>();
@@ -72,13 +69,14 @@ export class DetourSearch {
     private readonly riseCosts: RiseCosts,
     private readonly fromStart: CostEstimates,
     private readonly starts: readonly Seed[],
+    /** A way round that loses less than this is not improved on. */
     private readonly toleranceS: number,
   ) {
     this.graph = riseCosts.trip.graph;
-    this.reached = new NodeCosts(this.graph.pageCount);
+    this.reached = new WayTree(this.graph.pageCount);
   }
 
-  *run(seeds: readonly Seed[]): Work<NodeCosts> {
+  *run(seeds: readonly Seed[]): Work<WayTree> {
     const { graph } = this;
     this.coreLinks = yield* graph.obstacles.core.linksFromBelow(graph);
     yield* this.open(this.starts.map(({ node }) => node));
@@ -89,32 +87,6 @@ export class DetourSearch {
     }
     yield* this.searchUpTo(MAX_NODES);
     return this.reached;
-  }
-
-  /** Costs every way found again, for the later arrival that the detours bring. */
-  *retime(riseCosts: RiseCosts): Work<void> {
-    const { costsS, timesS } = this.reached;
-    const { parents, stepPageIds, stepIndexes } = this;
-    const isDone = new Uint8Array(parents.length);
-    const retimeOne = (entry: number): void => {
-      const parent = parents[entry];
-      const index = stepIndexes[entry];
-      const stepS =
-        stepPageIds[entry] === BY_ARC
-          ? riseCosts.arcCostS(index, timesS[parent])
-          : riseCosts.costS(this.graph.page(stepPageIds[entry]), index, timesS[parent]);
-      costsS[entry] = costsS[parent] + stepS;
-      timesS[entry] = timesS[parent] + riseCosts.lastTimeS;
-    };
-    const trail: number[] = [];
-    for (let last = 1; last < parents.length; last++) {
-      for (let entry = last; parents[entry] > 0 && !isDone[entry]; entry = parents[entry]) {
-        isDone[entry] = 1;
-        trail.push(entry);
-      }
-      while (trail.length > 0) retimeOne(trail.pop() as number);
-      if (last % ITEMS_PER_SLICE === 0) yield;
-    }
   }
 
   private *searchUpTo(nodeCount: number): Work<void> {
@@ -170,9 +142,7 @@ export class DetourSearch {
     if (this.weight > 1 && this.isFollowed[rival]) return;
     const entry = reached.set(node, rival, costS, timeS);
     this.isFollowed[entry] = false;
-    this.parents[entry] = parent;
-    this.stepPageIds[entry] = pageId;
-    this.stepIndexes[entry] = index;
+    reached.setStep(entry, parent, pageId, index);
     this.enqueue(entry);
   }
 

@@ -83,20 +83,23 @@ it("goes round the block where a turn is banned hours from both ends", async () 
 });
 
 describeWithShared("the search for ways round", () => {
-  it("leads to routes within 1% of the best among many closures in the countryside", async () => {
-    const router = new Router((await compiledExtract("rs-rural-toll", ["roads"])).database);
-    const legs = seededLegs(router.graph, 15, 3).map((ends) => ({ ...ends, departS }));
-    const changes = legs.flatMap((leg) => closureHalfway(router.graph, leg));
-    finishWork(router.setOverlays({ changes, incidents: [] }));
-    const costs = router.costsFor({});
-    const ratios = legs.flatMap((leg) => {
-      const best = referenceSearch(costs, leg);
-      if (!best) return [];
-      const { estimates } = finishWork(finishWork(Guides.of(costs, leg)).wary(1.3));
-      const search = new PathSearch(costs, leg, estimates, { estimateWeight: 1.015, maxLabels: 20_000 });
-      return finishWork(search.run()).path.costS / best.costS;
-    });
-    expect(ratios.length).toBeGreaterThan(10);
-    expect(Math.max(...ratios)).toBeLessThan(1.01);
-  });
+  it.each(["rs-rural-toll", "brasilia", "porto-alegre"])(
+    "is within a hundredth of the best among closures in %s",
+    async (name) => {
+      const router = new Router((await compiledExtract(name, ["roads"])).database);
+      const legs = seededLegs(router.graph, 15, 3).map((ends) => ({ ...ends, departS }));
+      const changes = legs.flatMap((leg) => closureHalfway(router.graph, leg));
+      finishWork(router.setOverlays({ changes, incidents: [] }));
+      const costs = router.costsFor({});
+      const ratios = legs.flatMap((leg) => {
+        const best = referenceSearch(costs, leg);
+        if (!best) return [];
+        const { estimates } = finishWork(finishWork(Guides.of(costs, leg)).wary(1.3));
+        const search = new PathSearch(costs, leg, estimates, { estimateWeight: 1.015, maxLabels: 20_000 });
+        return finishWork(search.run()).path.costS / best.costS;
+      });
+      expect(ratios.length).toBeGreaterThan(10);
+      expect(Math.max(...ratios)).toBeLessThan(1.01);
+    },
+  );
 });

@@ -101,7 +101,7 @@ export class Guides {
       const arrivalS = leg.departS + withTurnsS(search.durationS);
       if (!(arrivalS < Infinity)) return new CostEstimates(riseCosts, reached, scope);
       const retimed = new RiseCosts(costs, "end", arrivalS);
-      yield* search.retime(retimed);
+      yield* reached.retime(retimed);
       return new CostEstimates(retimed, reached, scope);
     });
   }

@@ -1,5 +1,5 @@
 import { NODE_BITS, NODE_MASK, NODES_PER_PAGE } from "../../map-package/road-page";
-import { PageTable } from "../page-table";
+import { PageTable } from "./page-table";
 
 export interface Seed {
   node: number;

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import type { LatLon } from "../../geo/coordinates";
-import type { MapChange } from "../../map-package/map-change";
+import type { MapChange, MapOverlays, TrafficIncident } from "../../map-package/map-change";
 import type { PackageDatabase } from "../../map-package/package-database";
 import { NODES_PER_PAGE } from "../../map-package/road-page";
 import { finishWork } from "../../map-package/work";
@@ -15,12 +15,15 @@ import { breaksRule, referenceSearch } from "./reference-search";
 const RUSH_S = Date.parse("2027-01-06T18:00-03:00") / 1000;
 const NIGHT_S = Date.parse("2027-01-06T03:00-03:00") / 1000;
 
-export const CONDITIONS = [
+const JAM = { arcCount: 12, delayS: 420 };
+
+const CONDITIONS = [
   { name: "rush", departS: RUSH_S },
   { name: "night", departS: NIGHT_S },
   { name: "rush, avoid tolls", departS: RUSH_S, avoidTolls: true },
   { name: "night, avoid unpaved", departS: NIGHT_S, avoidUnpaved: true },
-  { name: "rush, closures", departS: RUSH_S, hasClosures: true },
+  { name: "rush, closures", departS: RUSH_S, overlay: "closures" as const },
+  { name: "rush, jams", departS: RUSH_S, overlay: "jams" as const },
 ];
 
 const search = (costs: TripCosts, leg: Leg) => finishWork(searchLeg(costs, leg)).path;
@@ -46,16 +49,34 @@ export function closureHalfway(graph: RoadGraph, leg: Leg): MapChange[] {
   return [closureAt({ lat: (lats[0] + lats[1]) / 2, lon: (lons[0] + lons[1]) / 2 })];
 }
 
+/** Jams some blocks of a leg's own route, from a third of the way on. */
+function jamOn(graph: RoadGraph, leg: Leg): TrafficIncident {
+  const arcs = search(new TripCosts(graph, false, false), leg)?.arcs ?? [];
+  const segmentIds = arcs
+    .slice(arcs.length / 3)
+    .slice(0, JAM.arcCount)
+    .map((arc) => String(graph.segmentId(arc)));
+  return { id: segmentIds.join(), segmentIds, delayS: JAM.delayS, validUntil: "2027-01-08T00:00Z" };
+}
+
 /** Routes seeded random trips under each condition, and gives each cost as a multiple of the reference's. */
 export function compareWithReference(database: PackageDatabase, tripCount: number, seed: number) {
   const router = new Router(database);
   const { graph } = router;
   const legs = seededLegs(graph, tripCount, seed);
   const changes = legs.flatMap((leg) => closureHalfway(graph, { ...leg, departS: RUSH_S }));
-  finishWork(router.setOverlays({ changes, incidents: [] }));
+  const incidents = legs.map((leg) => jamOn(graph, { ...leg, departS: RUSH_S }));
+  const graphWith = (overlays: MapOverlays): RoadGraph => {
+    finishWork(router.setOverlays(overlays));
+    return router.graph;
+  };
+  const overlaid = {
+    closures: graphWith({ changes, incidents: [] }),
+    jams: graphWith({ changes: [], incidents }),
+  };
 
-  return CONDITIONS.flatMap(({ name, departS, avoidTolls = false, avoidUnpaved = false, hasClosures }) => {
-    const costs = new TripCosts(hasClosures ? router.graph : graph, avoidTolls, avoidUnpaved);
+  return CONDITIONS.flatMap(({ name, departS, avoidTolls = false, avoidUnpaved = false, overlay }) => {
+    const costs = new TripCosts(overlay ? overlaid[overlay] : graph, avoidTolls, avoidUnpaved);
     return legs.map((ends) => {
       const leg = { ...ends, departS };
       const [ours, best] = [search(costs, leg), referenceSearch(costs, leg)];

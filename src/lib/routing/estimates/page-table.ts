@@ -1,4 +1,4 @@
-/** A number for each node or arc of the pages that one search touches. All start as 0. */
+/** A number for each node of the pages that one search touches. All start as 0. */
 export class PageTable {
   values = new Int32Array(8192);
   /** By page: where its numbers start, or 0 before it is touched. */
