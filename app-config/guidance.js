@@ -3,10 +3,11 @@ module.exports = {
     [
       "expo-location",
       {
-        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        // Android draws only its outline, so the launcher's icon would be a blank blob.
+        androidForegroundServiceIcon: "./assets/adaptive-icon.png",
       },
     ],
   ],

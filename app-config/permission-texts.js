@@ -31,6 +31,12 @@ const REASONS = [
     "pt-BR": "Permite baixar o mapa de um servidor na sua rede local.",
     en: "Lets you download the map from a server on your local network.",
   },
+  // Never asked for. App Store Connect refuses a build without it, because expo-location links CoreMotion.
+  {
+    keys: ["Motion"],
+    "pt-BR": "O app não usa seus dados de movimento.",
+    en: "The app does not use your motion data.",
+  },
 ];
 
 exports.permissionTexts = (language) =>

@@ -26,8 +26,11 @@ beforeAll(async () => {
 });
 
 it("asks Android for only what the app uses, counting what the libraries merge in", async () => {
-  const libraryFiles = Object.keys(devDependencies)
-    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+  const libraryFiles = [
+    ...Object.keys(devDependencies).map((name) => `node_modules/${name}`),
+    "modules/drive-support",
+  ]
+    .map((folder) => `${folder}/android/src/main/AndroidManifest.xml`)
     .filter(existsSync);
   const libraries = await Promise.all(
     libraryFiles.map(async (file) => (await readAndroidManifestAsync(file)).manifest),
@@ -51,7 +54,24 @@ it("asks Android for only what the app uses, counting what the libraries merge i
     "READ_CALENDAR",
     "READ_CONTACTS",
     "RECEIVE_BOOT_COMPLETED",
+    "WAKE_LOCK",
   ]);
+});
+
+it("has its own icon and splash, and an icon for the guidance notification", () => {
+  const metaData = manifest.application[0]["meta-data"].map(({ $ }) => $);
+  expect(metaData).toContainEqual({
+    "android:name": "expo.modules.location.foreground_service_icon",
+    "android:resource": "@drawable/location_foreground_service_icon",
+  });
+  const missing = [
+    "android/app/src/main/res/drawable-xxhdpi/location_foreground_service_icon.png",
+    "android/app/src/main/res/drawable-xxhdpi/splashscreen_logo.png",
+    "android/app/src/main/res/mipmap-xxhdpi/ic_launcher_monochrome.webp",
+    "ios/TurnByTurn/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png",
+    "ios/TurnByTurn/Images.xcassets/SplashScreenLogo.imageset/image@3x.png",
+  ].filter((file) => !existsSync(join(project, file)));
+  expect(missing).toEqual([]);
 });
 
 it("opens only its own links, map links and shared text on Android", () => {
@@ -69,6 +89,11 @@ it("opens only its own links, map links and shared text on Android", () => {
     "https www.waze.com /ul",
     "text/plain",
   ]);
+});
+
+it("opens only its own links on iOS", () => {
+  const schemes = infoPlist.CFBundleURLTypes.flatMap(({ CFBundleURLSchemes }) => CFBundleURLSchemes);
+  expect(schemes).toEqual(["turnbyturn", "app.turnbyturn"]);
 });
 
 it("allows no plain HTTP beyond the local network, and keeps the map out of Android's backups", () => {
@@ -92,14 +117,15 @@ it("explains each iOS permission in Portuguese and English, and asks for no othe
     "LocationAlways",
     "LocationAlwaysAndWhenInUse",
     "LocationWhenInUse",
+    "Motion",
     "PhotoLibrary",
   ]);
-  for (const [, text] of texts) expect(text).toMatch(/^(Permite|Sua localização) /);
+  for (const [, text] of texts) expect(text).toMatch(/^(Permite|Sua localização|O app) /);
   const stringsIn = (language) =>
     readFileSync(join(project, `ios/TurnByTurn/Supporting/${language}.lproj/InfoPlist.strings`), "utf8");
   for (const [key, text] of texts) {
     expect(stringsIn("pt-BR")).toMatch(new RegExp(`${key}"? = "${text}";`));
-    expect(stringsIn("en")).toMatch(new RegExp(`${key}"? = "(Lets you|Your location) `));
+    expect(stringsIn("en")).toMatch(new RegExp(`${key}"? = "(Lets you|Your location|The app) `));
   }
 });
 

@@ -120,8 +120,8 @@ export const location: LocationSource = {
       foregroundService: {
         notificationTitle: notification.title,
         notificationBody: notification.body,
-        // Swiping the app away ends guidance; the next launch offers to resume it.
-        killServiceOnDestroy: true,
+        // JavaScript outlives an app that is swiped away. Without its service, the trip would go on blind and unseen.
+        killServiceOnDestroy: false,
       },
     });
   },

@@ -18,6 +18,7 @@ describe("in the background, with no screen and no timers", () => {
       accuracy: 6,
       activityType: 2,
       pausesUpdatesAutomatically: false,
+      foregroundService: { killServiceOnDestroy: false },
     });
     await app.drive(0, 700);
     expect(app.spoken().at(-1)).toBe("Em 300 metros, vire à direita na Avenida Brasil.");
