@@ -1,7 +1,8 @@
 import { type Notice, noticePrompt, speakingTimeS } from "../directions/prompts";
-import { roomToSpeakS, soonestS, type Spot } from "./prompt-marks";
+import { roomToSpeakS, soonestS } from "./prompt-marks";
 import { alertsBetween, type AlertKind, type RouteAlert } from "./route-alerts";
 import { busyForS, isVoiceBusy, speak } from "./speak";
+import type { Spot } from "./spot";
 import { ALERTS, MOTION, PROMPTS } from "./thresholds";
 import type { Speech, Step, Trip } from "./trip";
 

@@ -1,9 +1,10 @@
 import { maneuverPrompt, noticePrompt, roundaboutExitPrompt, speakingTimeS } from "../directions/prompts";
 import { isCameraDue } from "./announce-alerts";
-import { doneMarkM, LAST_MARK_M, marksOf, reachedMarkM, roomToSpeakS, type Spot } from "./prompt-marks";
+import { doneMarkM, LAST_MARK_M, marksOf, reachedMarkM, roomToRunOnS, roomToSpeakS } from "./prompt-marks";
 import { type Announcement, wordingsOf } from "./prompt-wordings";
 import { maneuverIndexAt, segmentAt } from "./route-lookup";
 import { busyForS, isVoiceBusy, speak } from "./speak";
+import type { Spot } from "./spot";
 import { MOTION, PROMPTS } from "./thresholds";
 import type { Step } from "./trip";
 
@@ -31,8 +32,13 @@ function mayCutIn({ trip }: Step, { speedMps }: Spot, { index, leftM, markM }: A
 
 function announceMark(step: Step, spot: Spot, announcement: Announcement): void {
   if (isVoiceBusy(step) && !mayCutIn(step, spot, announcement)) return;
-  const choices = wordingsOf(step.trip, spot, announcement);
-  const roomS = roomToSpeakS(step.trip, spot);
+  const { trip } = step;
+  const { index, markM } = announcement;
+  const choices = wordingsOf(trip, spot, announcement);
+  // The next mark can slip if this prompt tells of it, or is the only chance to say the street's name.
+  const mayRunOn =
+    markM === LAST_MARK_M && (choices[0].thenIndex !== undefined || trip.speech.maneuverIndex < index);
+  const roomS = mayRunOn ? roomToRunOnS(trip, spot, index) : roomToSpeakS(trip, spot);
   const { text, thenIndex } =
     choices.find((each) => speakingTimeS(each.text) <= roomS) ?? choices[choices.length - 1];
   say(step, announcement, text, thenIndex);

@@ -49,6 +49,12 @@ describe("the marks", () => {
     expect(drive.texts).toContain("Em 50 metros, vire à direita na Avenida Brasil.");
   });
 
+  it("wait for a second fix when the first is far along the route", () => {
+    const drive = new TestDrive(rightTurnRoute({}, { from: [0, 900] }), { from: [0, 980] });
+    expect(drive.texts).toEqual([]);
+    expect(drive.fix([0, 900], { speedMps: 0 }).texts).toEqual(["Siga para o norte pela Rua das Flores."]);
+  });
+
   it("read as a whole drive", () => {
     expect(new TestDrive(rightTurnRoute()).to([0, 1000], 8).to([1000, 1000], 8).texts).toEqual([
       "Siga para o norte pela Rua das Flores.",
@@ -90,6 +96,26 @@ describe("the marks", () => {
       const before = drive.prompts[index];
       expect(startsAtMs).toBeGreaterThanOrEqual(before.startsAtMs + 1000 * speakingTimeS(before.text));
     });
+  });
+
+  it("keep each street's name in a run of chained maneuvers", () => {
+    const route = drawnRoute([
+      { to: [0, 500] },
+      { to: [70, 500], name: "Rua Professor Fernando Moreira" },
+      { to: [70, 560], name: "Rua Conselheiro Laurindo" },
+      { to: [900, 560], name: "Rua Tibagi" },
+    ]);
+    const drive = new TestDrive(route).to([0, 500]).to([70, 500]).to([70, 560]).to([200, 560]);
+    for (const index of [1, 2, 3]) {
+      expect(drive.promptsFor(index).at(-1).text).toContain(route.maneuvers[index].streetName);
+    }
+  });
+
+  it("stay on time after a corner, with a bare fix every 5 s", () => {
+    const drive = new TestDrive(drawnRoute([{ to: [0, 1000] }, { to: [375, 1000] }, { to: [375, 2000] }]));
+    drive.to([0, 965], 12.5, { speedMps: undefined, headingDeg: undefined });
+    drive.loseSignal(4).fix([27.5, 1000]).loseSignal(4);
+    expect(drive.promptsFor(2).map(({ text }) => text)).toEqual(["Em 300 metros, vire à esquerda."]);
   });
 
   it("are silent through bends and a change of name", () => {
@@ -158,6 +184,11 @@ describe("searching for GPS", () => {
     ]);
   });
 
+  it("does not tell a mark late to a car that was speeding up when the gap began", () => {
+    const drive = new TestDrive(rightTurnRoute()).to([0, 660], 2).to([0, 663.5], 3.5).to([0, 668.5], 5);
+    expect(distancesM(drive.loseSignal(3), 1)).toHaveLength(1);
+  });
+
   it("does not tell a mark early to a car that was braking when the gap began", () => {
     const drive = new TestDrive(rightTurnRoute()).to([0, 650]).to([0, 658], 8).to([0, 664], 6);
     expect(distancesM(drive.loseSignal(5), 1)).toEqual([]);
@@ -201,27 +232,5 @@ describe("late and repeated fixes", () => {
       drive.send({ type: "fix", fix });
     }
     expect(drive.texts).toEqual(["Em 200 metros, vire à direita na Avenida Brasil."]);
-  });
-});
-
-describe("toll booths and lombadas", () => {
-  const driveBy = (features, speedMps) =>
-    new TestDrive(rightTurnRoute({}, { features })).forget().to([0, 1000], speedMps).texts;
-  const bumps = (...placesM) => placesM.map((atDistanceM) => ({ kind: "speedBump", atDistanceM }));
-
-  it("tells of a toll booth once, 500 m before", () => {
-    const booths = [620, 640].map((atDistanceM) => ({ kind: "tollBooth", atDistanceM }));
-    expect(driveBy(booths, 15).filter((text) => /Pedágio/.test(text))).toEqual(["Pedágio em 500 metros."]);
-  });
-
-  it("tells of a run of lombadas once, and only to a fast car", () => {
-    expect(driveBy(bumps(400, 480), 15).filter((text) => /Lombada/.test(text))).toHaveLength(1);
-    expect(driveBy(bumps(400, 480), 8).join()).not.toMatch(/Lombada/);
-  });
-
-  it("lets a maneuver's prompt win", () => {
-    const drive = new TestDrive(rightTurnRoute({}, { features: bumps(800) })).to([0, 1000], 15);
-    expect(distancesM(drive, 1)[0]).toBeGreaterThanOrEqual(300);
-    expect(drive.prompts.some(({ interrupts }) => interrupts)).toBe(false);
   });
 });

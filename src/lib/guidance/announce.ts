@@ -3,10 +3,11 @@ import { announceAlerts, announceCameraAtStart } from "./announce-alerts";
 import { announceManeuvers } from "./announce-maneuvers";
 import { accuracyOf } from "./fix";
 import { angleBetweenDeg } from "./motion";
-import { LAST_MARK_M, reachedMarkM, roomToSpeakS, type Spot } from "./prompt-marks";
+import { LAST_MARK_M, reachedMarkM, roomToSpeakS } from "./prompt-marks";
 import { maneuverIndexAt } from "./route-lookup";
 import { isVoiceBusy, oweInstruction, speak, speakNotice } from "./speak";
-import { GPS, MATCHING, MOTION, PROMPTS, REROUTE } from "./thresholds";
+import { type Spot, spotAt } from "./spot";
+import { PROMPTS, REROUTE } from "./thresholds";
 import type { Step, Trip } from "./trip";
 
 /** A car that runs on past a turn is still matched to the corner, and must not hear what follows it. */
@@ -15,24 +16,6 @@ function followsRoute({ deviation, match, motion, course }: Trip): boolean {
   if (isAtStart && (!deviation.hasJoined || course.route.maneuvers[1].type === "uturn")) return true;
   const headingDeg = motion?.headingDeg ?? match.bearingDeg;
   return deviation.isOnRoute && angleBetweenDeg(headingDeg, match.bearingDeg) <= PROMPTS.facingRouteDeg;
-}
-
-/** Across a short gap in the fixes, the car is taken to go on, or go on braking, but not past a maneuver. */
-function spotNow({ trip, nowMs }: Step): Spot | undefined {
-  const { match, motion, course } = trip;
-  const { speedMps: lastMps = 0, brakingMps2 = 0 } = motion ?? {};
-  const ageS = (nowMs - trip.lastSignalMs) / 1000;
-  if (ageS > GPS.coastS || motion?.isUnknown) return undefined;
-  if (ageS < GPS.overdueS) {
-    const sureMps = Math.max(0, lastMps - (motion?.fix.speedMps === undefined ? MOTION.measuredNoiseMps : 0));
-    return { alongM: match.alongM, speedMps: lastMps, leadM: PROMPTS.leadS * sureMps };
-  }
-  const movingS = brakingMps2 > 0 ? Math.min(ageS, lastMps / brakingMps2) : ageS;
-  const speedMps = lastMps - brakingMps2 * movingS;
-  const alongM = match.alongM + ((lastMps + speedMps) / 2) * movingS;
-  const { atDistanceM } = course.route.maneuvers[maneuverIndexAt(course.route, match.alongM)];
-  if (alongM >= atDistanceM - MATCHING.doubtM) return undefined;
-  return { alongM, speedMps, leadM: PROMPTS.coastingLeadS * speedMps };
 }
 
 function announceSignalBack(step: Step, spot: Spot): void {
@@ -64,7 +47,7 @@ export function announce(step: Step): void {
   const { trip } = step;
   if (trip.speech.untoldDepartureMs !== undefined) announceRerouting(step, trip.speech.untoldDepartureMs);
   if (trip.state !== "guiding" || trip.isSilent || trip.isSearching || !followsRoute(trip)) return;
-  const spot = spotNow(step);
+  const spot = spotAt(trip, step.nowMs);
   if (!spot || step.nowMs < (trip.speech.heldUntilMs ?? -Infinity)) return;
   if (trip.speech.owes === "departure") announceCameraAtStart(step, spot);
   if (trip.speech.hasToldLoss) announceSignalBack(step, spot);

@@ -147,6 +147,18 @@ describe("staying on the route", () => {
     expect(drive.trip).toMatchObject({ state: "arrived", rerouteCount: 0 });
   });
 
+  it("finds the car again after a long gap on a road that doubles back", () => {
+    const route = drawnRoute([
+      { to: [0, 700], isBend: true },
+      { to: [100, 700], isBend: true },
+      { to: [100, -1000] },
+    ]);
+    const drive = new TestDrive(route).to([0, 400], 15).loseSignal(45);
+    drive.fix([100, 420], { speedMps: 15, headingDeg: 180 }).to([100, 200], 15);
+    expect(drive.trip.rerouteCount).toBe(0);
+    expect(drive.trip.progress.alongM).toBeCloseTo(1300, 0);
+  });
+
   it("finds the car further on after a long gap", () => {
     const drive = underWay().loseSignal(120).fix([600, 1000], { speedMps: 10, headingDeg: 90 });
     expect(drive.trip.progress.alongM).toBeCloseTo(1600, -1);

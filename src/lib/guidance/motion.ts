@@ -7,12 +7,13 @@ import { GPS, MOTION } from "./thresholds";
 export interface Motion {
   fix: Fix;
   speedMps: number;
-  brakingMps2: number;
+  /** Negative while braking. */
+  accelerationMps2: number;
   /** The worst recent accuracy, fading: an error outlasts the bad reception that caused it. */
   driftM: number;
   /** Only while the car moves fast enough for it to mean something. */
   headingDeg?: number;
-  /** A bare position after a gap, which may belong to any stretch that passes there. The next fix tells. */
+  /** The next fix must bear this one out: a bare position after a gap may belong to any stretch that passes there. */
   isUnknown: boolean;
   /** The fixes before this one, oldest first. */
   earlier: readonly Fix[];
@@ -40,6 +41,11 @@ export function isSpike(last: Motion | undefined, fix: Fix): boolean {
   return fix.timeMs - last.fix.timeMs <= MOTION.spikeS * 1000 && outrunsSpeed(last, fix);
 }
 
+/** For a first fix far along a route that was planned from the car: it may be the spike, and not the next one. */
+export function doubted(motion: Motion): Motion {
+  return { ...motion, isUnknown: true, steadyCount: 0 };
+}
+
 /** A pause in the fixes of a receiver that gives them more often. A logger may record one a minute. */
 function followsGap({ fix: previous, earlier }: Motion, fix: Fix): boolean {
   const pauseMs = fix.timeMs - previous.timeMs;
@@ -59,6 +65,13 @@ function fastestAfter(last: Motion | undefined, fix: Fix): number {
   return last.speedMps + MOTION.mostAccelerationMps2 * secondsBetween(last.fix, fix);
 }
 
+function accelerationSince(last: Motion, fix: Fix, speedMps: number): number {
+  const gainMps = speedMps - last.speedMps;
+  const noiseMps = fix.speedMps === undefined ? MOTION.measuredNoiseMps : 0;
+  const sureGainMps = gainMps > 0 ? Math.max(0, gainMps - noiseMps) : gainMps;
+  return Math.min(MOTION.usualAccelerationMps2, sureGainMps / secondsBetween(last.fix, fix));
+}
+
 export function nextMotion(last: Motion | undefined, fix: Fix): Motion {
   // A receiver's own speed can show up a leap from the first fix on.
   const firstCount = fix.speedMps === undefined ? 0 : STEADY_FIXES;
@@ -76,7 +89,7 @@ export function nextMotion(last: Motion | undefined, fix: Fix): Motion {
   return {
     fix,
     speedMps,
-    brakingMps2: last ? Math.max(0, (last.speedMps - speedMps) / secondsBetween(last.fix, fix)) : 0,
+    accelerationMps2: last ? accelerationSince(last, fix, speedMps) : 0,
     headingDeg: speedMps >= MOTION.movingMps ? (fix.headingDeg ?? measured.headingDeg) : undefined,
     driftM: Math.max(
       fix.accuracyM ?? 0,

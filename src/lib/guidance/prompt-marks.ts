@@ -1,15 +1,8 @@
 import type { Maneuver, Route } from "../directions/route";
-import { maneuverIndexAt, segmentAt } from "./route-lookup";
-import { PROMPTS } from "./thresholds";
+import { allowedMpsAt, maneuverIndexAt } from "./route-lookup";
+import type { Spot } from "./spot";
+import { MOTION, PROMPTS } from "./thresholds";
 import type { Trip } from "./trip";
-
-/** Where the car is for the voice. During a short gap between fixes, it is ahead of the last match. */
-export interface Spot {
-  alongM: number;
-  speedMps: number;
-  /** How far before its mark a prompt starts. */
-  leadM: number;
-}
 
 export const LAST_MARK_M = PROMPTS.slowMarksM[PROMPTS.slowMarksM.length - 1];
 
@@ -42,16 +35,14 @@ export function nextOwnMarkAtM({ maneuvers }: Route, index: number): number | un
 
 /** The least time that the car needs, speeding up to what the road allows. */
 export function soonestS(trip: Trip, { alongM, speedMps }: Spot, aheadM: number): number {
-  const allowedMps = (atM: number): number => {
-    const { road, freeFlowKmh } = segmentAt(trip.course.route, atM);
-    return (road.speedLimitKmh ?? freeFlowKmh * 1.25) / 3.6;
-  };
-  const topMps = Math.max(speedMps, allowedMps(alongM), allowedMps(alongM + aheadM));
-  const speedingUpS = (topMps - speedMps) / PROMPTS.accelerationMps2;
+  const { route } = trip.course;
+  const topMps = Math.max(speedMps, allowedMpsAt(route, alongM), allowedMpsAt(route, alongM + aheadM));
+  const speedingUpS = (topMps - speedMps) / MOTION.usualAccelerationMps2;
   const speedingUpM = ((topMps + speedMps) / 2) * speedingUpS;
   if (aheadM >= speedingUpM) return speedingUpS + (aheadM - speedingUpM) / topMps;
   return (
-    (Math.sqrt(speedMps ** 2 + 2 * PROMPTS.accelerationMps2 * aheadM) - speedMps) / PROMPTS.accelerationMps2
+    (Math.sqrt(speedMps ** 2 + 2 * MOTION.usualAccelerationMps2 * aheadM) - speedMps) /
+    MOTION.usualAccelerationMps2
   );
 }
 
@@ -67,4 +58,14 @@ export function roomToSpeakS(trip: Trip, spot: Spot): number {
   if (index === route.maneuvers.length - 1) return Infinity;
   const dueAtM = nextOwnMarkAtM(route, index) ?? maneuver.endDistanceM;
   return soonestS(trip, spot, Math.max(0, dueAtM - spot.alongM)) - 1;
+}
+
+/** The room for a last prompt that may run on a little past its maneuver, though never as far as the next one. */
+export function roomToRunOnS(trip: Trip, spot: Spot, index: number): number {
+  const [maneuver, next] = trip.course.route.maneuvers.slice(index, index + 2);
+  if (!next) return Infinity;
+  // Among maneuvers, a car does not speed up to what the road allows.
+  const untilS = (atM: number): number => (atM - spot.alongM) / Math.max(spot.speedMps, PROMPTS.corneringMps);
+  const runOnS = Math.min(untilS(maneuver.endDistanceM) + PROMPTS.runOnS, untilS(next.atDistanceM) - 1);
+  return Math.max(roomToSpeakS(trip, spot), runOnS);
 }

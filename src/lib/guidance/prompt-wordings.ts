@@ -1,8 +1,9 @@
 import { maneuverPrompt, type PromptRequest } from "../directions/prompts";
 import type { Route } from "../directions/route";
 import { isOnTheSpot } from "../directions/wording/phrasebook";
-import { LAST_MARK_M, nextOwnMarkAtM, type Spot } from "./prompt-marks";
+import { LAST_MARK_M, nextOwnMarkAtM } from "./prompt-marks";
 import { chainedManeuverIndex, segmentIndexAt } from "./route-lookup";
+import type { Spot } from "./spot";
 import { PROMPTS } from "./thresholds";
 import type { Trip } from "./trip";
 
@@ -26,6 +27,7 @@ export interface PromptWording {
 type Variation = Partial<PromptRequest>;
 
 const UNCHAINED: Variation = { then: undefined };
+const BRIEF: Variation = { isBrief: true };
 const SHORTEST: Variation = { then: undefined, isBrief: true };
 
 /** "Turn right" with no distance must not be heard while there is an earlier street to turn into. */
@@ -39,13 +41,14 @@ function isImminent(route: Route, atM: number, { alongM, speedMps }: Spot): bool
 
 /** The last prompt is shortened only for a maneuver that the driver has heard of, and for the next one's sake. */
 function lastPromptCuts({ course: { route }, speech }: Trip, index: number, hasThen: boolean): Variation[] {
+  const maneuver = route.maneuvers[index];
   const wasChained = speech.chainedIndex === index;
-  const isKnown = wasChained || speech.maneuverIndex === index || isOnTheSpot(route.maneuvers[index]);
-  if (isKnown && nextOwnMarkAtM(route, index) !== undefined) {
-    return isOnTheSpot(route.maneuvers[index]) ? [{ isBrief: true }, SHORTEST] : [{ isBrief: true }];
-  }
+  const hasMarkAfter = nextOwnMarkAtM(route, index) !== undefined;
+  if (hasMarkAfter && isOnTheSpot(maneuver)) return [BRIEF, SHORTEST];
+  if (hasMarkAfter && speech.maneuverIndex === index)
+    return [{ maneuver: { ...maneuver, sign: undefined } }, BRIEF];
   // In a run of close maneuvers, whole sentences would fall further behind the car with each one.
-  return wasChained && hasThen ? [{ isBrief: true }] : [];
+  return wasChained && (hasMarkAfter || hasThen) ? [BRIEF] : [];
 }
 
 /** The ways to say it, fullest first. */

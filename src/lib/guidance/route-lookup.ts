@@ -56,3 +56,9 @@ export function chainedManeuverIndex(route: Route, index: number, speedMps = 0):
     ? index + 1
     : undefined;
 }
+
+/** The limit, or where there is none, a little over the usual speed. */
+export function allowedMpsAt(path: RoadPath, alongM: number): number {
+  const { road, freeFlowKmh } = segmentAt(path, alongM);
+  return (road.speedLimitKmh ?? freeFlowKmh * 1.25) / 3.6;
+}

@@ -87,16 +87,18 @@ function steadied({ line }: RoadPath, found: Match, anchor: Anchor | undefined, 
       ? alongM
       : found.alongM;
   const facesBack = headingDeg !== undefined && angleBetweenDeg(headingDeg, found.bearingDeg) > 90;
-  const isGettingOn = speedMps >= MOTION.standingMps && !facesBack;
+  // A car that stands now may have driven up to its stop since the last fix.
+  const topMps = Math.max(speedMps, anchor?.speedMps ?? 0);
+  const isGettingOn = topMps >= MOTION.standingMps && !facesBack;
   // A car that has not set off, or has yet to turn round, must not lose a first turn to noise.
   if (!anchor) return isGettingOn ? found.alongM : heldIfLikely(Math.min(0, found.alongM));
   const elapsedS = secondsBetween(anchor.fix, fix);
-  if (elapsedS > GPS.coastS && speedMps >= MOTION.standingMps) return found.alongM;
+  if (elapsedS > GPS.coastS && topMps >= MOTION.standingMps) return found.alongM;
   if (headingDeg !== undefined && found.alongM < anchor.alongM - (facesBack ? 0 : DRIFT_M))
     return found.alongM;
   if (!isGettingOn || found.alongM < anchor.alongM) return heldIfLikely(anchor.alongM);
   const movedM = fix.speedMps === undefined ? distanceM(anchor.fix, fix) : 0;
-  const mostM = CATCH_UP_RATIO * Math.max(movedM, Math.max(speedMps, anchor.speedMps) * elapsedS);
+  const mostM = CATCH_UP_RATIO * Math.max(movedM, topMps * elapsedS);
   const reachedM = Math.min(found.alongM, anchor.alongM + mostM);
   const hasTurnedCorner =
     headingDeg !== undefined &&

@@ -3,8 +3,8 @@ import { isOnEarth } from "../geo/coordinates";
 import type { NearbyRoad } from "../routing/road-path";
 import { announce } from "./announce";
 import { hasArrived } from "./arrival";
-import { type Fix, isAccurate } from "./fix";
-import { isSpike, nextMotion } from "./motion";
+import { type Fix, isAccurate, offRouteM } from "./fix";
+import { doubted, isSpike, nextMotion } from "./motion";
 import { progressOf } from "./progress";
 import { considerNewRoute, receiveRoute } from "./rerouting";
 import { roadUnderCar } from "./road-under-car";
@@ -64,11 +64,13 @@ function receiveFix(step: Step, fix: Fix, nearbyRoads: readonly NearbyRoad[] = [
   if (!isAccurate(fix)) return waitForSignal(step, true);
   if (isSpike(trip.motion, fix)) return announce(step);
 
+  const isFirst = !trip.motion;
   const from = trip.motion?.fix ?? fix;
   trip.lastSignalMs = fix.timeMs;
   trip.motion = nextMotion(trip.motion, fix);
   trip.road = roadUnderCar(trip.motion, nearbyRoads, trip.road);
   trackCar(trip, elapsedS);
+  if (isFirst && trip.match.alongM > offRouteM(fix)) trip.motion = doubted(trip.motion);
 
   const isFresh = nowMs - fix.timeMs <= GPS.staleS * 1000;
   if (nowMs - fix.timeMs < GPS.silenceS * 1000) trip.isSearching = false;

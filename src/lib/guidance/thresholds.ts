@@ -23,6 +23,7 @@ export const MOTION = {
   sureHeadingMps: 3,
   standingMps: 0.5,
   fastestMps: 55,
+  usualAccelerationMps2: 1.5,
   mostAccelerationMps2: 5,
   /** Where a fix has no speed or heading, they are measured over this long, and longer at a crawl. */
   baselineS: 2,
@@ -89,14 +90,17 @@ export const PROMPTS = {
   slowMarksM: [300, 50],
   /** With a fix each second, a prompt starts 2 to 3 s before its mark, inside the 4 s allowed. */
   leadS: 3,
-  /** With no fix, the car may have begun to brake, so a prompt waits until the mark is all but reached. */
-  coastingLeadS: 1.5,
+  /** With no fix, the car may have begun to brake, so a prompt starts nearer to its mark. */
+  coastingLeadS: 2,
   /** A prompt that cannot wait for the next fix still lets this much of a sentence finish. */
   longestWaitS: 2.5,
   /** Between a prompt that no mark asks for and the next one. */
   pauseS: 2,
   chainM: 100,
   chainS: 10,
+  /** For the sake of its street name, a last prompt may go on this long after its maneuver. */
+  runOnS: 3,
+  corneringMps: 7,
   /** This close, the distance is left out. */
   nowM: 25,
   nowS: 6,
@@ -108,8 +112,6 @@ export const PROMPTS = {
   longStretchM: 2000,
   /** Around a longer arc, the driver is told when to leave the roundabout. */
   largeRoundaboutM: 120,
-  /** For judging whether a sentence ends before the next prompt is due. */
-  accelerationMps2: 1.5,
 } as const;
 
 export const ALERTS = {

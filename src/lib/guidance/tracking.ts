@@ -1,8 +1,11 @@
 import type { Route } from "../directions/route";
 import { NO_DEVIATION, nextDeviation } from "./deviation";
+import { secondsBetween } from "./fix";
+import { angleBetweenDeg, type Motion } from "./motion";
 import { progressOf } from "./progress";
 import { routeAlerts } from "./route-alerts";
-import { AT_ROUTE_START, matchToRoute } from "./route-matching";
+import { AT_ROUTE_START, type Match, matchToRoute } from "./route-matching";
+import { MATCHING, MOTION } from "./thresholds";
 import { retime, trafficDelaysAfterS } from "./timetable";
 import type { Trip } from "./trip";
 
@@ -21,12 +24,28 @@ export function freshCourse(route: Route, nowMs: number, leadInM = 0) {
   };
 }
 
+/** The straight line between sparse fixes cuts a corner, and a speed measured on it would pass for braking. */
+function roundTheCorner(motion: Motion, last: Match, match: Match): Motion {
+  const { fix, speedMps, accelerationMps2 } = motion;
+  if (fix.speedMps !== undefined || !last.anchor || match.anchor?.fix !== fix) return motion;
+  const elapsedS = secondsBetween(last.anchor.fix, fix);
+  const alongMps = (match.alongM - last.anchor.alongM) / elapsedS;
+  const hasTurned = angleBetweenDeg(last.bearingDeg, match.bearingDeg) > MATCHING.onRoadDeg;
+  if (!hasTurned || elapsedS < MOTION.baselineS || alongMps <= speedMps) return motion;
+  return {
+    ...motion,
+    speedMps: Math.min(alongMps, 2 * speedMps),
+    accelerationMps2: Math.max(0, accelerationMps2),
+  };
+}
+
 /** Brings the match, the deviation, the timing and the progress up to the trip's latest motion. */
 export function trackCar(trip: Trip, elapsedS: number): void {
   const { motion, road } = trip;
   if (!motion) return;
   const { route, leadInM } = trip.course;
   const match = matchToRoute(route, trip.match, motion, leadInM);
+  trip.motion = roundTheCorner(motion, trip.match, match);
   trip.match = match;
   trip.deviation = nextDeviation(trip.deviation, { path: route, match, motion, road, elapsedS });
   trip.timetable = retime(route, trip.timetable, match.alongM, motion.fix.timeMs);

@@ -3,6 +3,9 @@ import { bearingDeg, distanceM, METRES_PER_DEGREE, metresPerDegreeLon } from "..
 import { lineThrough } from "../../geo/measured-line";
 import { BINS_PER_WEEK } from "../../map-package/week-time";
 import { segmentDurationS } from "../../routing/road-path";
+import { road } from "./plain-road";
+
+export { road };
 
 export const PT_BR = { language: "pt-BR", units: "km", streetNamesOn: true } as const;
 /** A Wednesday, 12:00 in Curitiba. */
@@ -15,20 +18,6 @@ const FREE_FLOW = new Float32Array(BINS_PER_WEEK).fill(1);
 export const at = (eastM, northM) => ({
   lat: ORIGIN.lat + northM / METRES_PER_DEGREE,
   lon: ORIGIN.lon + eastM / metresPerDegreeLon(ORIGIN.lat),
-});
-
-export const road = (tags = {}) => ({
-  roadClass: "secondary",
-  isLink: false,
-  isRoundabout: false,
-  isOneWay: false,
-  isToll: false,
-  isUnpaved: false,
-  isBridge: false,
-  isTunnel: false,
-  isLocalAccess: false,
-  speedLimitKmh: 50,
-  ...tags,
 });
 
 /** The nearby roads of a car that is on one street. */
@@ -87,6 +76,8 @@ export function drawnRoute(
   const end = destination ? at(...destination) : points[legs.length];
   return buildRoute(path, { destination: end, wording: PT_BR });
 }
+
+export const straightRoute = (options = {}) => drawnRoute([{ to: [0, 2000] }], options);
 
 /** 1,000 m north, right, and 1,000 m east. */
 export const rightTurnRoute = (tags = {}, options = {}) =>
