@@ -16,6 +16,12 @@ describe("arrival", () => {
     expect(drive.to([-15, 600]).to([-15, 420]).trip.state).toBe("arrived");
   });
 
+  it("waits at a red light across the median, whatever heading comes as the car stops", () => {
+    const route = drawnRoute([{ to: [0, 600] }, { to: [-15, 600] }, { to: [-15, 300] }]);
+    const drive = new TestDrive(route).to([0, 300]).fix([0, 304], { speedMps: 2.1, headingDeg: 180 });
+    expect(drive.stand(20).trip.state).toBe("guiding");
+  });
+
   it("waits while a car that drifts towards the destination drives on, and comes if it stops there", () => {
     const route = drawnRoute([{ to: [0, 600] }, { to: [-35, 600] }, { to: [-35, 200] }]);
     const drive = new TestDrive(route).to([0, 100]);

@@ -82,6 +82,15 @@ describe("staying on the route", () => {
     expect(drive.trip).toMatchObject({ state: "guiding", rerouteCount: 0 });
   });
 
+  it("does not take the return from a spike, and the stop that follows, for driving back", () => {
+    const drive = new TestDrive(rightTurnRoute()).to([0, 400], 9, {
+      speedMps: undefined,
+      headingDeg: undefined,
+    });
+    drive.loseSignal(4).fix([0, 500]).fix([0, 420]).stand(20, {});
+    expect(drive.trip).toMatchObject({ rerouteCount: 0, progress: { isOnRoute: true } });
+  });
+
   it("keeps speaking while a rough fix drifts onto a parallel road", () => {
     const drive = underWay().forget();
     drive.nearbyRoads = (place) => streetAt(place, 0);

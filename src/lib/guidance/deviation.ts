@@ -49,6 +49,20 @@ function hasLasted(timerS: number | undefined, limitS: number): boolean {
   return timerS !== undefined && timerS >= limitS - 0.1;
 }
 
+/** Only driving counts. A stop keeps the count, unless that may be of a stray heading or of a spike's return. */
+function timedBackwards(
+  { backwardsS }: Deviation,
+  { match, motion, elapsedS }: Observation,
+): number | undefined {
+  if (motion.headingDeg === undefined)
+    return hasLasted(backwardsS, DEVIATION.sureBackwardsS) ? backwardsS : undefined;
+  return timed(
+    angleBetweenDeg(motion.headingDeg, match.bearingDeg) > DEVIATION.backwardsDeg,
+    backwardsS,
+    elapsedS,
+  );
+}
+
 function isOnOtherRoad(last: Deviation, { match, motion, road }: Observation): boolean {
   if (!road) return false;
   const runsAlong = (towardsDeg = match.bearingDeg): boolean =>
@@ -82,10 +96,11 @@ export function nextDeviation(last: Deviation, observation: Observation): Deviat
   const { path, match, motion, road, elapsedS } = observation;
   const isOff = match.nearestM > offRouteM(motion.fix);
   const isMoving = motion.speedMps >= MOTION.movingMps;
-  const isBackwards =
-    motion.headingDeg === undefined
-      ? last.backwardsS !== undefined
-      : angleBetweenDeg(motion.headingDeg, match.bearingDeg) > DEVIATION.backwardsDeg;
+  const backwardsS = timedBackwards(last, observation);
+  const isBackwards = hasLasted(
+    backwardsS,
+    motion.speedMps >= MOTION.sureHeadingMps ? 0 : DEVIATION.sureBackwardsS,
+  );
   const deviation: Deviation = {
     isOnRoute: match.offsetM <= offRouteM(motion.fix) && !isBackwards && !isOnOtherRoad(last, observation),
     hasDeparted: false,
@@ -94,11 +109,11 @@ export function nextDeviation(last: Deviation, observation: Observation): Deviat
       (match.offsetM <= MATCHING.onRoadM && !segmentAt(path, match.alongM).road.isLocalAccess),
     isOutOfReach: last.isOutOfReach,
     firstOffsetM: last.firstOffsetM ?? match.offsetM,
-    furthestM: isBackwards ? Math.max(last.furthestM, match.alongM) : match.alongM,
+    furthestM: backwardsS !== undefined ? Math.max(last.furthestM, match.alongM) : match.alongM,
     offS: timed(isOff, last.offS, elapsedS),
     offMovingS: last.offS !== undefined && isOff ? last.offMovingS + (isMoving ? elapsedS : 0) : 0,
     farOffS: timed(match.nearestM > DEVIATION.farOffM, last.farOffS, elapsedS),
-    backwardsS: timed(isBackwards, last.backwardsS, elapsedS),
+    backwardsS,
   };
   const isOutOfCarPark =
     deviation.hasJoined ||

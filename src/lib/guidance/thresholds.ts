@@ -66,6 +66,7 @@ export const DEVIATION = {
   /** No drift at a red light goes this far. */
   beyondDriftM: 160,
   backwardsDeg: 135,
+  sureBackwardsS: 3,
   /** Until the car is on a public road, it may wander this much further from the route than it began. */
   carParkM: 200,
 } as const;
