@@ -111,6 +111,12 @@ describe("the marks", () => {
     }
   });
 
+  it("give no stale distance after a single bare fix", () => {
+    const drive = new TestDrive(rightTurnRoute({}, { from: [0, 780] }), { from: [0, 780], first: {} });
+    expect(drive.loseSignal(4).promptsFor(1)).toEqual([]);
+    expect(drive.fix([0, 820]).texts.at(-1)).toBe("Em 180 metros, vire à direita na Avenida Brasil.");
+  });
+
   it("stay on time after a corner, with a bare fix every 5 s", () => {
     const drive = new TestDrive(drawnRoute([{ to: [0, 1000] }, { to: [375, 1000] }, { to: [375, 2000] }]));
     drive.to([0, 965], 12.5, { speedMps: undefined, headingDeg: undefined });

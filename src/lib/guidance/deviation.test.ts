@@ -32,6 +32,14 @@ describe("leaving the route", () => {
     expect(drive.to([100, 60]).trip.state).toBe("rerouting");
   });
 
+  it("counts the 5 s from the first fix of a leap that proves real", () => {
+    const drive = new TestDrive(rightTurnRoute())
+      .to([0, 400])
+      .fix([100, 410], { speedMps: 10, headingDeg: 0 });
+    expect(drive.to([100, 450]).trip.state).toBe("guiding");
+    expect(drive.to([100, 460]).trip.state).toBe("rerouting");
+  });
+
   it("reroutes a car that drives back along the route", () => {
     const drive = underWay().to([0, 330]);
     expect(drive.trip.state).toBe("rerouting");

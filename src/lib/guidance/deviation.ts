@@ -92,10 +92,22 @@ function breaksRule(deviation: Deviation, { path, match, motion }: Observation):
   );
 }
 
-export function nextDeviation(last: Deviation, observation: Observation): Deviation {
-  const { path, match, motion, road, elapsedS } = observation;
+/** How long the car has been beyond each of the limits. */
+export function timesOff(
+  last: Deviation,
+  { match, motion, elapsedS }: Observation,
+): Pick<Deviation, "offS" | "offMovingS" | "farOffS"> {
   const isOff = match.nearestM > offRouteM(motion.fix);
   const isMoving = motion.speedMps >= MOTION.movingMps;
+  return {
+    offS: timed(isOff, last.offS, elapsedS),
+    offMovingS: last.offS !== undefined && isOff ? last.offMovingS + (isMoving ? elapsedS : 0) : 0,
+    farOffS: timed(match.nearestM > DEVIATION.farOffM, last.farOffS, elapsedS),
+  };
+}
+
+export function nextDeviation(last: Deviation, observation: Observation): Deviation {
+  const { path, match, motion, road } = observation;
   const backwardsS = timedBackwards(last, observation);
   const isBackwards = hasLasted(
     backwardsS,
@@ -110,9 +122,7 @@ export function nextDeviation(last: Deviation, observation: Observation): Deviat
     isOutOfReach: last.isOutOfReach,
     firstOffsetM: last.firstOffsetM ?? match.offsetM,
     furthestM: backwardsS !== undefined ? Math.max(last.furthestM, match.alongM) : match.alongM,
-    offS: timed(isOff, last.offS, elapsedS),
-    offMovingS: last.offS !== undefined && isOff ? last.offMovingS + (isMoving ? elapsedS : 0) : 0,
-    farOffS: timed(match.nearestM > DEVIATION.farOffM, last.farOffS, elapsedS),
+    ...timesOff(last, observation),
     backwardsS,
   };
   const isOutOfCarPark =

@@ -30,6 +30,8 @@ export function spotAt(trip: Trip, nowMs: number): Spot | undefined {
     const noiseMps = motion?.fix.speedMps === undefined ? MOTION.measuredNoiseMps : 0;
     return { alongM: match.alongM, speedMps, leadM: PROMPTS.leadS * Math.max(0, speedMps - noiseMps) };
   }
+  // One bare fix does not show whether the car stands or drives.
+  if (motion?.earlier.length === 0 && motion.fix.speedMps === undefined) return undefined;
   const spot = coasted(trip, ageS);
   const { atDistanceM } = course.route.maneuvers[maneuverIndexAt(course.route, match.alongM)];
   return spot.alongM < atDistanceM - MATCHING.doubtM ? spot : undefined;

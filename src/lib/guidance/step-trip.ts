@@ -13,7 +13,7 @@ import type { RouteCamera } from "./route-cameras";
 import { waitForSignal } from "./signal-loss";
 import { oweInstruction, speakNotice } from "./speak";
 import { ALERTS, GPS, MATCHING, MOTION } from "./thresholds";
-import { freshCourse, trackCar } from "./tracking";
+import { freshCourse, timeLeap, trackCar } from "./tracking";
 import type { Step, Trip, TripEvent } from "./trip";
 import { isTripActive } from "./trip-progress";
 
@@ -62,7 +62,10 @@ function receiveFix(step: Step, fix: Fix, nearbyRoads: readonly NearbyRoad[] = [
   const elapsedS = trip.motion ? (fix.timeMs - trip.lastFixMs) / 1000 : 0;
   trip.lastFixMs = fix.timeMs;
   if (!isAccurate(fix)) return waitForSignal(step, true);
-  if (isSpike(trip.motion, fix)) return announce(step);
+  if (isSpike(trip.motion, fix)) {
+    timeLeap(trip, fix, elapsedS);
+    return announce(step);
+  }
 
   const isFirst = !trip.motion;
   const from = trip.motion?.fix ?? fix;

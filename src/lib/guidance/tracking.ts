@@ -1,6 +1,6 @@
 import type { Route } from "../directions/route";
-import { NO_DEVIATION, nextDeviation } from "./deviation";
-import { secondsBetween } from "./fix";
+import { NO_DEVIATION, nextDeviation, timesOff } from "./deviation";
+import { type Fix, secondsBetween } from "./fix";
 import { angleBetweenDeg, type Motion } from "./motion";
 import { progressOf } from "./progress";
 import { routeAlerts } from "./route-alerts";
@@ -50,4 +50,14 @@ export function trackCar(trip: Trip, elapsedS: number): void {
   trip.deviation = nextDeviation(trip.deviation, { path: route, match, motion, road, elapsedS });
   trip.timetable = retime(route, trip.timetable, match.alongM, motion.fix.timeMs);
   trip.progress = progressOf(trip, motion.fix.timeMs, trip.progress);
+}
+
+/** A leap does not move the car yet. Should it prove real, its time off the route has counted from the start. */
+export function timeLeap(trip: Trip, fix: Fix, elapsedS: number): void {
+  if (!trip.motion) return;
+  const { route, leadInM } = trip.course;
+  const motion = { ...trip.motion, fix };
+  const match = matchToRoute(route, trip.match, motion, leadInM);
+  const times = timesOff(trip.deviation, { path: route, match, motion, elapsedS });
+  if (times.offS !== undefined) trip.deviation = { ...trip.deviation, ...times };
 }
