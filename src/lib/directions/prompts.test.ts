@@ -90,6 +90,14 @@ describe("a maneuver's prompt", () => {
     );
   });
 
+  it("tells a second roundabout from the first", () => {
+    const request = { maneuver: roundabout, then: roundabout, isBrief: true };
+    expect([PT, EN].map((wording) => maneuverPrompt(request, wording))).toEqual([
+      "Na rotatória, pegue a segunda saída e depois, na próxima rotatória, pegue a segunda saída.",
+      "At the roundabout, take the second exit, then at the next roundabout, take the second exit.",
+    ]);
+  });
+
   it("leaves the moment of a U-turn on the spot to the driver", () => {
     const maneuver = maneuverOf({ type: "uturn", side: "left", atDistanceM: 0, endDistanceM: 0 });
     expect([PT, EN].map((wording) => maneuverPrompt({ maneuver }, wording))).toEqual([

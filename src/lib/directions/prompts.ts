@@ -48,6 +48,13 @@ function spokenLabels({ type, streetName, sign }: Maneuver, { language, streetNa
   };
 }
 
+/** Worded so that a second maneuver like the first is not taken for the same one. */
+function followingAction(phrases: Phrasebook, first: Maneuver, second: Maneuver): string {
+  const action = phrases.action(second, {}, true);
+  if (first.type === "roundabout" && second.type === "roundabout") return phrases.atNextRoundabout(action);
+  return action === phrases.action(first, {}, true) ? phrases.again(action) : action;
+}
+
 /** What the voice says about a maneuver. */
 export function maneuverPrompt(
   { maneuver, distanceM, then, isBrief }: PromptRequest,
@@ -60,13 +67,7 @@ export function maneuverPrompt(
     isAhead && !isBrief && distanceM >= LENGTHS_M.laneAdvice ? laneAdviceFor(maneuver) : undefined;
   if (advice) phrase = phrases.withLanes(advice, phrase);
   if (isAhead) phrase = phrases.inDistance(spokenDistance(distanceM, wording), phrase);
-  if (then) {
-    const next = phrases.action(then, {}, true);
-    phrase = phrases.andThen(
-      phrase,
-      next === phrases.action(maneuver, {}, true) ? phrases.again(next) : next,
-    );
-  }
+  if (then) phrase = phrases.andThen(phrase, followingAction(phrases, maneuver, then));
   return sentence(phrase);
 }
 

@@ -86,6 +86,7 @@ export const ENGLISH: Phrasebook = {
   inDistance: (distance, rest) => `in ${distance}, ${rest}`,
   andThen: (first, second) => `${first}, then ${second}`,
   again: (action) => `${action} again`,
+  atNextRoundabout: (action) => action.replace("the roundabout", "the next roundabout"),
   distance({ amount, unit }) {
     if (unit === "mi" && amount === 0.5) return "half a mile";
     return `${formatNumber(amount, "en")} ${UNITS[unit][amount === 1 ? 0 : 1]}`;

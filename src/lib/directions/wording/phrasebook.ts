@@ -26,6 +26,7 @@ export interface Phrasebook {
   inDistance(distance: string, rest: string): string;
   andThen(first: string, second: string): string;
   again(action: string): string;
+  atNextRoundabout(action: string): string;
   distance(distance: RoundedDistance): string;
   fixed: Record<"rerouting" | "noRoute" | "gpsLost" | "gpsBack", string>;
   hazard(kind: "tollBooth" | "speedBump", distance?: string): string;

@@ -111,6 +111,7 @@ export const PORTUGUESE: Phrasebook = {
   inDistance: (distance, rest) => `em ${distance}, ${rest}`,
   andThen: (first, second) => `${first} e depois${second.startsWith("na ") ? "," : ""} ${second}`,
   again: (action) => `${action} de novo`,
+  atNextRoundabout: (action) => action.replace("na rotatória", "na próxima rotatória"),
   distance: distanceWords,
   fixed: {
     rerouting: "recalculando a rota",
