@@ -195,6 +195,12 @@ describe("searching for GPS", () => {
     expect(distancesM(drive.loseSignal(3), 1)).toHaveLength(1);
   });
 
+  it("does not tell a mark for a leap that ends a short gap", () => {
+    const drive = new TestDrive(rightTurnRoute()).to([0, 600], 5).loseSignal(3);
+    drive.fix([0, 720], { speedMps: 5, headingDeg: 0 }).fix([0, 625], { speedMps: 5, headingDeg: 0 });
+    expect(distancesM(drive, 1)).toEqual([]);
+  });
+
   it("does not tell a mark early to a car that was braking when the gap began", () => {
     const drive = new TestDrive(rightTurnRoute()).to([0, 650]).to([0, 658], 8).to([0, 664], 6);
     expect(distancesM(drive.loseSignal(5), 1)).toEqual([]);

@@ -13,7 +13,7 @@ export interface Motion {
   driftM: number;
   /** Only while the car moves fast enough for it to mean something. */
   headingDeg?: number;
-  /** The next fix must bear this one out: a bare position after a gap may belong to any stretch that passes there. */
+  /** A leap, or a bare position after a gap, which may belong to any stretch that passes there. The next fix tells. */
   isUnknown: boolean;
   /** The fixes before this one, oldest first. */
   earlier: readonly Fix[];
@@ -35,10 +35,13 @@ function outrunsSpeed(last: Motion, fix: Fix): boolean {
   return distanceM(last.fix, fix) > reachM + MOTION.spikeM;
 }
 
+function isLeap(last: Motion, fix: Fix): boolean {
+  return last.steadyCount >= STEADY_FIXES && outrunsSpeed(last, fix);
+}
+
 /** A sudden leap out of a steady drive. If the next fixes stay there, it was real. */
 export function isSpike(last: Motion | undefined, fix: Fix): boolean {
-  if (!last || last.steadyCount < STEADY_FIXES) return false;
-  return fix.timeMs - last.fix.timeMs <= MOTION.spikeS * 1000 && outrunsSpeed(last, fix);
+  return last !== undefined && isLeap(last, fix) && secondsBetween(last.fix, fix) <= MOTION.spikeS;
 }
 
 /** For a first fix far along a route that was planned from the car: it may be the spike, and not the next one. */
@@ -95,7 +98,7 @@ export function nextMotion(last: Motion | undefined, fix: Fix): Motion {
       fix.accuracyM ?? 0,
       last ? last.driftM * Math.exp(-secondsBetween(last.fix, fix) / GPS.driftS) : 0,
     ),
-    isUnknown: isAfterGap && fix.speedMps === undefined,
+    isUnknown: (isAfterGap && fix.speedMps === undefined) || (last !== undefined && isLeap(last, fix)),
     earlier,
     steadyCount: !last ? firstCount : isSteady(last, fix) ? last.steadyCount + 1 : 0,
   };
