@@ -39,6 +39,18 @@ describe("arrival", () => {
     expect(drive.fix([27, 1025], { speedMps: 0 }).trip.state).toBe("arrived");
   });
 
+  it("comes after a gap, at a place that the route passed over earlier", () => {
+    const loop = [
+      [0, 1000],
+      [60, 1000],
+      [60, 940],
+      [5, 940],
+    ];
+    const drive = new TestDrive(drawnRoute(loop.map((to) => ({ to, isBend: true }))));
+    drive.to([0, 1000]).to([60, 1000]).loseSignal(25);
+    expect(drive.fix([0, 940], { speedMps: 0 }).trip.state).toBe("arrived");
+  });
+
   it("is seen between two fixes", () => {
     const drive = new TestDrive(straightRoute()).to([0, 1950], 30).loseSignal(3);
     expect(drive.fix([0, 2070], { speedMps: 30, headingDeg: 0 }).trip.state).toBe("arrived");

@@ -43,7 +43,9 @@ export function beyondFirstTurn(
   const { speedMps, fix } = motion;
   const leftM = turn.atDistanceM - alongM;
   const doubtM = 2 * accuracyOf(fix);
-  if (speedMps < MOTION.movingMps || leftM > Math.max(doubtM, REROUTE.reactionS * speedMps)) return undefined;
+  const isStanding = speedMps < MOTION.movingMps;
+  const tooNearM = isStanding ? accuracyOf(fix) : Math.max(doubtM, REROUTE.reactionS * speedMps);
+  if (leftM > tooNearM) return undefined;
   const wayIn = segmentAt(route, turn.atDistanceM - 0.01);
   const junctionM = wayIn.startM + wayIn.lengthM;
   const headingDeg = mayGoStraightOn
@@ -58,5 +60,5 @@ export function beyondFirstTurn(
   // A receiver's own heading shows at once whether the car has turned a corner, but not whether it has passed a fork.
   const bendDeg = angleBetweenDeg(wayIn.endBearingDeg, onwardBearingDeg(route, junctionM));
   const isKnownAhead = leftM > doubtM || (fix.headingDeg !== undefined && bendDeg > REROUTE.straightOnDeg);
-  return isKnownAhead ? undefined : originAlong(route, junctionM + REROUTE.pastJunctionM);
+  return isStanding || isKnownAhead ? undefined : originAlong(route, junctionM + REROUTE.pastJunctionM);
 }

@@ -33,6 +33,15 @@ describe("the new route", () => {
     expect(drive.trip.progress.distanceToManeuverM).toBeCloseTo(300, 0);
   });
 
+  it("goes straight on for a car that may have stopped in the junction of its first turn", () => {
+    const requestsWith = (accuracyM) =>
+      pastTheTurn()
+        .stand(1, { speedMps: 0, accuracyM })
+        .send({ type: "routeFound", route: wayBack(1115) }).requests;
+    expect(distanceM(requestsWith(20)[1].request.from, at(0, 1127))).toBeLessThan(1);
+    expect(requestsWith(5)).toHaveLength(1);
+  });
+
   it("is kept, and told, when it turns back on the spot", () => {
     const back = drawnRoute([{ to: [0, 1000] }, { to: [1000, 1000] }], { from: [0, 1100] });
     const [depart, ...rest] = back.maneuvers;

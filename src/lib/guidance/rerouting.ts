@@ -132,8 +132,12 @@ export function receiveRoute(step: Step, found: Route | undefined): void {
   if (route) {
     const isSameWay = reason === "update" && keepsNextManeuver(route, trip);
     const maySkip = !isSameWay && skippedTurns < REROUTE.mostSkippedTurns;
+    // A parked car faces no known way.
+    const isUnderWay = reason === "departure" || trip.progress.speedMps >= MOTION.movingMps;
     const beyond =
-      maySkip && trip.motion && beyondFirstTurn(route, trip.motion, leadInTo(route, trip), !isDeadEnd);
+      maySkip &&
+      trip.motion &&
+      beyondFirstTurn(route, trip.motion, leadInTo(route, trip), isUnderWay && !isDeadEnd);
     if (beyond) findRoute(step, beyond, { reason, skippedTurns: skippedTurns + 1, fallback: route });
     else adoptRoute(step, route, isSameWay);
     return;

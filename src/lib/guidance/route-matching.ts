@@ -31,7 +31,7 @@ const DRIFT_M = 25;
 const CATCH_UP_RATIO = 1.5;
 
 function bestSpot({ line }: RoadPath, last: Match, motion: Motion, window: MatchWindow): Match {
-  const { fromM, toM, expectedM, slackM } = window;
+  const { fromM, toM, expectedM, slackM, slackBehindM } = window;
   // The rougher the fix, the less its offset counts against heading and steady progress.
   const offsetWeight = Math.min(1, GPS.usualAccuracyM / accuracyOf(motion.fix));
   const lastPiece = pointIndexAt(line, toM);
@@ -41,7 +41,7 @@ function bestSpot({ line }: RoadPath, last: Match, motion: Motion, window: Match
   for (let piece = pointIndexAt(line, fromM); piece <= lastPiece; piece++) {
     const { alongM, offsetM } = projectOnLine(line, motion.fix, piece, piece + 1);
     nearestM = Math.min(nearestM, offsetM);
-    const jumpM = Math.max(0, Math.abs(alongM - expectedM) - slackM);
+    const jumpM = Math.max(0, alongM - expectedM - slackM, expectedM - alongM - slackBehindM);
     const placeCost = offsetM * offsetWeight + jumpM * MATCHING.jumpCost;
     if (placeCost >= bestCost) continue;
     const { lats, lons } = line;

@@ -1,3 +1,5 @@
+import { secondsBetween } from "./fix";
+import type { Motion } from "./motion";
 import { allowedMpsAt, maneuverIndexAt } from "./route-lookup";
 import { GPS, MATCHING, MOTION, PROMPTS } from "./thresholds";
 import type { Trip } from "./trip";
@@ -10,6 +12,13 @@ export interface Spot {
   leadM: number;
 }
 
+/** Once a fix has failed to come, a mark that lies beyond the longest coast waits for the signal. */
+function coastingLeadS(motion: Motion | undefined, ageS: number): number {
+  const previous = motion?.earlier[motion.earlier.length - 1];
+  const isFixMissing = motion && previous && ageS > secondsBetween(previous, motion.fix);
+  return isFixMissing ? Math.min(PROMPTS.coastingLeadS, GPS.coastS - ageS) : PROMPTS.coastingLeadS;
+}
+
 /** The car is taken to go on braking until it stands, or speeding up to what the road allows. */
 function coasted({ match, motion, course }: Trip, forS: number): Spot {
   const { speedMps: lastMps = 0, accelerationMps2 = 0 } = motion ?? {};
@@ -17,7 +26,7 @@ function coasted({ match, motion, course }: Trip, forS: number): Spot {
   const speedMps = Math.min(topMps, Math.max(0, lastMps + accelerationMps2 * forS));
   const changingS = accelerationMps2 === 0 ? 0 : (speedMps - lastMps) / accelerationMps2;
   const drivenM = ((lastMps + speedMps) / 2) * changingS + speedMps * (forS - changingS);
-  return { alongM: match.alongM + drivenM, speedMps, leadM: PROMPTS.coastingLeadS * speedMps };
+  return { alongM: match.alongM + drivenM, speedMps, leadM: coastingLeadS(motion, forS) * speedMps };
 }
 
 /** Undefined when the last fix is too old or too doubtful to speak for, or the car may have passed a maneuver since. */
