@@ -10,7 +10,7 @@ import { NOON_MS, PORTUGUESE } from "./testing/drawn-routes";
 const PORTUGUESE_WORDS = new Set(
   `a à ao as balsa chegará continuar curva da de depois destino direita do duas e em entrar entre esquerda
   estará faça faixa faixas fazer fechada fica frente leste levemente logo mantenha-se manter meio metros na nas no
-  nordeste noroeste norte o oeste para pegar pegue primeira principal quarta quatro quinta retorno rotatória
+  nordeste noroeste norte o oeste para pegar pegue primeira principal quarta quatro quinta retorno próxima rotatória
   saia saída se seguir segunda sétima oitava seu sexta siga sudeste sudoeste sul terceira três use via virar vire
   novo possível quando uma você`.split(/\s+/),
 );
