@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 import { movePoint } from "../geo/coordinates";
 import { lineThrough } from "../geo/measured-line";
+import { finishWork } from "../map-package/work";
 import { buildRoute } from "./build-route";
 import { maneuverPrompt } from "./prompts";
 
@@ -67,11 +68,13 @@ it("gives any path ordered steps and whole sentences", () => {
   fc.assert(
     fc.property(...anyTrip, (legs, headingDeg, language) => {
       const wording = { language, units: "km", streetNamesOn: true };
-      const { maneuvers } = buildRoute(pathOf(legs), {
-        destination: { lat: -25, lon: -49 },
-        wording,
-        headingDeg,
-      });
+      const { maneuvers } = finishWork(
+        buildRoute(pathOf(legs), {
+          destination: { lat: -25, lon: -49 },
+          wording,
+          headingDeg,
+        }),
+      );
       const placesM = maneuvers.flatMap(({ atDistanceM, endDistanceM }) => [atDistanceM, endDistanceM]);
       expect(placesM).toEqual([...placesM].sort((a, b) => a - b));
       expect([maneuvers[0].type, maneuvers.at(-1).type]).toEqual(["depart", "arrive"]);

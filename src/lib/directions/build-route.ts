@@ -1,5 +1,6 @@
 import { distanceM, type LatLon } from "../geo/coordinates";
 import { pointAlong } from "../geo/measured-line";
+import type { Work } from "../map-package/work";
 import type { RoadPath } from "../routing/road-path";
 import { narrowedByNext } from "./lanes/lane-advice";
 import { arrival, departure, describeStep, turningBack } from "./maneuvers";
@@ -31,6 +32,8 @@ export interface RouteOptions {
   from?: LatLon;
 }
 
+const MANEUVERS_PER_SLICE = 16;
+
 /** From what the map draws to what the driver perceives. Larger patterns go first. */
 const PASSES: Pass[] = [
   dropTollPlazaLanes,
@@ -55,11 +58,14 @@ function drivenRange(
   return [first, last];
 }
 
-function findManeuvers(path: RoadPath, { destination, headingDeg: carDeg, from }: RouteOptions): Maneuver[] {
+function* findManeuvers(
+  path: RoadPath,
+  { destination, headingDeg: carDeg, from }: RouteOptions,
+): Work<Maneuver[]> {
   const startsElsewhere = from && distanceM(from, pointAlong(path.line, 0)) > LENGTHS_M.otherRoad;
   const headingDeg = startsElsewhere ? undefined : carDeg;
   const [first, last] = drivenRange(path, headingDeg !== undefined);
-  const steps = PASSES.reduce((found, pass) => pass(found, path), findDecisions(path, first, last));
+  const steps = PASSES.reduce((found, pass) => pass(found, path), yield* findDecisions(path, first, last));
   const uturn = turningBack(path, headingDeg);
   return [
     departure(path, first, steps[0]?.from ?? last),
@@ -70,15 +76,16 @@ function findManeuvers(path: RoadPath, { destination, headingDeg: carDeg, from }
 }
 
 /** Turns the roads of a path into what the driver is shown and told. */
-export function buildRoute(path: RoadPath, options: RouteOptions): Route {
+export function* buildRoute(path: RoadPath, options: RouteOptions): Work<Route> {
   const { destination, wording, rivals = [] } = options;
-  const maneuvers = findManeuvers(path, options);
+  const maneuvers = yield* findManeuvers(path, options);
   // Backwards, so that a run of close maneuvers narrows the lanes of its first.
   for (let i = maneuvers.length - 1; i >= 0; i--) {
     const maneuver = maneuvers[i];
     if (maneuver.lanes) maneuver.lanes = narrowedByNext(maneuver, maneuvers[i + 1]);
     maneuver.text = maneuverText(maneuver, wording);
     maneuver.spoken = maneuverPrompt({ maneuver }, wording);
+    if (i % MANEUVERS_PER_SLICE === 0) yield;
   }
   return Object.assign({}, path, summarise(path, rivals), {
     destination,

@@ -2,6 +2,7 @@ import { buildRoute } from "../directions/build-route";
 import type { Route } from "../directions/route";
 import type { PackageDatabase } from "../map-package/package-database";
 import { readPackageInfo } from "../map-package/package-info";
+import type { Work } from "../map-package/work";
 import type { RoadPath } from "../routing/road-path";
 import { Router } from "../routing/router";
 import { RoutingError } from "../routing/routing-error";
@@ -12,7 +13,7 @@ function routeOver(
   path: RoadPath,
   { from, to, wording, headingDeg }: RouteRequest,
   rivals?: readonly Route[],
-): Route {
+): Work<Route> {
   return buildRoute(path, { from, destination: to, wording, headingDeg, rivals });
 }
 
@@ -29,8 +30,7 @@ export function openMapEngine(database: PackageDatabase, openRouter?: Router): M
     *route(request) {
       try {
         const path = yield* router().fastest(request);
-        yield;
-        return { route: routeOver(path, request) };
+        return { route: yield* routeOver(path, request) };
       } catch (error) {
         if (error instanceof RoutingError) return { error: { code: error.code, message: error.message } };
         throw error;
@@ -39,8 +39,7 @@ export function openMapEngine(database: PackageDatabase, openRouter?: Router): M
     *alternatives(request, fastest) {
       const routes: Route[] = [];
       for (const path of yield* router().alternatives(request, fastest)) {
-        yield;
-        routes.push(routeOver(path, request, [fastest, ...routes]));
+        routes.push(yield* routeOver(path, request, [fastest, ...routes]));
       }
       return routes;
     },

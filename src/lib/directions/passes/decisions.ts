@@ -1,3 +1,4 @@
+import type { Work } from "../../map-package/work";
 import type { RoadPath } from "../../routing/road-path";
 import type { Step } from "../step";
 import { junctionStep } from "./junctions";
@@ -5,9 +6,10 @@ import { joinsRingFromInside, pointRoundaboutStep, roundaboutStep, touchesRounda
 
 /** Features and junctions are measured separately, and may disagree by rounding. */
 const SAME_SPOT_M = 1;
+const SEGMENTS_PER_SLICE = 512;
 
 /** One step for each place, from segment `first` to segment `last`, where the driver must choose or act. */
-export function findDecisions(path: RoadPath, first: number, last: number): Step[] {
+export function* findDecisions(path: RoadPath, first: number, last: number): Work<Step[]> {
   const { segments } = path;
   const miniRoundaboutsM = path.features
     .filter(({ kind }) => kind === "miniRoundabout")
@@ -44,6 +46,7 @@ export function findDecisions(path: RoadPath, first: number, last: number): Step
   for (let from = first; from < last; from++) {
     const step = stepAfter(from);
     if (step) steps.push(step);
+    if (from % SEGMENTS_PER_SLICE === 0) yield;
   }
   return steps;
 }

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { movePoint } from "../../geo/coordinates";
 import { pointAlong } from "../../geo/measured-line";
+import { finishWork } from "../../map-package/work";
 import { buildRoute } from "../build-route";
 import { drawn, PORTUGUESE, oneWay, road, street } from "../testing/drawn-routes";
 
@@ -98,7 +99,7 @@ it("gives no U-turn for a route that could not start on the car's road", async (
   const typesFrom = (awayM) => {
     const from = movePoint(pointAlong(path.line, 0), 0, awayM);
     const options = { ...path, wording: PORTUGUESE, headingDeg: 90, from };
-    return buildRoute(path, options).maneuvers.map(({ type }) => type);
+    return finishWork(buildRoute(path, options)).maneuvers.map(({ type }) => type);
   };
   expect([5, 90].map(typesFrom)).toEqual([
     ["depart", "uturn", "arrive"],

@@ -2,6 +2,7 @@ import { buildRoute } from "../../directions/build-route";
 import { bearingDeg, distanceM, METRES_PER_DEGREE, metresPerDegreeLon } from "../../geo/coordinates";
 import { lineThrough } from "../../geo/measured-line";
 import { BINS_PER_WEEK } from "../../map-package/week-time";
+import { finishWork } from "../../map-package/work";
 import { segmentDurationS } from "../../routing/road-path";
 import { road } from "./plain-road";
 
@@ -74,7 +75,7 @@ export function drawnRoute(
     trafficDelayS: segments.reduce((sumS, segment) => sumS + segment.trafficDelayS, 0),
   };
   const end = destination ? at(...destination) : points[legs.length];
-  return buildRoute(path, { destination: end, wording: PT_BR });
+  return finishWork(buildRoute(path, { destination: end, wording: PT_BR }));
 }
 
 export const straightRoute = (options = {}) => drawnRoute([{ to: [0, 2000] }], options);
