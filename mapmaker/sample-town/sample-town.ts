@@ -2,7 +2,7 @@ import type { Tags } from "../osm/osm-elements";
 import { oval, TownPlan, type Spot } from "./town-plan";
 import { BLOCK_M, BLOCKS_OUT, drawRoads, EAST_WEST_STREETS, EDGE_M, RIVER_EAST_M } from "./town-roads";
 
-export const SAMPLE_TOWN_NAME = "Vila Palmeira";
+const SAMPLE_TOWN_NAME = "Vila Palmeira";
 
 /** Open country in Paraná: the town is made up. */
 const ORIGIN = { lat: -25.33, lon: -50.29 };

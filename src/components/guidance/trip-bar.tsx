@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { MapCard } from "@/components/map/map-card";
 import { SIGNAL } from "@/components/map/map-look";
 import { MapText } from "@/components/map/map-text";
+import { nearestMinuteMs, shownDelay } from "@/components/map/trip-figures";
 import { useClockText } from "@/components/map/use-clock-text";
 import { Icon, Tappable } from "@/components/ui";
 import { useMessages } from "@/i18n";
@@ -12,10 +13,6 @@ import { useWording } from "@/store/settings-store";
 import { FONT, OVER_MAP, PALETTES, SPACE } from "@/theme";
 import { useProgress } from "./use-progress";
 
-const MINUTE_MS = 60_000;
-/** A shorter delay is lost in the rounding. */
-export const SHOWN_DELAY_S = 30;
-
 function Remaining(): ReactElement | null {
   const wording = useWording();
   const { traffic, arrive } = useMessages(previewMessages);
@@ -23,8 +20,8 @@ function Remaining(): ReactElement | null {
   const shown = useProgress(({ remainingS, remainingM, arrivalAtMs, trafficDelayS }) => ({
     time: writtenDuration(remainingS),
     distance: writtenDistance(remainingM, wording),
-    arrivalMs: Math.round(arrivalAtMs / MINUTE_MS) * MINUTE_MS,
-    delay: trafficDelayS >= SHOWN_DELAY_S ? writtenDuration(trafficDelayS) : undefined,
+    arrivalMs: nearestMinuteMs(arrivalAtMs),
+    delay: shownDelay(trafficDelayS),
   }));
   if (!shown) return null;
   const arrival = clockText(shown.arrivalMs);

@@ -2,7 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
-import type { MapScheme } from "@/lib/route-drawing/route-layers";
+import type { MapScheme } from "@/lib/map-style/map-style";
 
 const HAZE = {
   day: ["rgb(206,224,240)", "rgba(221,231,240,0.92)", "rgba(245,243,240,0)"],

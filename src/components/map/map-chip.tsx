@@ -5,7 +5,7 @@ import { FixedScheme, FONT } from "@/theme";
 import { GLASS } from "./map-look";
 import { MapText } from "./map-text";
 
-export const CHIP_SIZE = 52;
+const CHIP_SIZE = 52;
 
 interface Props extends Action {
   icon?: IconName;

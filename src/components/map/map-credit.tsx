@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, Text } from "react-native";
 import { useMessages } from "@/i18n";
 import { mapMessages } from "@/i18n/route-view";
-import type { MapScheme } from "@/lib/route-drawing/route-layers";
+import type { MapScheme } from "@/lib/map-style/map-style";
 import { FONT, PALETTES } from "@/theme";
 
 export function MapCredit({ scheme }: { scheme: MapScheme }): ReactElement {

@@ -1,9 +1,9 @@
 import { memo, useMemo } from "react";
 import type { CameraRig } from "@/lib/camera/camera-rig";
+import type { MapScheme } from "@/lib/map-style/map-style";
 import { cameraShapes } from "@/lib/route-drawing/alert-shapes";
 import { changeShapes } from "@/lib/route-drawing/change-shapes";
 import { cameraLayers, changeLayers } from "@/lib/route-drawing/map-layers";
-import type { MapScheme } from "@/lib/route-drawing/route-layers";
 import { MapShapes } from "@/platform/map-view";
 import { useRoadAlertsStore } from "@/store/online/road-alerts-store";
 import { useRoadsOfChanges } from "./use-roads-of-changes";

@@ -1,7 +1,8 @@
 import { memo, useMemo } from "react";
 import { type StoreApi, useStore } from "zustand";
 import type { Route } from "@/lib/directions/route";
-import { aheadLayers, type MapScheme, travelledLayers } from "@/lib/route-drawing/route-layers";
+import type { MapScheme } from "@/lib/map-style/map-style";
+import { aheadLayers, travelledLayers } from "@/lib/route-drawing/route-layers";
 import {
   firstPieceAhead,
   firstPieceSent,

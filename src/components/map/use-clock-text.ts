@@ -6,7 +6,8 @@ const DAY_MS = 86_400_000;
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 /** "14:32" today, "qui. 14:32" this week, and with the date beyond that. */
-export function clockText(timeMs: number, language: Language, nowMs = Date.now()): string {
+function clockText(timeMs: number, language: Language): string {
+  const nowMs = Date.now();
   const isToday = new Date(timeMs).toDateString() === new Date(nowMs).toDateString();
   const day = isToday ? "none" : Math.abs(timeMs - nowMs) < 6 * DAY_MS ? "weekday" : "date";
   // Making a format is slow on Hermes.

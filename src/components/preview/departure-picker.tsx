@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from "react";
+import { MINUTE_MS } from "@/components/map/trip-figures";
 import { useClockText } from "@/components/map/use-clock-text";
 import { AppText, Dialog, Pill } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { commonMessages } from "@/i18n/common";
 import { previewMessages } from "@/i18n/route-view";
 import { DateTimeField } from "./date-time-field";
-
-const MINUTE_MS = 60_000;
 
 interface Props {
   /** Undefined is now. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { SHOWN_DELAY_S } from "@/components/guidance/trip-bar";
 import { SIGNAL } from "@/components/map/map-look";
 import { MapText } from "@/components/map/map-text";
+import { nearestMinuteMs, shownDelay } from "@/components/map/trip-figures";
 import { useClockText } from "@/components/map/use-clock-text";
 import { Icon, type IconName, Tappable } from "@/components/ui";
 import { useMessages } from "@/i18n";
@@ -14,26 +14,23 @@ import { FONT, PALETTES, SPACE } from "@/theme";
 
 const SHOWN_DIRT_M = 20;
 
-function useRouteMarks(route: Route): { icon: IconName; text: string; testID: string }[] {
+interface RouteMark {
+  icon: IconName;
+  text: string;
+  testID: string;
+}
+
+function useRouteMarks(route: Route): RouteMark[] {
   const texts = useMessages(previewMessages);
   const wording = useWording();
-  const marks = [
-    [
-      route.trafficDelayS >= SHOWN_DELAY_S,
-      "md:car-multiple",
-      texts.traffic(writtenDuration(route.trafficDelayS)),
-      "traffic-delay",
-    ],
-    [route.hasTolls, "md:cash-multiple", texts.tolls, "mark-tolls"],
-    [
-      route.unpavedM >= SHOWN_DIRT_M,
-      "md:terrain",
-      texts.dirt(writtenDistance(route.unpavedM, wording)),
-      "mark-dirt",
-    ],
-    [route.hasFerry, "md:ferry", texts.ferry, "mark-ferry"],
-  ] as const;
-  return marks.filter(([applies]) => applies).map(([, icon, text, testID]) => ({ icon, text, testID }));
+  const delay = shownDelay(route.trafficDelayS);
+  const dirt = route.unpavedM >= SHOWN_DIRT_M && writtenDistance(route.unpavedM, wording);
+  const marks: RouteMark[] = [];
+  if (delay) marks.push({ icon: "md:car-multiple", text: texts.traffic(delay), testID: "traffic-delay" });
+  if (route.hasTolls) marks.push({ icon: "md:cash-multiple", text: texts.tolls, testID: "mark-tolls" });
+  if (dirt) marks.push({ icon: "md:terrain", text: texts.dirt(dirt), testID: "mark-dirt" });
+  if (route.hasFerry) marks.push({ icon: "md:ferry", text: texts.ferry, testID: "mark-ferry" });
+  return marks;
 }
 
 /** The chosen route's time, distance and arrival, and what lies on it. */
@@ -42,7 +39,7 @@ export function RouteSummary({ route }: { route: Route }): ReactElement {
   const wording = useWording();
   const clockText = useClockText();
   const marks = useRouteMarks(route);
-  const arrivalMs = Math.round((route.departAtMs + route.durationS * 1000) / 60_000) * 60_000;
+  const arrivalMs = nearestMinuteMs(route.departAtMs + route.durationS * 1000);
   return (
     <View testID="route-summary" className="gap-0.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">

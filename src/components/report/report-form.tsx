@@ -5,6 +5,7 @@ import { AppText, Button, Dialog, goBack, Screen, TextField } from "@/components
 import { useMessages } from "@/i18n";
 import { reportMessages } from "@/i18n/reports";
 import type { LatLon } from "@/lib/geo/coordinates";
+import { formatCoordinates } from "@/lib/search/coordinates-text";
 import { NOTE_MAX_CHARS, type ReportType } from "@/types/api";
 import { ReportTypeChoice } from "./report-type-choice";
 
@@ -37,7 +38,7 @@ export function ReportForm({ point, onSend }: Props): ReactElement {
         />
       }
     >
-      <AppText tone="secondary">{`${messages.location}: ${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`}</AppText>
+      <AppText tone="secondary">{`${messages.location}: ${formatCoordinates(point)}`}</AppText>
       <ReportTypeChoice value={type} onChange={setType} />
       <TextField
         label={messages.note}

@@ -5,20 +5,21 @@ import { useDayText } from "@/components/account/use-day-text";
 import { AppText, Card, IconButton, ListRow } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { reportMessages } from "@/i18n/reports";
+import { formatCoordinates } from "@/lib/search/coordinates-text";
 import { type OwnReport, useReportsStore } from "@/store/online/reports-store";
 import { REPORT_ICONS, REPORT_STATUS_LOOKS } from "./report-looks";
 
 export function ReportRow({ report, onDelete }: { report: OwnReport; onDelete: () => void }): ReactElement {
   const messages = useMessages(reportMessages);
   const dayText = useDayText();
-  const { id, type, status, note, lat, lon, createdAt } = report;
+  const { id, type, status, note, createdAt } = report;
   const canDelete = useReportsStore(({ sendingId }) => sendingId !== id) && status === "queued";
   return (
     <Card isList testID="report" style={{ marginBottom: 8 }}>
       <ListRow
         icon={REPORT_ICONS[type]}
         title={messages.types[type]}
-        subtitle={`${lat.toFixed(5)}, ${lon.toFixed(5)}`}
+        subtitle={formatCoordinates(report)}
         trailing={
           canDelete && (
             <IconButton

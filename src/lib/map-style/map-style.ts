@@ -12,7 +12,7 @@ export { MAP_COLORS, type MapScheme } from "./map-colors";
 export { TILE_SOURCE_ID } from "./style-parts";
 export { ALERT_ICONS, MAP_FONTS } from "./tile-schema";
 
-export const MAP_CREDIT = "© OpenStreetMap contributors";
+const MAP_CREDIT = "© OpenStreetMap contributors";
 
 export interface MapStyleOptions {
   scheme: MapScheme;

@@ -12,9 +12,9 @@ import {
   MAP_FONTS,
   type MapScheme,
 } from "../map-style/map-style";
-import { byZoom, type Expression } from "../map-style/style-parts";
+import { byZoom, type Expression, isKind } from "../map-style/style-parts";
 import { type OverlayLayer, withOverlaySlots } from "./overlay-slots";
-import { clearingLayer, isKind, strokes } from "./route-layers";
+import { clearingLayer, strokes } from "./route-layers";
 import { routeWidth } from "./route-width";
 
 const CLOSED_RED = "#d21f26";
@@ -29,8 +29,7 @@ const PLACES_FOR_DRIVERS = ["fuel", "charging", "toll", "hospital", "airport"];
 function suitedTo(purpose: MapPurpose, layer: LayerSpecification): LayerSpecification {
   if (layer.type !== "symbol" || purpose === "home") return layer;
   if (layer["source-layer"] === "pois") {
-    const isUseful: Expression = ["match", ["get", "kind"], PLACES_FOR_DRIVERS, true, false];
-    return { ...layer, filter: ["all", layer.filter as Expression, isUseful] };
+    return { ...layer, filter: ["all", layer.filter as Expression, isKind(...PLACES_FOR_DRIVERS)] };
   }
   if (layer["source-layer"] !== "places" || purpose !== "preview") return layer;
   // A town's name steps aside from a flag or the pin, where it would otherwise be dropped.

@@ -4,11 +4,10 @@ import type {
   SymbolLayerSpecification,
 } from "@maplibre/maplibre-gl-style-spec";
 import { MAP_FONTS, type MapScheme } from "../map-style/map-style";
+import { isKind } from "../map-style/style-parts";
 import type { OverlayLayer, OverlaySlot } from "./overlay-slots";
 import { ARROW_MIN_ZOOM } from "./road-arrow";
 import { routeWidth } from "./route-width";
-
-export type { MapScheme };
 
 export const ROUTE_COLORS = {
   day: {
@@ -60,8 +59,6 @@ export function strokes(source: string, list: Stroke[]): OverlayLayer[] {
     },
   }));
 }
-
-export const isKind = (kind: string): ExpressionSpecification => ["==", ["get", "kind"], kind];
 
 /** The gold line and its jams, from one piece of the route on. */
 export function aheadLayers(source: string, scheme: MapScheme, firstPiece = 0): OverlayLayer[] {
