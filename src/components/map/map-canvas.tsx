@@ -86,7 +86,7 @@ export const MapCanvas = memo(function MapCanvas(props: Props) {
           {marker && <LooseMarker camera={camera}>{marker}</LooseMarker>}
         </MapView>
       )}
-      <Horizon tilt={tilt} scheme={scheme} height={coveredTop + height * 0.14} />
+      <Horizon tilt={tilt} scheme={scheme} coveredTop={coveredTop} />
       {marker && <PinnedMarker camera={camera}>{marker}</PinnedMarker>}
     </View>
   );

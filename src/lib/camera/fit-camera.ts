@@ -10,7 +10,8 @@ import {
   WORLD_POINTS,
 } from "./pose";
 
-const CLOSEST_ZOOM = 17;
+/** Close enough for house numbers, and for the pin not to hide a car that has just arrived. */
+const CLOSEST_ZOOM = 18;
 const MARGIN_POINTS = 34;
 /** The pin stands on its point, so the top needs this much more. */
 const PIN_POINTS = 22;

@@ -31,7 +31,7 @@ const HIGHWAY_SPEED_MPS = 110 / 3.6;
 const ZOOM_BONUS_3D = 0.5;
 /** How far the camera backs off to show a maneuver; a farther one is left to the card. */
 const MOST_ZOOM_OUT = 1.3;
-const MANEUVER_MARGIN_POINTS = 44;
+export const MANEUVER_MARGIN_POINTS = 44;
 const ZOOM_STEP = 0.05;
 const ZOOM_IN_PER_S = 0.3;
 const ZOOM_OUT_PER_S = 0.4;
