@@ -24,15 +24,15 @@ interface ArrowProps {
 
 function RoadArrow({ route, rig, scheme, isTilted }: ArrowProps): ReactElement | null {
   const maneuver = useProgress(({ maneuverIndex }) => route.maneuvers[maneuverIndex]);
-  // The turn that was missed would now mislead.
-  const isMissed = useTripStore(({ state }) => state === "rerouting");
+  // A turn that was missed, or cut off by a short cut to the destination, would mislead.
+  const isAhead = useTripStore(({ state }) => state === "guiding");
   const zoom = useStore(rig, (state) => state.zoom);
   const data = useMemo(
     () => maneuver && roadArrowShapes(route.line, maneuver, zoom, isTilted),
     [route, maneuver, zoom, isTilted],
   );
   const layers = useMemo(() => roadArrowLayers("arrow", scheme), [scheme]);
-  return data && !isMissed ? <MapShapes id="arrow" data={data} layers={layers} /> : null;
+  return data && isAhead ? <MapShapes id="arrow" data={data} layers={layers} /> : null;
 }
 
 function Car(): ReactElement {

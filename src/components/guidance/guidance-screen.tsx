@@ -50,7 +50,7 @@ export function GuidanceScreen({ route, destination, onEnd }: Props): ReactEleme
 
   const viewport = useClearViewport(frame, isDriving ? topHeight : 0, barHeight);
   const view = useMemo(
-    () => ({ viewport, is3d, isNorthUp, controls: isDriving ? CONTROLS : undefined }),
+    () => ({ viewport, is3d, isNorthUp, controls: isDriving ? CONTROLS : undefined, hasArrived: !isDriving }),
     [viewport, is3d, isNorthUp, isDriving],
   );
   const toggleOverview = useCallback(

@@ -124,4 +124,15 @@ describe("who has the camera", () => {
     expect(fix(10, 10).pose).toMatchObject({ pitchDeg: 0, bearingDeg: 0 });
     expect(moves).toHaveLength(sent);
   });
+
+  it("closes in on the destination and fades the whole route, after an arrival by another road", () => {
+    const { rig, follower, fix, update } = startDrive();
+    fix(500, 10);
+    fix(500, 2, { isOnRoute: false, position: movePoint(route.destination, 0, 20) });
+    rig.setMode("overview");
+    update({ ...view, hasArrived: true });
+    expect(distanceM(rig.pose().center, route.destination)).toBeLessThan(20);
+    expect(rig.pose().zoom).toBe(18);
+    expect(follower.getState().fadedToM).toBeCloseTo(2000, -1);
+  });
 });

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Route } from "../directions/route";
 import type { LatLon } from "../geo/coordinates";
-import { pointAlong } from "../geo/measured-line";
+import { lineLengthM, pointAlong } from "../geo/measured-line";
 import type { TripProgress } from "../guidance/trip-progress";
 import type { CameraRig, RigState } from "./camera-rig";
 import { type CarPlacement, placeCar } from "./car-placement";
@@ -39,7 +39,7 @@ function maneuverAhead(
 }
 
 function overviewOf({ line, destination }: Route, car: LatLon, fromM: number, view: CameraView): CameraPose {
-  const bounds = boundsAround([line], [car, destination], fromM);
+  const bounds = boundsAround(view.hasArrived ? [] : [line], [car, destination], fromM);
   return view.controls
     ? fitAroundControls(bounds, view.viewport, view.controls)
     : fitBounds(bounds, view.viewport);
@@ -75,6 +75,7 @@ export function createCarFollower(rig: CameraRig): CarFollower {
       car = moveCar(route, progress);
       fixAtMs = nowMs;
     }
+    if (view.hasArrived) store.setState({ fadedToM: lineLengthM(route.line) });
     const { mode } = rig.getState();
     const previous = last;
     last = { route, progress, view, mode };

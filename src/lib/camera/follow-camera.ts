@@ -12,6 +12,8 @@ export interface CameraView {
   isNorthUp: boolean;
   /** An overview keeps clear of these too. */
   controls?: ControlsSize;
+  /** Nothing of the route is then left to show, even if the car came by another road. */
+  hasArrived?: boolean;
 }
 
 export interface ManeuverAhead {
