@@ -1,8 +1,10 @@
 import { Command } from "commander";
 import { version } from "../package.json";
 import { addBuildCommand } from "./commands/build";
+import { addChangesCommand } from "./commands/changes";
 import { addDriveCommand } from "./commands/drive";
-import { addOperatorCommands } from "./commands/operator";
+import { addImportCommand } from "./commands/import";
+import { addReportsCommand } from "./commands/reports";
 import { addRouteCommand } from "./commands/route";
 import { addSearchCommand } from "./commands/search";
 import { addServeCommand } from "./commands/serve";
@@ -34,6 +36,8 @@ addRouteCommand(program);
 addDriveCommand(program);
 addSearchCommand(program);
 addServeCommand(program);
-addOperatorCommands(program);
+addReportsCommand(program);
+addChangesCommand(program);
+addImportCommand(program);
 
 program.parseAsync().catch(fail);

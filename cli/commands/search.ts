@@ -2,9 +2,8 @@ import type { Command } from "commander";
 import type { LatLon } from "@/lib/geo/coordinates";
 import { formatCoordinates } from "@/lib/search/coordinates-text";
 import type { SearchResult } from "@/lib/search/search-result";
-import { oneLine } from "../support/error-line";
 import { numberParser, parseLatLon } from "../support/option-parsers";
-import { printJson, printLine, roundTo } from "../support/output";
+import { oneLine, printJson, printLine, roundTo } from "../support/output";
 
 interface SearchOptions {
   map: string;

@@ -1,8 +1,7 @@
 import { writtenDistance, writtenDuration } from "@/lib/directions/formats";
 import type { Wording } from "@/lib/directions/route";
 import type { DriveEvent } from "@/lib/guidance/replay";
-import { oneLine } from "../support/error-line";
-import { roundTo } from "../support/output";
+import { oneLine, roundTo } from "../support/output";
 import { routeJson } from "../support/route-json";
 
 const LABELS = {

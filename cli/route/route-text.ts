@@ -1,6 +1,6 @@
 import { writtenDistance, writtenDuration } from "@/lib/directions/formats";
 import type { Lane, Route, Wording } from "@/lib/directions/route";
-import { oneLine } from "../support/error-line";
+import { oneLine } from "../support/output";
 
 const LABELS = {
   "pt-BR": {

@@ -1,15 +1,11 @@
 import { getSystemErrorMap } from "node:util";
+import { oneLine } from "./output";
 
 function causeOf(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
   const { errno, path } = error as NodeJS.ErrnoException;
   const reason = errno === undefined ? undefined : getSystemErrorMap().get(errno)?.[1];
   return path && reason ? `${path}: ${reason}` : error.message;
-}
-
-/** Text from maps and files may hold line breaks and terminal escapes. */
-export function oneLine(text: string): string {
-  return text.replace(/\s*\p{Cc}[\s\p{Cc}]*/gu, " ").trim();
 }
 
 /** Damage deep in a package shows only when that part is read, as a fault of SQLite or of a decoder. */

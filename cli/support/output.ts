@@ -12,3 +12,8 @@ export function printJson(value: unknown): Promise<void> {
 export function roundTo(value: number, decimals: number): number {
   return Math.round(value * 10 ** decimals) / 10 ** decimals;
 }
+
+/** Text from maps and files may hold line breaks and terminal escapes. */
+export function oneLine(text: string): string {
+  return text.replace(/\s*\p{Cc}[\s\p{Cc}]*/gu, " ").trim();
+}

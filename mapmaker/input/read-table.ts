@@ -1,4 +1,5 @@
 import { parse, type Options } from "csv-parse/sync";
+import { plainWord } from "./plain-word";
 import { readText } from "./read-text";
 import { TableRow } from "./table-row";
 
@@ -20,13 +21,6 @@ const LENIENT: Options = {
   relax_quotes: true,
   record_delimiter: ["\r\n", "\n", "\r"],
 };
-
-/** Drops case, accents and punctuation, so that "Speed (km/h)" is `speed_kmh`. */
-export const plainWord = (text: string): string =>
-  text
-    .normalize("NFD")
-    .toLowerCase()
-    .replace(/[^a-z0-9]/g, "");
 
 /** A column's own name wins over its other headings. */
 function columnIndex(header: string[], name: string, aliases: readonly string[]): number {

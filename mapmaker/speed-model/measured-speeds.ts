@@ -1,5 +1,6 @@
 import { BIN_S, BINS_PER_DAY, BINS_PER_WEEK } from "@/lib/map-package/week-time";
-import { plainWord, readTable } from "../input/read-table";
+import { plainWord } from "../input/plain-word";
+import { readTable } from "../input/read-table";
 import type { TableRow } from "../input/table-row";
 
 export interface MeasuredSpeeds {

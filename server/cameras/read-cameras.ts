@@ -1,8 +1,9 @@
-import { plainWord } from "../../mapmaker/input/read-table";
+import { plainWord } from "../../mapmaker/input/plain-word";
 import { readDecimal, type TableRow } from "../../mapmaker/input/table-row";
+import { contentId } from "../database/content-id";
 import type { ImportedRow } from "../database/data-sets";
 import { readImportedTable } from "../operator/import-limits";
-import { contentId, POSITION_COLUMNS, readPosition } from "../operator/imported-position";
+import { POSITION_COLUMNS, readPosition } from "../operator/imported-position";
 
 const COLUMNS = {
   required: POSITION_COLUMNS,

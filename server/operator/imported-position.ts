@@ -1,4 +1,3 @@
-import { createHash } from "node:crypto";
 import { containsPoint, type LatLon } from "@/lib/geo/coordinates";
 import type { TableRow } from "../../mapmaker/input/table-row";
 
@@ -21,9 +20,4 @@ export function readPosition(row: TableRow<"lat" | "lon">): LatLon {
   if (position.lat < SOUTHMOST_ROAD_LAT) row.refuse("lat", "a latitude with roads");
   if (looksSwapped(position)) row.refuse("lat", "a latitude in Brazil: are lat and lon swapped?");
   return position;
-}
-
-/** The same thing gets the same id in every file, so importing twice adds nothing. */
-export function contentId(...parts: unknown[]): string {
-  return createHash("sha256").update(JSON.stringify(parts)).digest("hex").slice(0, 16);
 }

@@ -6,7 +6,7 @@ import type { Database } from "../database/database";
 import { acceptReport, listReports, rejectReport, type ReviewDetails } from "../reports/report-review";
 
 /** All that the operator can do. Arguments and results are JSON, so that a running server can be asked to do it. */
-export function createOperations(database: Database) {
+function createOperations(database: Database) {
   return {
     listReports: (status: ReviewStatus | "all") => listReports(database, status),
     acceptReport: (id: string, details: ReviewDetails) => acceptReport(database, id, details),

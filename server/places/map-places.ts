@@ -2,7 +2,7 @@ import { LRUCache } from "lru-cache";
 import type { MapEngine } from "@/lib/engine/engine-api";
 import { distanceM, type LatLon } from "@/lib/geo/coordinates";
 import type { OnlinePlace } from "@/types/api";
-import { plainWord } from "../../mapmaker/input/read-table";
+import { plainWord } from "../../mapmaker/input/plain-word";
 import { identifyPlace } from "./read-places";
 
 /** About 5 km. A search of the map costs as much as twenty other calls, so a district's drivers share it. */

@@ -1,6 +1,7 @@
 import { type OnlinePlace, storableText } from "@/types/api";
+import { contentId } from "../database/content-id";
 import { readImportedTable } from "../operator/import-limits";
-import { contentId, POSITION_COLUMNS, readPosition } from "../operator/imported-position";
+import { POSITION_COLUMNS, readPosition } from "../operator/imported-position";
 
 const MOST_CHARS = 300;
 const cellSchema = storableText(MOST_CHARS);

@@ -4,7 +4,7 @@ import { readImport } from "../operator/read-import";
 import { apiClient, newDriver } from "./api-client";
 import { fileWith } from "./test-server";
 
-export function incidentFeature(points, properties = {}) {
+function incidentFeature(points, properties = {}) {
   const coordinates = points.map(({ lat, lon }) => [lon, lat]);
   return {
     type: "Feature",

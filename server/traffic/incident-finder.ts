@@ -4,6 +4,7 @@ import type { MapEngine } from "@/lib/engine/engine-api";
 import type { Bounds, LatLon } from "@/lib/geo/coordinates";
 import { pointsOf } from "@/lib/geo/geojson";
 import type { LiveIncident } from "@/types/api";
+import { contentId } from "../database/content-id";
 import type { KeepCurrent } from "../database/data-sets";
 import type { Database } from "../database/database";
 import { scanTable } from "../database/json-sql";
@@ -11,7 +12,6 @@ import { incidents } from "../database/schema";
 import { ApiError } from "../http/api-error";
 import { createJsonCache } from "../http/json-cache";
 import type { MapEngines } from "../maps/map-engines";
-import { contentId } from "../operator/imported-position";
 import { boundsOf, matchIncident, overlaps } from "./incident-geometry";
 import { sampleIncidents } from "./sample-incidents";
 

@@ -2,11 +2,12 @@ import { z } from "zod";
 import { pointsOf } from "@/lib/geo/geojson";
 import { storableText } from "@/types/api";
 import { lineOrPointSchema } from "@/types/map-change-schema";
-import { plainWord } from "../../mapmaker/input/read-table";
+import { plainWord } from "../../mapmaker/input/plain-word";
 import { readText } from "../../mapmaker/input/read-text";
+import { contentId } from "../database/content-id";
 import type { ImportedRow } from "../database/data-sets";
 import { checkRowCount } from "../operator/import-limits";
-import { contentId, looksSwapped } from "../operator/imported-position";
+import { looksSwapped } from "../operator/imported-position";
 
 const LONGEST_DELAY_S = 24 * 60 * 60;
 const idSchema = z.union([storableText(200).min(1), z.number()]).nullish();

@@ -5,7 +5,7 @@ export const NOTE_MAX_CHARS = 200;
 export const PASSWORD_MIN_CHARS = 8;
 export const PASSWORD_MAX_CHARS = 128;
 export const PLACE_QUERY_MAX_CHARS = 200;
-export const BBOX_MAX_DEGREES = 5;
+const BBOX_MAX_DEGREES = 5;
 
 export type ApiErrorCode =
   | "badRequest"
@@ -25,8 +25,8 @@ export interface FailureAnswer {
   error: { code: ApiErrorCode; message: string };
 }
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+const latitudeSchema = z.number().min(-90).max(90);
+const longitudeSchema = z.number().min(-180).max(180);
 const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
 /** PostgreSQL stores neither NUL nor half a surrogate pair, which is what a length limit leaves of an emoji. */
