@@ -14,10 +14,9 @@ export function addChangesCommand(program: Command): void {
 
   subcommand(changes, "publish <file>", "publish a JSON list of your own map changes, dated today").action(
     async (file: string, options: OperatorOptions) => {
-      const { checkFileSize, checkRowCount } = await import("../../server/operator/import-limits");
-      await checkFileSize(file);
+      const { checkEntryCount } = await import("../../server/operator/import-limits");
       const drafts = await (await import("../support/read-changes")).readChanges(file);
-      checkRowCount(file, drafts.length);
+      checkEntryCount(file, drafts.length);
       await operate(options, "publishChanges", [drafts], ({ length }) => [
         `Published: ${length}. Left out, as their ids were already published: ${drafts.length - length}.`,
       ]);

@@ -1,4 +1,4 @@
-import { parseTable } from "../../mapmaker/input/read-table";
+import { forEachRow } from "../../mapmaker/input/read-table";
 import { MOST_TRACK_POINTS, type TrackPoint } from "./track-point";
 
 const COLUMNS = {
@@ -33,19 +33,20 @@ const known = (value: number | undefined): number | undefined =>
 
 /** A row with a time and no position is a second without a fix. */
 export function parseCsvTrack(file: string, text: string): TrackPoint[] {
-  return parseTable(file, text, COLUMNS)
-    .filter((row) => row.text("lat") || row.text("lon"))
-    .map((row) => {
-      const speedKmh = known(row.optionalNumber("speed_kmh"));
-      const isTimeOfDay = /^\d\d?:/.test(row.text("time"));
-      return {
-        line: row.line,
-        time: `${isTimeOfDay ? row.text("date") : ""} ${row.text("time")}`.trim(),
-        lat: row.number("lat"),
-        lon: row.number("lon"),
-        speedMps: speedKmh === undefined ? known(row.optionalNumber("speed_mps")) : speedKmh / 3.6,
-        headingDeg: known(row.optionalNumber("heading_deg")),
-        accuracyM: known(row.optionalNumber("accuracy_m")),
-      };
+  const points: TrackPoint[] = [];
+  forEachRow(file, text, COLUMNS, (row) => {
+    if (!row.text("lat") && !row.text("lon")) return;
+    const speedKmh = known(row.optionalNumber("speed_kmh"));
+    const isTimeOfDay = /^\d\d?:/.test(row.text("time"));
+    points.push({
+      line: row.line,
+      time: `${isTimeOfDay ? row.text("date") : ""} ${row.text("time")}`.trim(),
+      lat: row.number("lat"),
+      lon: row.number("lon"),
+      speedMps: speedKmh === undefined ? known(row.optionalNumber("speed_mps")) : speedKmh / 3.6,
+      headingDeg: known(row.optionalNumber("heading_deg")),
+      accuracyM: known(row.optionalNumber("accuracy_m")),
     });
+  });
+  return points;
 }

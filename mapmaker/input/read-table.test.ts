@@ -3,7 +3,7 @@ import { join } from "node:path";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { temporaryFolder } from "../testing";
-import { parseTable, readTable } from "./read-table";
+import { forEachRow, readTable } from "./read-table";
 import { readDecimal } from "./table-row";
 
 const COLUMNS = { required: { name: ["município"], lat: ["latitude"] }, optional: { speed_kmh: [] } };
@@ -33,6 +33,7 @@ it.each([
   ["", /table.csv is empty/],
   ["name,lon\nA,1", /has no column named lat/],
   ["name,lat\n\nA,north", /line 3: lat is "north", not a number/],
+  ["name,lat\nA,#N/D", /line 2: lat is "#N\/D"/],
   ["name;lat\nA;-25.438.012", /line 2: lat is "-25.438.012"/],
   ["name,lat\nA,-25,5", /line 2 has 3 cells/],
   ['name,lat\n"A,1', /table.csv: .*Quote/],
@@ -59,7 +60,7 @@ it("names the file in every refusal", () => {
   fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(...',;"\n\r1a. ') }), (body) => {
       try {
-        parseTable("f.csv", `name,lat\n${body}`, COLUMNS).forEach((row) => row.number("lat"));
+        forEachRow("f.csv", `name,lat\n${body}`, COLUMNS, (row) => row.number("lat"));
       } catch (error) {
         expect(error.message).toMatch(/^f\.csv/);
       }

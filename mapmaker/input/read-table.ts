@@ -1,4 +1,4 @@
-import { parse, type Options } from "csv-parse/sync";
+import { CsvError, parse, type Options } from "csv-parse/sync";
 import { plainWord } from "./plain-word";
 import { readText } from "./read-text";
 import { TableRow } from "./table-row";
@@ -47,12 +47,16 @@ function findHeader(file: string, text: string, required: Record<string, readonl
   );
 }
 
-/** Reads CSV text with any usual delimiter, leaving out title rows, blank rows and repeated headers. */
-export function parseTable<Required extends string, Optional extends string = never>(
+/**
+ * Reads CSV text with any usual delimiter, leaving out title rows, blank rows and repeated headers.
+ * Rows are handed over one at a time, because all of them would take twenty times the text's memory.
+ */
+export function forEachRow<Required extends string, Optional extends string = never>(
   file: string,
   text: string,
   { required, optional, mostRows = MOST_ROWS }: TableColumns<Required, Optional>,
-): TableRow<Required | Optional>[] {
+  visit: (row: TableRow<Required | Optional>) => void,
+): void {
   const { header, delimiter, headerLine } = findHeader(file, text, required);
   const indexes = Object.fromEntries(
     Object.entries<readonly string[]>({ ...required, ...optional }).map(([name, aliases]) => [
@@ -61,8 +65,8 @@ export function parseTable<Required extends string, Optional extends string = ne
     ]),
   ) as Record<Required | Optional, number>;
 
-  const rows: TableRow<Required | Optional>[] = [];
-  function addRow(cells: string[], line: number): null {
+  let rowCount = 0;
+  function takeRow(cells: string[], line: number): null {
     if (
       cells.every((cell) => !cell.trim()) ||
       cells.every((cell, index) => plainWord(cell) === header[index])
@@ -70,11 +74,11 @@ export function parseTable<Required extends string, Optional extends string = ne
       return null;
     // Unquoted decimal commas would shift every later cell into the wrong column.
     if (cells.slice(header.length).some((cell) => cell.trim())) {
-      throw new Error(`line ${line} has ${cells.length} cells, and the header has ${header.length}`);
+      throw new Error(`${file}: line ${line} has ${cells.length} cells, and the header has ${header.length}`);
     }
-    if (rows.length === mostRows)
-      throw new Error(`it is over the limit of ${mostRows.toLocaleString("en")} rows`);
-    rows.push(new TableRow(file, line, cells, indexes));
+    if (++rowCount > mostRows)
+      throw new Error(`${file} is over the limit of ${mostRows.toLocaleString("en")} rows`);
+    visit(new TableRow(file, line, cells, indexes));
     return null;
   }
   for (const [line] of text.matchAll(/[^\r\n]+/g)) {
@@ -86,17 +90,19 @@ export function parseTable<Required extends string, Optional extends string = ne
       delimiter,
       skip_empty_lines: true,
       from_line: headerLine + 1,
-      on_record: (cells, { lines }) => addRow(cells, lines),
+      on_record: (cells, { lines }) => takeRow(cells, lines),
     });
   } catch (error) {
-    throw new Error(`${file}: ${(error as Error).message}`, { cause: error });
+    throw error instanceof CsvError ? new Error(`${file}: ${error.message}`, { cause: error }) : error;
   }
-  return rows;
 }
 
 export async function readTable<Required extends string, Optional extends string = never>(
   file: string,
   columns: TableColumns<Required, Optional>,
+  limitMb?: number,
 ): Promise<TableRow<Required | Optional>[]> {
-  return parseTable(file, await readText(file), columns);
+  const rows: TableRow<Required | Optional>[] = [];
+  forEachRow(file, await readText(file, limitMb), columns, (row) => rows.push(row));
+  return rows;
 }

@@ -21,7 +21,7 @@ export class TableRow<Column extends string> {
 
   /** Trimmed; empty where the cell or its whole column is missing. */
   text(column: Column): string {
-    const text = this.cells[this.indexes[column]]?.trim() ?? "";
+    const text = this.cell(column);
     return EMPTY_CELL.test(text) ? "" : text;
   }
 
@@ -43,9 +43,13 @@ export class TableRow<Column extends string> {
 
   /** Throws: `file, line 7: lat is "x", not a number`. */
   refuse(column: Column, expected: string): never {
-    const text = this.text(column).slice(0, 40);
+    const text = this.cell(column).slice(0, 40);
     throw new Error(
       `${this.file}, line ${this.line}: ${column} is ${text ? JSON.stringify(text) : "empty"}, not ${expected}`,
     );
+  }
+
+  private cell(column: Column): string {
+    return this.cells[this.indexes[column]]?.trim() ?? "";
   }
 }

@@ -35,6 +35,12 @@ it("averages two measurements by their time", async () => {
   expect(speeds.kmhByBin(7, true)[0]).toBeCloseTo(30);
 });
 
+it("counts a row for both directions with each direction's own rows", async () => {
+  const speeds = await read(`${HEADER}7,forward,Mon,00:00,20\n8,,Mon,00:00,90\n7,both,Mon,00:15,60`);
+  expect(measuredBins(speeds.kmhByBin(7, true)).flat()).toEqual([0, 20, 1, 60]);
+  expect(measuredBins(speeds.kmhByBin(7, false))).toEqual([[1, 60]]);
+});
+
 it.each([
   ["7,forward,1,08:00,20", /line 2: weekday is "1"/],
   ["7,north,Mon,08:00,20", /direction is "north"/],

@@ -1,6 +1,7 @@
 import { BIN_S, BINS_PER_DAY, BINS_PER_WEEK } from "@/lib/map-package/week-time";
 import { plainWord } from "../input/plain-word";
-import { readTable } from "../input/read-table";
+import { forEachRow } from "../input/read-table";
+import { readText } from "../input/read-text";
 import type { TableRow } from "../input/table-row";
 
 export interface MeasuredSpeeds {
@@ -20,14 +21,15 @@ const COLUMNS = {
 type Column = keyof typeof COLUMNS.required | keyof typeof COLUMNS.optional;
 
 const DAY_NAMES = ["mon seg", "tue ter", "wed qua", "thu qui", "fri sex", "sat sab", "sun dom"];
-const DIRECTIONS = new Map([
-  ["forward", [true]],
-  ["ida", [true]],
-  ["backward", [false]],
-  ["volta", [false]],
-  ["both", [true, false]],
-  ["ambos", [true, false]],
-  ["", [true, false]],
+type Direction = "forward" | "backward" | "both";
+const DIRECTIONS = new Map<string, Direction>([
+  ["forward", "forward"],
+  ["ida", "forward"],
+  ["backward", "backward"],
+  ["volta", "backward"],
+  ["both", "both"],
+  ["ambos", "both"],
+  ["", "both"],
 ]);
 const SPEED_RANGE_KMH = { lowest: 1, highest: 160 };
 
@@ -39,14 +41,14 @@ function dayNamed(text: string): number {
 }
 
 /** Numbers are refused: some weeks start on Sunday, some on Monday, some at 0 and some at 1. */
-function readDays(row: TableRow<Column>): number[] {
+function readDays(row: TableRow<Column>): { firstDay: number; dayCount: number } {
   const [first, last = first] = row
     .text("weekday")
     .replace(/-feira/gi, "")
     .split(/[-–]/)
     .map(dayNamed);
   if (first < 0 || last < 0) row.refuse("weekday", "a day's name or a range such as Mon-Fri");
-  return Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, step) => (first + step) % 7);
+  return { firstDay: first, dayCount: ((last - first + 7) % 7) + 1 };
 }
 
 /** In bins since midnight, not rounded. */
@@ -61,29 +63,41 @@ function readClock(row: TableRow<Column>, column: Column): number {
 }
 
 interface Measurement {
+  direction: Direction;
+  /** Of the week. The same bins are covered on each of the days that follow. */
   firstBin: number;
   binCount: number;
+  dayCount: number;
   kmh: number;
+  /** The same way's row before this one: a list for each of millions of ways would double the memory. */
+  earlier?: Measurement;
 }
 
-function readMeasurements(row: TableRow<Column>): Measurement[] {
+function readMeasurement(row: TableRow<Column>, earlier?: Measurement): Measurement {
+  const direction =
+    DIRECTIONS.get(row.text("direction").toLowerCase()) ??
+    row.refuse("direction", "forward, backward or both");
   const kmh = row.number("speed_kmh");
   const { lowest, highest } = SPEED_RANGE_KMH;
   if (kmh < lowest || kmh > highest) row.refuse("speed_kmh", `a speed from ${lowest} to ${highest} km/h`);
   const fromBin = Math.floor(readClock(row, "time"));
   const untilBin = row.text("until") ? Math.ceil(readClock(row, "until")) : fromBin + 1;
   const binCount = untilBin > fromBin ? untilBin - fromBin : untilBin + BINS_PER_DAY - fromBin;
-  return readDays(row).map((day) => ({ firstBin: day * BINS_PER_DAY + fromBin, binCount, kmh }));
+  const { firstDay, dayCount } = readDays(row);
+  return { direction, firstBin: firstDay * BINS_PER_DAY + fromBin, binCount, dayCount, kmh, earlier };
 }
 
 /** Measurements of one bin are averaged by the time that they take, not by their speed. */
 function meanKmhByBin(measurements: Measurement[]): Float32Array {
   const hoursPerKm = new Float64Array(BINS_PER_WEEK);
   const counts = new Float32Array(BINS_PER_WEEK);
-  for (const { firstBin, binCount, kmh } of measurements) {
-    for (let bin = firstBin; bin < firstBin + binCount; bin++) {
-      hoursPerKm[bin % BINS_PER_WEEK] += 1 / kmh;
-      counts[bin % BINS_PER_WEEK]++;
+  for (const { firstBin, binCount, dayCount, kmh } of measurements) {
+    for (let day = 0; day < dayCount; day++) {
+      for (let step = 0; step < binCount; step++) {
+        const bin = (firstBin + day * BINS_PER_DAY + step) % BINS_PER_WEEK;
+        hoursPerKm[bin] += 1 / kmh;
+        counts[bin]++;
+      }
     }
   }
   return counts.map((count, bin) => count / hoursPerKm[bin]);
@@ -91,25 +105,21 @@ function meanKmhByBin(measurements: Measurement[]): Float32Array {
 
 /** Reads a CSV of `way_id,direction,weekday,time,speed_kmh`; see docs/speeds.md. */
 export async function readMeasuredSpeeds(file: string): Promise<MeasuredSpeeds> {
-  const byDirectedWay = new Map<number, Measurement[]>();
-  const keyOf = (wayId: number, isForward: boolean) => wayId * 2 + Number(isForward);
-  for (const row of await readTable(file, COLUMNS)) {
-    if (!row.text("speed_kmh")) continue;
+  const lastByWay = new Map<number, Measurement>();
+  forEachRow(file, await readText(file), COLUMNS, (row) => {
+    if (!row.text("speed_kmh")) return;
     const wayId = row.wholeNumber("way_id");
-    const directions =
-      DIRECTIONS.get(row.text("direction").toLowerCase()) ??
-      row.refuse("direction", "forward, backward or both");
-    const measurements = readMeasurements(row);
-    for (const key of directions.map((isForward) => keyOf(wayId, isForward))) {
-      if (!byDirectedWay.has(key)) byDirectedWay.set(key, []);
-      byDirectedWay.get(key)!.push(...measurements);
-    }
-  }
-  if (byDirectedWay.size === 0) throw new Error(`${file} has no speeds`);
+    lastByWay.set(wayId, readMeasurement(row, lastByWay.get(wayId)));
+  });
+  if (lastByWay.size === 0) throw new Error(`${file} has no speeds`);
   return {
     kmhByBin(wayId, isForward) {
-      const measurements = byDirectedWay.get(keyOf(wayId, isForward));
-      return measurements && meanKmhByBin(measurements);
+      const opposite = isForward ? "backward" : "forward";
+      const measurements: Measurement[] = [];
+      for (let row = lastByWay.get(wayId); row; row = row.earlier) {
+        if (row.direction !== opposite) measurements.push(row);
+      }
+      return measurements.length > 0 ? meanKmhByBin(measurements) : undefined;
     },
   };
 }

@@ -2,7 +2,6 @@ import { readCameras } from "../cameras/read-cameras";
 import type { ImportedRow, ImportedSet } from "../database/data-sets";
 import { readPlaces } from "../places/read-places";
 import { readIncidents } from "../traffic/read-incidents";
-import { checkFileSize } from "./import-limits";
 
 const READERS: { [Name in ImportedSet]: (file: string) => Promise<ImportedRow<Name>[]> } = {
   places: readPlaces,
@@ -11,10 +10,9 @@ const READERS: { [Name in ImportedSet]: (file: string) => Promise<ImportedRow<Na
 };
 
 /** Runs in the command's own process, so that a huge or bad file can neither stall nor stop the server. */
-export async function readImport<Name extends ImportedSet>(
+export function readImport<Name extends ImportedSet>(
   dataSet: Name,
   file: string,
 ): Promise<ImportedRow<Name>[]> {
-  await checkFileSize(file);
   return READERS[dataSet](file);
 }

@@ -6,7 +6,7 @@ import { plainWord } from "../../mapmaker/input/plain-word";
 import { readText } from "../../mapmaker/input/read-text";
 import { contentId } from "../database/content-id";
 import type { ImportedRow } from "../database/data-sets";
-import { checkRowCount } from "../operator/import-limits";
+import { checkEntryCount, IMPORT_LIMIT_MB } from "../operator/import-limits";
 import { looksSwapped } from "../operator/imported-position";
 
 const LONGEST_DELAY_S = 24 * 60 * 60;
@@ -65,7 +65,7 @@ const featureSchema = z.object({
 });
 
 async function readFeatures(file: string): Promise<unknown[]> {
-  const text = await readText(file);
+  const text = await readText(file, IMPORT_LIMIT_MB);
   if (!text.trim()) throw new Error(`${file} is empty`);
   let json: { type?: unknown; features?: unknown } | null;
   try {
@@ -75,7 +75,7 @@ async function readFeatures(file: string): Promise<unknown[]> {
   }
   const features = json?.type === "Feature" ? [json] : json?.features;
   if (!Array.isArray(features)) throw new Error(`${file} is not a GeoJSON FeatureCollection`);
-  checkRowCount(file, features.length);
+  checkEntryCount(file, features.length);
   return features;
 }
 
