@@ -2,7 +2,9 @@ import { writeFileSync } from "node:fs";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { isOnEarth } from "@/lib/geo/coordinates";
+import { pointsOf } from "@/lib/geo/geojson";
 import { readMeasuredSpeeds } from "../../mapmaker/speed-model/measured-speeds";
+import { readImport } from "../../server/operator/read-import";
 import { parseTrack } from "../drive/read-track";
 import { tripsIn } from "../route/trip-line";
 import { fileOf } from "../testing/run-command";
@@ -12,6 +14,7 @@ import { readChanges } from "./read-changes";
 const file = fileOf("");
 const MARKS = ["", "\0", "\n", "1e999", "é", "😀", ...`-+.,;:"<>[]{}/& 09TZ`];
 const isFix = (fix) => isOnEarth(fix) && Number.isFinite(fix.timeMs);
+const liesOnEarth = ({ geometry }) => pointsOf(geometry).every(isOnEarth);
 
 function written(text) {
   writeFileSync(file, text);
@@ -47,13 +50,28 @@ const READERS = {
   ],
   "map changes": [
     '[{"id":"c","publishedDate":"2027-01-05","type":"roadClosed","geometry":{"type":"Point","coordinates":[-49.2,-25.4]}}]',
+    async (text) => (await readChanges(written(text))).every(liesOnEarth),
+  ],
+  places: [
+    'nome;lat;lon;endereço\nPastel do Zé;-25,43;-49,27;"Rua XV; 100"\nBar;-3,7;-38,5;',
     async (text) =>
-      (await readChanges(written(text))).every(
-        ({
-          geometry: {
-            coordinates: [lon, lat],
-          },
-        }) => isOnEarth({ lat, lon }),
+      (await readImport("places", written(text))).every(
+        (place) => isOnEarth(place) && /^\P{Cc}+$/u.test(place.name),
+      ),
+  ],
+  cameras: [
+    "lat,lon,heading,limit_kmh\n-25.43,-49.27,90°,60 km/h\n-3.7,-38.5,,",
+    async (text) =>
+      (await readImport("cameras", written(text))).every(
+        ({ heading = 0, limitKmh = 5, ...camera }) =>
+          isOnEarth(camera) && heading >= 0 && heading < 360 && limitKmh >= 5 && limitKmh <= 160,
+      ),
+  ],
+  incidents: [
+    '{"features":[{"geometry":{"type":"MultiPoint","coordinates":[[-49.2,-25.4]]},"properties":{"delay_s":"60","validUntil":"2027-01-06 18:00-03"}}]}',
+    async (text) =>
+      (await readImport("incidents", written(text))).every(
+        (incident) => liesOnEarth(incident) && incident.delayS >= 1 && Number.isFinite(+incident.validUntil),
       ),
   ],
   "measured speeds": [

@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import type { z } from "zod";
 import type { FailureAnswer, ApiErrorCode } from "@/types/api";
+import { describeFault } from "@/types/describe-fault";
 
 export class ApiError extends Error {
   constructor(
@@ -17,8 +18,7 @@ export class ApiError extends Error {
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const [{ path, message }] = result.error.issues;
-  throw new ApiError(400, "badRequest", path.length > 0 ? `${path.join(".")}: ${message}` : message);
+  throw new ApiError(400, "badRequest", describeFault(result.error));
 }
 
 function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {

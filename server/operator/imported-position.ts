@@ -1,17 +1,11 @@
-import { containsPoint, type LatLon } from "@/lib/geo/coordinates";
+import type { LatLon } from "@/lib/geo/coordinates";
+import { looksSwapped } from "../../mapmaker/input/swapped-position";
 import type { TableRow } from "../../mapmaker/input/table-row";
-
-const BRAZIL = { south: -34, west: -74.1, north: 5.4, east: -28.8 };
 
 /** Catches a spreadsheet's row of totals, too. */
 const SOUTHMOST_ROAD_LAT = -56;
 
 export const POSITION_COLUMNS = { lat: ["latitude", "y"], lon: ["longitude", "lng", "long", "x"] };
-
-/** Swapped, a Brazilian position lands in the ocean and would silently never be found. */
-export function looksSwapped({ lat, lon }: LatLon): boolean {
-  return !containsPoint(BRAZIL, { lat, lon }) && containsPoint(BRAZIL, { lat: lon, lon: lat });
-}
 
 export function readPosition(row: TableRow<"lat" | "lon">): LatLon {
   const position = { lat: row.number("lat"), lon: row.number("lon") };

@@ -3,7 +3,8 @@ import type { ReviewStatus } from "@/types/api";
 import { listChanges, publishChanges, reopenRoad } from "../changes/publish-changes";
 import { type ImportedRow, type ImportedSet, importRows } from "../database/data-sets";
 import type { Database } from "../database/database";
-import { acceptReport, listReports, rejectReport, type ReviewDetails } from "../reports/report-review";
+import { acceptReport, listReports, rejectReport } from "../reports/report-review";
+import type { ReviewDetails } from "../reports/review-details";
 
 /** All that the operator can do. Arguments and results are JSON, so that a running server can be asked to do it. */
 function createOperations(database: Database) {

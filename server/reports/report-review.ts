@@ -1,20 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { and, eq, gte, lte, sql } from "drizzle-orm";
 import type { MapChange } from "@/lib/map-package/map-change";
-import type { LatLon } from "@/lib/geo/coordinates";
 import type { ReportRecord, ReviewStatus } from "@/types/api";
 import { publishChanges } from "../changes/publish-changes";
 import type { Database } from "../database/database";
 import { queryRows } from "../database/json-sql";
 import { reports } from "../database/schema";
 import { REPORT_FIELDS } from "./report-inbox";
-
-/** What the operator adds to a report to make it a MapChange. */
-export interface ReviewDetails {
-  /** In place of the reported point. */
-  line?: LatLon[];
-  attrs: Record<string, string | number | boolean | undefined>;
-}
+import { checkDetails, type ReviewDetails } from "./review-details";
 
 type Report = typeof reports.$inferSelect;
 
@@ -45,15 +38,6 @@ async function decide(transaction: Database, idStart: string, status: ReviewStat
   return report;
 }
 
-function missingDetail({ type }: Report, { line, attrs }: ReviewDetails): string | undefined {
-  if (type === "name" && !attrs.name) return "--name, the road's right name";
-  if (type === "speedLimit" && !attrs.limitKmh) return "--limit, the right limit in km/h";
-  if (type === "turnRestriction" && !line) return "--line, along the road in, the junction and the road out";
-  if (type === "newRoad" && !line) return "--line, the course of the new road";
-  if (attrs.oneWay && !line) return "--line, to give --one-way its direction";
-  return undefined;
-}
-
 /** The change has an id of its own and none of the note, so it tells nothing of who reported it. */
 export function acceptReport(
   database: Database,
@@ -62,8 +46,7 @@ export function acceptReport(
 ): Promise<MapChange> {
   return database.transaction(async (transaction) => {
     const report = await decide(transaction, idStart, "accepted");
-    const missing = missingDetail(report, details);
-    if (missing) throw new Error(`this ${report.type} report needs ${missing}`);
+    checkDetails(report.type, details);
     const geometry = details.line
       ? { type: "LineString", coordinates: details.line.map(({ lat, lon }) => [lon, lat]) }
       : { type: "Point", coordinates: [report.lon, report.lat] };

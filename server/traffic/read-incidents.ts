@@ -1,13 +1,12 @@
 import { z } from "zod";
-import { pointsOf } from "@/lib/geo/geojson";
-import { storableText } from "@/types/api";
 import { lineOrPointSchema } from "@/types/map-change-schema";
+import { labelText, storableText } from "@/types/text-schemas";
 import { plainWord } from "../../mapmaker/input/plain-word";
-import { readText } from "../../mapmaker/input/read-text";
+import { checkEntries, readJson } from "../../mapmaker/input/read-json";
+import { hasLonFirst } from "../../mapmaker/input/swapped-position";
 import { contentId } from "../database/content-id";
 import type { ImportedRow } from "../database/data-sets";
 import { checkEntryCount, IMPORT_LIMIT_MB } from "../operator/import-limits";
-import { looksSwapped } from "../operator/imported-position";
 
 const LONGEST_DELAY_S = 24 * 60 * 60;
 const idSchema = z.union([storableText(200).min(1), z.number()]).nullish();
@@ -46,7 +45,7 @@ const propertiesSchema = z.object({
     z.number().min(1).max(LONGEST_DELAY_S),
   ),
   validUntil: zonedTimeSchema,
-  description: storableText(200).nullish(),
+  description: labelText(200).nullish(),
 });
 const PROPERTY_NAMES = new Map(Object.keys(propertiesSchema.shape).map((name) => [plainWord(name), name]));
 
@@ -56,23 +55,16 @@ function withOwnNames(properties: unknown): unknown {
   return Object.fromEntries(given.map(([key, value]) => [PROPERTY_NAMES.get(plainWord(key)) ?? key, value]));
 }
 
-const featureSchema = z.object({
-  id: idSchema,
-  geometry: z
-    .preprocess(unwrapSinglePart, lineOrPointSchema)
-    .refine((geometry) => !pointsOf(geometry).some(looksSwapped), "expected [lon, lat]: these look swapped"),
-  properties: z.preprocess(withOwnNames, propertiesSchema),
-});
+const featureSchema = z
+  .object({
+    id: idSchema,
+    geometry: z.preprocess(unwrapSinglePart, lineOrPointSchema),
+    properties: z.preprocess(withOwnNames, propertiesSchema),
+  })
+  .check(hasLonFirst);
 
 async function readFeatures(file: string): Promise<unknown[]> {
-  const text = await readText(file, IMPORT_LIMIT_MB);
-  if (!text.trim()) throw new Error(`${file} is empty`);
-  let json: { type?: unknown; features?: unknown } | null;
-  try {
-    json = JSON.parse(text);
-  } catch (error) {
-    throw new Error(`${file} is not GeoJSON: ${(error as Error).message}`, { cause: error });
-  }
+  const json = (await readJson(file, IMPORT_LIMIT_MB)) as { type?: unknown; features?: unknown } | null;
   const features = json?.type === "Feature" ? [json] : json?.features;
   if (!Array.isArray(features)) throw new Error(`${file} is not a GeoJSON FeatureCollection`);
   checkEntryCount(file, features.length);
@@ -81,19 +73,12 @@ async function readFeatures(file: string): Promise<unknown[]> {
 
 /** Reads a GeoJSON FeatureCollection, or one Feature. A line runs in the direction of the delayed traffic. */
 export async function readIncidents(file: string): Promise<ImportedRow<"incidents">[]> {
-  return (await readFeatures(file)).map((feature, index) => {
-    const { data, error } = featureSchema.safeParse(feature);
-    if (error) {
-      const [{ path, message }] = error.issues;
-      throw new Error(`${file}, feature ${index + 1}${path.length ? `, ${path.join(".")}` : ""}: ${message}`);
-    }
-    const { id, geometry, properties } = data;
-    return {
-      id: String(id ?? properties.id ?? contentId(geometry)),
-      geometry,
-      delayS: Math.round(properties.delayS),
-      validUntil: new Date(properties.validUntil),
-      description: properties.description ?? "",
-    };
-  });
+  const features = checkEntries(file, "feature", featureSchema, await readFeatures(file));
+  return features.map(({ id, geometry, properties }) => ({
+    id: String(id ?? properties.id ?? contentId(geometry)),
+    geometry,
+    delayS: Math.round(properties.delayS),
+    validUntil: new Date(properties.validUntil),
+    description: properties.description ?? "",
+  }));
 }

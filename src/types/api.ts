@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { SpeedCamera, TrafficIncident } from "../lib/map-package/map-change";
+import { storableText } from "./text-schemas";
 
 export const NOTE_MAX_CHARS = 200;
 export const PASSWORD_MIN_CHARS = 8;
@@ -28,16 +29,6 @@ export interface FailureAnswer {
 const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-180).max(180);
 const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
-
-/** PostgreSQL stores neither NUL nor half a surrogate pair, which is what a length limit leaves of an emoji. */
-export const toStorableText = (text: string): string => text.replace(/[\0\ud800-\udfff]/gu, "").trim();
-
-export const storableText = (maxChars: number) =>
-  z
-    .string()
-    .trim()
-    .max(maxChars)
-    .refine((text) => text === toStorableText(text), "has a character that cannot be stored");
 
 /** Numbers with commas between them, as in `near=-25.4,-49.2`. */
 const numberList = z.string().transform((text) => text.split(",").map((part) => (part.trim() ? +part : NaN)));

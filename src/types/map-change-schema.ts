@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { MapChange } from "../lib/map-package/map-change";
 import { ROAD_CLASSES } from "../lib/map-package/road";
+import { isStorable, labelText } from "./text-schemas";
 
 const MOST_LINE_POINTS = 10_000;
 
@@ -18,14 +19,9 @@ export const lineOrPointSchema = z.discriminatedUnion("type", [line, point], {
   error: "expected one LineString or Point",
 });
 
-const name = z
-  .string()
-  .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, " "))
-  .trim()
-  .min(1)
-  .max(200);
+const name = labelText(200).min(1);
 const limitKmh = z.number().int().min(5).max(160);
-const change = z.object({ id: z.string().min(1).max(200), publishedDate: z.iso.date() });
+const change = z.object({ id: z.string().min(1).max(200).check(isStorable), publishedDate: z.iso.date() });
 
 export const mapChangeSchema = z.discriminatedUnion("type", [
   change.extend({

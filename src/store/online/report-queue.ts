@@ -1,7 +1,8 @@
 import { randomUUID } from "expo-crypto";
 import { failureStatus } from "@/lib/http/api-failure";
 import { reportsService } from "@/services/reports.service";
-import { type ReportRequest, type ReviewStatus, toStorableText } from "@/types/api";
+import type { ReportRequest, ReviewStatus } from "@/types/api";
+import { toStorableText } from "@/types/text-schemas";
 import { oneAtATime } from "./one-at-a-time";
 import { forgetReports, keepReports, type OwnReport, useReportsStore } from "./reports-store";
 import { signedInUserId, useSessionStore } from "./session-store";
