@@ -1,5 +1,5 @@
 import { open, stat } from "node:fs/promises";
-import { getBOMEncoding } from "@exodus/bytes/encoding-lite.js";
+import { getEncoding } from "encoding-sniffer/sniffer";
 import { PbfFile } from "./pbf-file";
 import { convertXmlToPbf } from "./xml-to-pbf";
 
@@ -30,15 +30,9 @@ export async function openOsmSource(
   const head = await readHead(source);
   if (head.length === 0) throw new Error(`${name} is empty`);
   if (head.subarray(6, 15).toString("latin1") === "OSMHeader") return new PbfFile(path, name);
-  const marked = getBOMEncoding(head);
-  const text = new TextDecoder(marked ?? "utf-8").decode(head).trimStart();
-  if (text.startsWith("<")) {
-    const isLatin1 = /^<\?xml[^>]*encoding=.(iso-8859-1|windows-1252)/i.test(text);
-    await convertXmlToPbf(
-      { path, name, encoding: marked ?? (isLatin1 ? "latin1" : "utf-8") },
-      scratchPath,
-      skip,
-    );
+  const encoding = getEncoding(head, { defaultEncoding: "utf-8" });
+  if (/^\s*</.test(new TextDecoder(encoding).decode(head))) {
+    await convertXmlToPbf({ path, name, encoding }, scratchPath, skip);
     return new PbfFile(scratchPath, name);
   }
   if (ARCHIVE_SIGNATURES.some((signature) => head.toString("latin1").startsWith(signature))) {
