@@ -112,7 +112,9 @@ function checkPaths({ sources, outFile, speedsFile }: CompileOptions): void {
   const statsOf = (path: string) => statSync(path, { throwIfNoEntry: false, bigint: true });
   if (sources.length === 0) throw new Error("name at least one OpenStreetMap file");
   if (!outFile) throw new Error("name the package to write");
-  if (speedsFile && !statsOf(speedsFile)?.isFile()) throw new Error(`${speedsFile} does not exist`);
+  if (speedsFile && !statsOf(speedsFile)?.isFile()) {
+    throw new Error(`${speedsFile} ${statsOf(speedsFile) ? "is not a file" : "does not exist"}`);
+  }
   const existing = statsOf(outFile);
   if (!existing) return;
   if (!existing.isFile()) throw new Error(`${outFile} is not a file: name the package to write`);

@@ -54,6 +54,14 @@ it("keeps every acknowledged report through a kill, and takes commands whether r
   expect(await second.stop()).toBe(0);
 });
 
+it.each([
+  ["--port", "80.5"],
+  ["--trust-proxy", "localhost"],
+  ["--trust-proxy", "127.0.0.1,10.0.0.0/33"],
+])("names the option at fault in %s %s", (option, value) =>
+  expect(turnbyturn(["serve", "--map", "any.mbtiles", option, value])).rejects.toThrow(`option '${option} `),
+);
+
 const databaseUrl = process.env.TEST_SHARED_DATABASE_URL;
 
 it.runIf(databaseUrl)(

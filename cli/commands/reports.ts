@@ -47,7 +47,11 @@ export function addReportsCommand(program: Command): void {
   subcommand(reports, "accept <id>", "publish a report as a daily change; the start of its id is enough")
     .option("--line <points>", 'the stretch of road, as "LAT,LON LAT,LON …"', parseLine)
     .option("--name <name>", "the right name, or a new road's")
-    .option("--limit <kmh>", "the right speed limit, or a new road's", numberParser(5, 160))
+    .option(
+      "--limit <kmh>",
+      "the right speed limit, or a new road's",
+      numberParser(5, 160, { isWhole: true }),
+    )
     .addOption(
       new Option("--restriction <kind>", "for a turn (default: no)").choices(["no", "only", "allow"]),
     )

@@ -39,7 +39,7 @@ export function addSearchCommand(program: Command): void {
     .argument("<text...>", "what to find")
     .requiredOption("--map <file>", "the map package")
     .option("--near <lat,lon>", "prefer results near this point", parseLatLon)
-    .option("--limit <count>", "the most results to print", numberParser(1, 50), 10)
+    .option("--limit <count>", "the most results to print", numberParser(1, 50, { isWhole: true }), 10)
     .option("--changes <file>", "a JSON list of map changes")
     .option("--json", "print JSON")
     // Coordinates start with a minus sign, and would be taken for an option.

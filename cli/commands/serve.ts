@@ -1,3 +1,4 @@
+import { isIP } from "node:net";
 import path from "node:path";
 import { type Command, InvalidArgumentError } from "commander";
 import { databaseLocation, dataOption, type DataOptions } from "../support/data-option";
@@ -21,6 +22,17 @@ interface ServeOptions extends DataOptions {
 function parseWebAddress(text: string): string {
   if (URL.canParse(text) && /^https?:\/\//.test(text)) return text;
   throw new InvalidArgumentError("Expected an address such as https://cdn.example.com/maps.");
+}
+
+function isAddressRange(text: string): boolean {
+  const [address, prefix = "1"] = text.trim().split("/");
+  if (!isIP(address)) return /^\s*(loopback|linklocal|uniquelocal)\s*$/.test(text);
+  return isIP(prefix) === 4 || (Number(prefix) >= 1 && Number(prefix) <= (isIP(address) === 4 ? 32 : 128));
+}
+
+function parseProxies(text: string): string {
+  if (text.split(",").every(isAddressRange)) return text;
+  throw new InvalidArgumentError("Expected IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8.");
 }
 
 async function serve(options: ServeOptions): Promise<void> {
@@ -56,13 +68,17 @@ export function addServeCommand(program: Command): void {
     .command("serve")
     .description("run the backend and serve the app's web build")
     .requiredOption("--map <file>", "the map package")
-    .option("--port <n>", "0 takes any free port", numberParser(0, 65535), 8080)
+    .option("--port <n>", "0 takes any free port", numberParser(0, 65535, { isWhole: true }), 8080)
     .option("--host <address>", "the address to listen on", "127.0.0.1")
     .addOption(dataOption())
     .option("--web <dir>", "the app's web build", path.join(PACKAGE_ROOT, "dist/web"))
     .option("--older-map <files...>", "earlier packages that drivers may still have")
     .option("--package-host <url>", "the folder of a static host that serves the package", parseWebAddress)
-    .option("--trust-proxy <addresses>", "reverse proxies whose X-Forwarded headers count, such as 127.0.0.1")
+    .option(
+      "--trust-proxy <addresses>",
+      "reverse proxies whose X-Forwarded headers count, such as 127.0.0.1",
+      parseProxies,
+    )
     .option("--sample-traffic", "add a few made-up incidents, labelled as samples")
     .option("--allow-stand-in-receipts", "take the stand-in store's free receipts beyond loopback too")
     .option("--log-requests", "log each request's route, status and time")

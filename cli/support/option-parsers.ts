@@ -16,11 +16,13 @@ export function parseLatLon(text: string): LatLon {
   return { lat, lon };
 }
 
-export function numberParser(lowest: number, highest: number): (text: string) => number {
-  return (text) => {
+export function numberParser(lowest: number, highest: number, { isWhole = false } = {}) {
+  return (text: string): number => {
     const value = readDecimal(text);
-    if (value >= lowest && value <= highest) return value;
-    throw new InvalidArgumentError(`Expected a number from ${lowest} to ${highest}.`);
+    if (value >= lowest && value <= highest && (!isWhole || Number.isInteger(value))) return value;
+    throw new InvalidArgumentError(
+      `Expected a ${isWhole ? "whole " : ""}number from ${lowest} to ${highest}.`,
+    );
   };
 }
 
