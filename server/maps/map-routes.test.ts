@@ -15,9 +15,10 @@ const sha256 = (data) => createHash("sha256").update(data).digest("hex");
 const compile = (name) =>
   compileAsciiMap({ map: "a b", ways: { ab: { highway: "primary", name } }, only: [] });
 
-let largeFile;
+const largeFile = join(temporaryFolder(), "large.mbtiles");
 beforeAll(async () => {
-  largeFile = (await compile("Large")).file;
+  // An open package keeps its read lock, so only a copy can be padded.
+  copyFileSync((await compile("Large")).file, largeFile);
   new Sqlite(largeFile).exec("CREATE TABLE padding AS SELECT randomblob(9000000)").close();
 });
 
