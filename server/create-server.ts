@@ -1,11 +1,12 @@
 import { mkdir } from "node:fs/promises";
 import type { AddressInfo } from "node:net";
 import fastifyCors from "@fastify/cors";
-import Fastify, { type FastifyInstance, type FastifyRequest, LogController } from "fastify";
+import Fastify, { type FastifyInstance, LogController } from "fastify";
 import { addApiRoutes } from "./api-routes";
 import { type DatabaseLocation, openDatabase } from "./database/database";
 import { tryLockFolder } from "./database/folder-lock";
 import { sendError } from "./http/api-error";
+import { isPrivateRequest } from "./http/private-request";
 import { takeTurns } from "./http/take-turns";
 import { addWebApp } from "./http/web-app";
 import { addMapRoutes, packageUrlOf } from "./maps/map-routes";
@@ -44,13 +45,6 @@ export interface RunningServer {
   /** Maps are served before this; the other endpoints wait for it. It fails if the database cannot be opened. */
   ready: Promise<void>;
   close(): Promise<void>;
-}
-
-/** A server on loopback is still open to the world if a proxy or tunnel forwards to it. */
-function isPrivateRequest({ server, headers }: FastifyRequest, { trustedProxies }: ServerOptions): boolean {
-  const isForwarded =
-    trustedProxies ?? headers["x-forwarded-for"] ?? headers["x-real-ip"] ?? headers.forwarded;
-  return !isForwarded && /^(127\.|::1$)/.test((server.server.address() as AddressInfo).address);
 }
 
 async function createApp(options: ServerOptions): Promise<FastifyInstance> {
@@ -123,11 +117,10 @@ export async function createServer(options: ServerOptions): Promise<RunningServe
     else closers.push(await openOperatorDoor(dataDir, async (call) => (await services).operate(call)));
 
     addMapRoutes(app, shelf, options.packageHostUrl);
-    addApiRoutes(
-      app,
-      services,
-      (request) => options.allowStandInReceipts || isPrivateRequest(request, options),
-    );
+    addApiRoutes(app, services, ({ headers }) => {
+      const { address } = app.server.address() as AddressInfo;
+      return options.allowStandInReceipts || isPrivateRequest(address, headers, options.trustedProxies);
+    });
     const url = await app.listen({ port: options.port ?? 0, host: options.host ?? "127.0.0.1" });
     const packageUrl = packageUrlOf(shelf.current, url, options.packageHostUrl);
     return { url, packageUrl, ready: services.then(() => {}), close };
