@@ -35,6 +35,8 @@ export async function importRows<Name extends ImportedSet>(
     for (const chunk of chunksOf(distinct)) await transaction.execute(upsertSql(table, chunk));
     await transaction.delete(incidents).where(lte(incidents.validUntil, new Date()));
   });
+  // The embedded database never does this by itself, so a live feed would fill the disk with dead rows.
+  await database.execute(sql`VACUUM ${table}`);
   return { importedCount: distinct.length, repeatedCount: rows.length - distinct.length };
 }
 

@@ -1,3 +1,5 @@
+import { readdirSync, statSync } from "node:fs";
+import { join } from "node:path";
 import { describe, expect, it } from "vitest";
 import { openMapEngines } from "../maps/map-engines";
 import { readImport } from "../operator/read-import";
@@ -74,6 +76,19 @@ export function roadDataCases(context) {
     const rows = Array.from({ length: 2_000 }, (_, index) => `${-10 + index / 1_000},-40\n`);
     await importFile("cameras", `lat,lon\n${rows.join("")}`);
     expect((await driver.get("/speed-cameras?bbox=-41,-11,-39,-7")).body).toHaveLength(2_000);
+  });
+
+  it("reuses the embedded database's space when an import is replaced again and again", async ({ skip }) => {
+    skip(!!context.server.databaseUrl);
+    const folder = join(context.server.dataDir, "database/base");
+    const rows = Array.from({ length: 2_000 }, (_, index) => `${-10 + index / 1_000},-41\n`).join("");
+    const sizesBytes = [];
+    for (let turn = 0; turn < 6; turn++) {
+      await importFile("cameras", `lat,lon\n${rows}`, true);
+      const files = readdirSync(folder, { recursive: true });
+      sizesBytes.push(files.reduce((sum, file) => sum + statSync(join(folder, file)).size, 0));
+    }
+    expect(sizesBytes[5] - sizesBytes[3]).toBeLessThan(rows.length * 2);
   });
 
   describe("traffic", () => {
