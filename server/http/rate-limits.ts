@@ -2,7 +2,7 @@ import { RateLimiterMemory, type RateLimiterRes } from "rate-limiter-flexible";
 import { ApiError } from "./api-error";
 
 /** Counted by each instance. Limits by address are generous, because mobile carriers put many phones behind one. */
-const RATE_LIMITS = {
+export const RATE_LIMITS = {
   callsPerAccount: { points: 3_000, duration: 60 },
   placeSearchesPerAddress: { points: 6_000, duration: 60 },
   passwordChecksPerAddress: { points: 600, duration: 60 },
