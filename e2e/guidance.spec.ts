@@ -79,8 +79,9 @@ test("check 3: 100 m off the route shows Rerouting…, and one new route within 
   page,
   backend,
 }) => {
-  const { route, fixes } = await planDrive(backend.mapFile, CURITIBA_START, ACROSS_TOWN);
-  await preview(driver, fixes[0], ACROSS_TOWN);
+  // A longer trip changes with the hour, and may then come back past its start.
+  const { route, fixes } = await planDrive(backend.mapFile, LANE_TRIP.from, LANE_TRIP.to);
+  await preview(driver, fixes[0], LANE_TRIP.to);
   await start(page);
   await expect.poll(() => drawnRoute(page)).toContain("LineString");
   const firstLine = await drawnRoute(page);
