@@ -21,6 +21,14 @@ Time,Latitude,Longitude,Speed (km/h),heading_deg,accuracy_m
     ]);
   });
 
+  it("takes a column of nothing but zeros for one that was not measured", () => {
+    const text = "time,lat,lon,speed_kmh,heading\n0,-25.44,-49.27,0,0\n1,-25.44,-49.2701,36,0";
+    expect(parseTrack("t.csv", text).map((fix) => [fix.speedMps, fix.headingDeg])).toEqual([
+      [0, undefined],
+      [10, undefined],
+    ]);
+  });
+
   it.each([
     "2019-09-17T10:41:39.000Z",
     "2019-09-17 07:41:39",

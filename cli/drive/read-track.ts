@@ -22,6 +22,13 @@ function findDateOrder(file: string, points: readonly TrackPoint[]): DateOrder {
   );
 }
 
+/** Loggers that lack a speed or a heading write 0 for it all the way. */
+function dropUnmeasured(points: TrackPoint[]): void {
+  for (const reading of ["speedMps", "headingDeg"] as const) {
+    if (points.every((point) => !point[reading])) for (const point of points) point[reading] = undefined;
+  }
+}
+
 /** A time with no zone is local at the track's start. A track with no dates starts at `nowMs`. */
 export function parseTrack(file: string, text: string, dateOrder?: DateOrder, nowMs = Date.now()): Fix[] {
   const parse = /^\s*</.test(text) ? parseGpxTrack : parseCsvTrack;
@@ -33,6 +40,7 @@ export function parseTrack(file: string, text: string, dateOrder?: DateOrder, no
     throw new Error(
       `${file}, line ${stray.line}: ${stray.lat},${stray.lon} is not a latitude and a longitude`,
     );
+  dropUnmeasured(points);
   const order = dateOrder ?? findDateOrder(file, points);
   let localOffsetMin: number | undefined;
   let relativeStartMs: number | undefined;
