@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 
-const TICK_MS = 15_000;
+const REFRESH_EVERY_MS = 15_000;
 
 /** The time, for a tab that stays mounted for days: it moves on while the screen is in view. */
 export function useFocusedNow(): { nowMs: number; isFocused: boolean } {
@@ -10,7 +10,7 @@ export function useFocusedNow(): { nowMs: number; isFocused: boolean } {
     useCallback(() => {
       const tick = (isFocused: boolean) => setClock({ nowMs: Date.now(), isFocused });
       tick(true);
-      const timer = setInterval(() => tick(true), TICK_MS);
+      const timer = setInterval(() => tick(true), REFRESH_EVERY_MS);
       return () => {
         clearInterval(timer);
         tick(false);

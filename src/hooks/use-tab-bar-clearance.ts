@@ -1,5 +1,5 @@
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SIZE, SPACE } from "@/theme";
+import { SIZE_PT, SPACE } from "@/theme";
 
 export function useTabBarBottom(): number {
   return Math.max(useSafeAreaInsets().bottom, SPACE.md);
@@ -7,5 +7,5 @@ export function useTabBarBottom(): number {
 
 /** How far above the bottom of the window a tab's content must end. Includes the safe area. */
 export function useTabBarClearance(): number {
-  return useTabBarBottom() + SIZE.tabBar + SPACE.md;
+  return useTabBarBottom() + SIZE_PT.tabBar + SPACE.md;
 }

@@ -4,7 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PALETTES, useScheme } from "@/theme";
-import { queryClient } from "./query-client";
+import { appQueries } from "./query-client";
 
 export function RootProviders({ children }: { children: ReactNode }): ReactElement {
   const scheme = useScheme();
@@ -16,7 +16,7 @@ export function RootProviders({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: PALETTES[scheme].background }}>
-      <QueryClientProvider client={queryClient}>
+      <QueryClientProvider client={appQueries}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style="auto" />
           {children}

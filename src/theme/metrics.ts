@@ -1,6 +1,6 @@
 export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 64 } as const;
 export const RADIUS = { field: 14, card: 16, button: 18, pill: 999 } as const;
-export const SIZE = { target: 48, button: 52, tabBar: 62, contentWidth: 640 } as const;
+export const SIZE_PT = { target: 48, button: 52, tabBar: 62, contentWidth: 640 } as const;
 
 export const FONT = { regular: "Roboto400", medium: "Roboto500", bold: "Roboto700" } as const;
 

@@ -20,7 +20,7 @@ export const NO_LINK = -1;
 export const GATE_PENALTY_DS = 10 * GATE_PENALTY_S;
 
 /** A metric is a choice of night or peak (bit 1), avoiding tolls (bit 2) and avoiding dirt (bit 4). */
-export const METRIC_COUNT = 8;
+const METRIC_COUNT = 8;
 export const ALL_METRICS = 2 ** METRIC_COUNT - 1;
 
 export function costUnder(metric: number, base: number, rush: number, toll: number, unpaved: number): number {

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { AppText, Icon, type IconName, type Tone } from "@/components/ui";
+import { AppText, Icon, type IconId, type Tone } from "@/components/ui";
 import { usePalette } from "@/theme";
 
 export interface StatusLook {
-  icon: IconName;
+  icon: IconId;
   tone: Tone;
 }
 

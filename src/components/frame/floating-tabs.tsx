@@ -2,18 +2,18 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
-import { AppText, Frost, GoldFill, Icon, Tappable, type IconName } from "@/components/ui";
+import { AppText, Frost, GoldFill, Icon, Tappable, type IconId } from "@/components/ui";
 import { useTabBarBottom } from "@/hooks/use-tab-bar-clearance";
 import { useMessages } from "@/i18n";
 import { frameMessages } from "@/i18n/frame";
-import { RADIUS, SIZE } from "@/theme";
+import { RADIUS, SIZE_PT } from "@/theme";
 
 const TAB_ICONS = {
   index: ["map-outline", "map"],
   saved: ["bookmark-outline", "bookmark"],
   store: ["bag-handle-outline", "bag-handle"],
   settings: ["settings-outline", "settings"],
-} satisfies Record<string, [idle: IconName, active: IconName]>;
+} satisfies Record<string, [idle: IconId, active: IconId]>;
 
 const INSET = 6;
 
@@ -67,6 +67,13 @@ export function FloatingTabs({ state, navigation }: BottomTabBarProps): ReactEle
 
 const styles = StyleSheet.create({
   dock: { position: "absolute", left: 24, right: 24, alignItems: "center", pointerEvents: "box-none" },
-  bar: { width: "100%", maxWidth: 440, height: SIZE.tabBar, padding: INSET, borderRadius: SIZE.tabBar / 2, boxShadow: "0 4px 20px rgba(12,10,9,0.3)" },
+  bar: {
+    width: "100%",
+    maxWidth: 440,
+    height: SIZE_PT.tabBar,
+    padding: INSET,
+    borderRadius: SIZE_PT.tabBar / 2,
+    boxShadow: "0 4px 20px rgba(12,10,9,0.3)",
+  },
   pill: { position: "absolute", top: 0, bottom: 0, borderRadius: RADIUS.pill, overflow: "hidden" },
 });

@@ -10,7 +10,7 @@ import { Button, Icon, Tappable } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { guidanceMessages, mapMessages } from "@/i18n/route-view";
 import { SIMULATION_SPEEDS, useTripStore } from "@/store/trip/trip-store";
-import { PALETTES, RADIUS, SIZE, SPACE } from "@/theme";
+import { PALETTES, RADIUS, SIZE_PT, SPACE } from "@/theme";
 
 function reportHere(): void {
   const { progress } = useTripStore.getState();
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACE.sm,
-    minHeight: SIZE.target,
+    minHeight: SIZE_PT.target,
     paddingHorizontal: SPACE.sm,
   },
   speed: { minWidth: 96, borderRightWidth: 1, borderColor: hairline },

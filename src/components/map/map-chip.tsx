@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { type Action, GoldFill, Icon, type IconName, Tappable } from "@/components/ui";
+import { type Action, GoldFill, Icon, type IconId, Tappable } from "@/components/ui";
 import { FixedScheme, FONT } from "@/theme";
 import { GLASS } from "./map-look";
 import { MapText } from "./map-text";
@@ -8,7 +8,7 @@ import { MapText } from "./map-text";
 const CHIP_SIZE = 52;
 
 interface Props extends Action {
-  icon?: IconName;
+  icon?: IconId;
   /** Two or three characters in place of an icon, such as "3D". */
   text?: string;
   children?: ReactNode;

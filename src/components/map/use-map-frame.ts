@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from "react";
 import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { clamp, type Insets, type Viewport } from "@/lib/camera/pose";
-import { SIZE, SPACE } from "@/theme";
+import { SIZE_PT, SPACE } from "@/theme";
 
 export interface MapFrame {
   width: number;
@@ -33,7 +33,7 @@ export function useMapFrame(): MapFrame {
   const isLandscape = width > height;
   const columnWidth = isLandscape
     ? Math.round(clamp(width * (window.fontScale > 1.2 ? 0.48 : 0.42), 300, 420))
-    : Math.min(SIZE.contentWidth, width - margin.left - margin.right);
+    : Math.min(SIZE_PT.contentWidth, width - margin.left - margin.right);
   const column = { width: columnWidth, left: isLandscape ? margin.left : (width - columnWidth) / 2 };
   return { width, height, margin, isLandscape, column, onLayout };
 }

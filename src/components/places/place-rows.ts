@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { IconName } from "@/components/ui";
+import type { IconId } from "@/components/ui";
 import { writtenDistance } from "@/lib/directions/formats";
 import { distanceM, type LatLon } from "@/lib/geo/coordinates";
 import type { Category } from "@/lib/search/categories";
@@ -14,7 +14,7 @@ import { openDestination, openPlaceText, type PlaceDraft } from "./open-destinat
 export interface PlaceRow {
   title: string;
   subtitle?: string;
-  icon: IconName;
+  icon: IconId;
   value?: string;
   trailing?: ReactNode;
   testID?: string;
@@ -26,9 +26,9 @@ export interface RowGroup {
   rows: PlaceRow[];
 }
 
-export const SAVED_ICONS: Record<SavedKind, IconName> = { home: "home", work: "briefcase", favorite: "star" };
+export const SAVED_ICONS: Record<SavedKind, IconId> = { home: "home", work: "briefcase", favorite: "star" };
 
-const KIND_ICONS: Record<SearchResult["kind"], IconName> = {
+const KIND_ICONS: Record<SearchResult["kind"], IconId> = {
   address: "location",
   street: "md:road-variant",
   town: "md:city-variant",
@@ -36,7 +36,7 @@ const KIND_ICONS: Record<SearchResult["kind"], IconName> = {
   coordinates: "locate",
 };
 
-export const CATEGORY_ICONS: Partial<Record<Category, IconName>> = {
+export const CATEGORY_ICONS: Partial<Record<Category, IconId>> = {
   fuel: "md:gas-station",
   charging: "md:ev-station",
   parking: "md:parking",
@@ -61,7 +61,7 @@ export function distanceText(place: LatLon, from: LatLon | undefined): string | 
   return from && writtenDistance(distanceM(from, place), currentWording());
 }
 
-export function placeRow(place: PlaceDraft & { name: string }, icon: IconName, near?: LatLon): PlaceRow {
+export function placeRow(place: PlaceDraft & { name: string }, icon: IconId, near?: LatLon): PlaceRow {
   return {
     title: place.name,
     subtitle: place.address,

@@ -4,7 +4,7 @@ import { SIGNAL } from "@/components/map/map-look";
 import { MapText } from "@/components/map/map-text";
 import { nearestMinuteMs, shownDelay } from "@/components/map/trip-figures";
 import { useClockText } from "@/components/map/use-clock-text";
-import { Icon, type IconName, Tappable } from "@/components/ui";
+import { Icon, type IconId, Tappable } from "@/components/ui";
 import { useMessages } from "@/i18n";
 import { previewMessages } from "@/i18n/route-view";
 import { writtenDistance, writtenDuration } from "@/lib/directions/formats";
@@ -15,7 +15,7 @@ import { FONT, PALETTES, SPACE } from "@/theme";
 const SHOWN_DIRT_M = 20;
 
 interface RouteMark {
-  icon: IconName;
+  icon: IconId;
   text: string;
   testID: string;
 }

@@ -1,9 +1,9 @@
 import type { StatusLook } from "@/components/account/status-tag";
-import type { IconName } from "@/components/ui";
+import type { IconId } from "@/components/ui";
 import type { OwnReport } from "@/store/online/reports-store";
 import type { ReportType } from "@/types/api";
 
-export const REPORT_ICONS: Record<ReportType, IconName> = {
+export const REPORT_ICONS: Record<ReportType, IconId> = {
   roadClosed: "md:boom-gate-alert-outline",
   turnRestriction: "md:arrow-left-top",
   name: "md:sign-direction",

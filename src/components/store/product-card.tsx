@@ -4,7 +4,7 @@ import { FailureBanner } from "@/components/account/failure-banner";
 import { openSignIn } from "@/components/account/open-sign-in";
 import { type StatusLook, StatusTag } from "@/components/account/status-tag";
 import { useDayText } from "@/components/account/use-day-text";
-import { AppText, Button, Card, IconDisc, type IconName } from "@/components/ui";
+import { AppText, Button, Card, IconDisc, type IconId } from "@/components/ui";
 import { useBuy } from "@/hooks/mutations/use-purchases";
 import { useMessages } from "@/i18n";
 import { commonMessages } from "@/i18n/common";
@@ -12,7 +12,7 @@ import { storeMessages } from "@/i18n/store";
 import type { Subscription } from "@/store/online/subscriptions-store";
 import type { Product } from "@/types/api";
 
-const PRODUCT_ICONS: Record<Product, IconName> = { traffic: "md:car-multiple", speedCameras: "md:cctv" };
+const PRODUCT_ICONS: Record<Product, IconId> = { traffic: "md:car-multiple", speedCameras: "md:cctv" };
 
 const STATE_LOOKS: Record<Subscription["state"], StatusLook> = {
   none: { icon: "ellipse-outline", tone: "secondary" },

@@ -4,7 +4,7 @@ import { useMessages } from "@/i18n";
 import { commonMessages } from "@/i18n/common";
 import { FixedScheme, OVER_MAP, PALETTES, RADIUS, useScheme } from "@/theme";
 import { AppText } from "./app-text";
-import { Icon, type IconName } from "./icon";
+import { Icon, type IconId } from "./icon";
 import { IconButton } from "./icon-button";
 import { Pill } from "./pills";
 import type { Action } from "./tappable";
@@ -13,7 +13,7 @@ interface Props {
   text: string;
   /** "note" sits in a page; "overMap" and "error" are dark in both schemes. */
   tone?: "note" | "overMap" | "error";
-  icon?: IconName;
+  icon?: IconId;
   action?: Action;
   onDismiss?: () => void;
   testID?: string;

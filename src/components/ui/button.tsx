@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { FONT, RADIUS, SIZE, usePalette } from "@/theme";
+import { FONT, RADIUS, SIZE_PT, usePalette } from "@/theme";
 import { AppText, type Tone } from "./app-text";
 import { GoldFill } from "./gold-fill";
-import { Icon, type IconName } from "./icon";
+import { Icon, type IconId } from "./icon";
 import { Tappable, type Action } from "./tappable";
 
 const TONES = {
@@ -15,7 +15,7 @@ const TONES = {
 
 export interface ButtonProps extends Action {
   variant?: keyof typeof TONES;
-  icon?: IconName;
+  icon?: IconId;
   disabled?: boolean;
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -39,7 +39,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       className="flex-row items-center justify-center gap-2 overflow-hidden px-4 py-2"
-      style={[{ minHeight: SIZE.button, borderRadius: RADIUS.button }, hasFill && fill, style]}
+      style={[{ minHeight: SIZE_PT.button, borderRadius: RADIUS.button }, hasFill && fill, style]}
     >
       {variant === "gold" && <GoldFill />}
       {isBusy ? (

@@ -4,14 +4,14 @@ import { OVER_MAP, SPACE, usePalette } from "@/theme";
 import { AppText } from "./app-text";
 import { Button, type ButtonProps } from "./button";
 import { Card } from "./card";
-import type { IconName } from "./icon";
+import type { IconId } from "./icon";
 import { IconDisc } from "./icon-disc";
 
 interface Props {
   isOpen?: boolean;
   title: string;
   body?: string;
-  icon?: IconName;
+  icon?: IconId;
   children?: ReactNode;
   /** Top to bottom. The first is gold and the others quiet, unless they name a variant. */
   actions: readonly ButtonProps[];

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { AppText } from "./app-text";
 import { Button, type ButtonProps } from "./button";
-import type { IconName } from "./icon";
+import type { IconId } from "./icon";
 import { IconDisc } from "./icon-disc";
 
 interface Props {
-  icon: IconName;
+  icon: IconId;
   title: string;
   body?: string;
   action?: ButtonProps;

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import type { Tone } from "./app-text";
-import { Icon, type IconName } from "./icon";
+import { Icon, type IconId } from "./icon";
 import { Tappable, type Action } from "./tappable";
 
 interface Props extends Action {
-  icon: IconName;
+  icon: IconId;
   tone?: Tone;
   testID?: string;
 }

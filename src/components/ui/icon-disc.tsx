@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { usePalette } from "@/theme";
-import { Icon, type IconName } from "./icon";
+import { Icon, type IconId } from "./icon";
 
-export function IconDisc({ icon, size = 40 }: { icon: IconName; size?: number }): ReactElement {
+export function IconDisc({ icon, size = 40 }: { icon: IconId; size?: number }): ReactElement {
   return (
     <View
       className="items-center justify-center rounded-full"

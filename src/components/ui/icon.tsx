@@ -8,10 +8,10 @@ import { usePalette } from "@/theme";
 import type { Tone } from "./app-text";
 
 /** An Ionicons name, or a Material Design name after "md:". */
-export type IconName = IoniconsIconName | `md:${MaterialDesignIconsIconName}`;
+export type IconId = IoniconsIconName | `md:${MaterialDesignIconsIconName}`;
 
 interface Props {
-  name: IconName;
+  name: IconId;
   size?: number;
   tone?: Tone;
   color?: string;

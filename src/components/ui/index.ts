@@ -6,7 +6,7 @@ export { Dialog } from "./dialog";
 export { EmptyState } from "./empty-state";
 export { Frost } from "./frost";
 export { GoldFill } from "./gold-fill";
-export { Icon, type IconName } from "./icon";
+export { Icon, type IconId } from "./icon";
 export { IconButton } from "./icon-button";
 export { IconDisc } from "./icon-disc";
 export { ListRow } from "./list-row";

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "./app-text";
-import { Icon, type IconName } from "./icon";
+import { Icon, type IconId } from "./icon";
 import { IconDisc } from "./icon-disc";
 import { Tappable } from "./tappable";
 
 export interface RowContent {
   title: string;
   subtitle?: string;
-  icon?: IconName;
+  icon?: IconId;
 }
 
 export const ROW_CLASSES = "min-h-14 flex-row items-center gap-3 py-2";

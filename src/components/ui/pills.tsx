@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "@/theme";
 import { AppText } from "./app-text";
-import { Icon, type IconName } from "./icon";
+import { Icon, type IconId } from "./icon";
 import { Tappable, type Action } from "./tappable";
 
 interface PillProps extends Action {
-  icon?: IconName;
+  icon?: IconId;
   /** Leave out for a pill that is an action and not a choice. */
   isSelected?: boolean;
   testID?: string;
@@ -39,7 +39,7 @@ export function Pill({ label, icon, isSelected, ...rest }: PillProps): ReactElem
 interface PillChoiceProps<Value> {
   /** For screen readers. */
   label: string;
-  options: readonly { value: Value; label: string; icon?: IconName }[];
+  options: readonly { value: Value; label: string; icon?: IconId }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
 }

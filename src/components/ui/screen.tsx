@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTabBarClearance } from "@/hooks/use-tab-bar-clearance";
 import { useMessages } from "@/i18n";
 import { commonMessages } from "@/i18n/common";
-import { SIZE, SPACE, usePalette } from "@/theme";
+import { SIZE_PT, SPACE, usePalette } from "@/theme";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
 
@@ -68,7 +68,7 @@ export function Screen(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { width: "100%", maxWidth: SIZE.contentWidth, alignSelf: "center", paddingHorizontal: SPACE.md },
+  column: { width: "100%", maxWidth: SIZE_PT.contentWidth, alignSelf: "center", paddingHorizontal: SPACE.md },
   header: {
     minHeight: 64,
     flexDirection: "row",

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import { RADIUS, SIZE, TYPE, usePalette } from "@/theme";
+import { RADIUS, SIZE_PT, TYPE, usePalette } from "@/theme";
 import { AppText } from "./app-text";
-import { Icon, type IconName } from "./icon";
+import { Icon, type IconId } from "./icon";
 
 interface Props extends TextInputProps {
   label: string;
@@ -10,7 +10,7 @@ interface Props extends TextInputProps {
   isLabelHidden?: boolean;
   error?: string;
   hint?: string;
-  icon?: IconName;
+  icon?: IconId;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: SIZE.target,
+    minHeight: SIZE_PT.target,
     padding: 12,
     fontFamily: TYPE.body.fontFamily,
     fontSize: TYPE.body.fontSize,

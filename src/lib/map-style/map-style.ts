@@ -9,7 +9,6 @@ import { MAX_TILE_ZOOM } from "./tile-schema";
 export { buildingExtrusionLayer } from "./ground-layers";
 export { FIRST_LABEL_LAYER_ID } from "./label-layers";
 export { MAP_COLORS, type MapScheme } from "./map-colors";
-export { TILE_SOURCE_ID } from "./style-parts";
 export { ALERT_ICONS, MAP_FONTS } from "./tile-schema";
 
 const MAP_CREDIT = "© OpenStreetMap contributors";

@@ -8,7 +8,7 @@ const change = (id, publishedDate) => ({
   geometry: { type: "Point", coordinates: [-49.27, -25.43] },
   attrs: {},
 });
-const ROUTE = "GET /maps/BR/changes";
+const TRIP_REQUEST = "GET /maps/BR/changes";
 
 it("fetches once a day, counts only a success, and applies each change once in order", async () => {
   const device = await fakeDevice();
@@ -19,9 +19,9 @@ it("fetches once a day, counts only a success, and applies each change once in o
   expect(backend.requests).toEqual([]);
 
   await app.signIn();
-  backend.answers[ROUTE] = () => [500, {}];
+  backend.answers[TRIP_REQUEST] = () => [500, {}];
   await expect(app.fetchDailyChanges()).rejects.toThrow("500");
-  backend.answers[ROUTE] = () => [
+  backend.answers[TRIP_REQUEST] = () => [
     200,
     [change("c", "2027-01-05"), change("b", "2027-01-05"), change("a", "2027-01-04")],
   ];
@@ -30,12 +30,12 @@ it("fetches once a day, counts only a success, and applies each change once in o
   setClock("2027-01-06T23:59");
   app = await device.launch();
   await app.fetchDailyChanges();
-  expect(backend.sent(ROUTE)).toHaveLength(2);
+  expect(backend.sent(TRIP_REQUEST)).toHaveLength(2);
 
   setClock("2027-01-07T00:01");
-  backend.answers[ROUTE] = () => [200, [change("b", "2027-01-05"), change("d", "2027-01-05")]];
+  backend.answers[TRIP_REQUEST] = () => [200, [change("b", "2027-01-05"), change("d", "2027-01-05")]];
   await app.fetchDailyChanges();
-  expect(backend.sent(ROUTE)[2].query).toEqual({ since: "2027-01-05" });
+  expect(backend.sent(TRIP_REQUEST)[2].query).toEqual({ since: "2027-01-05" });
   app.publishAlerts();
   expect(device.overlays.changes.map(({ id }) => id)).toEqual(["a", "c", "b", "d"]);
 });
@@ -59,7 +59,7 @@ it("fetches in the system's background task, with no screen", async () => {
   device.backend.isReachable = false;
   expect(await run()).toBe(2);
   device.backend.isReachable = true;
-  device.backend.answers[ROUTE] = () => [200, [change("a", "2027-01-04")]];
+  device.backend.answers[TRIP_REQUEST] = () => [200, [change("a", "2027-01-04")]];
   expect(await run()).toBe(1);
   expect((await device.launch()).useDailyChangesStore.getState().changes).toHaveLength(1);
 });

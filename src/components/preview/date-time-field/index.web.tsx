@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { FONT, RADIUS, SIZE, SPACE, usePalette, useScheme } from "@/theme";
+import { FONT, RADIUS, SIZE_PT, SPACE, usePalette, useScheme } from "@/theme";
 import type { DateTimeFieldProps } from "./field-props";
 
 /** The input wants local time, written as ISO without a zone. */
@@ -19,7 +19,7 @@ export function DateTimeField({ label, timeMs, onChange }: DateTimeFieldProps): 
       style={{
         // Positioned like the views around it, or the card's backdrop would lie over it.
         position: "relative",
-        minHeight: SIZE.button,
+        minHeight: SIZE_PT.button,
         padding: `0 ${SPACE.md}px`,
         font: `18px ${FONT.medium}`,
         color: text,

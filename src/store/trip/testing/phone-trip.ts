@@ -2,7 +2,7 @@ import { afterEach, vi } from "vitest";
 import { at, NOON_MS, rightTurnRoute, road } from "@/lib/guidance/testing/drawn-route";
 import { startFakePhone } from "@/platform/voice/testing/fake-phone";
 
-export const DESTINATION = {
+const DESTINATION = {
   ...at(1000, 1000),
   id: "p1",
   name: "Mercado",
