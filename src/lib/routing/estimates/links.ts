@@ -7,7 +7,6 @@ import {
   RISE_UP,
   type RoadPage,
 } from "../../map-package/road-page";
-import type { Work } from "../../map-package/work";
 import type { RoadGraph } from "../road-graph";
 
 /** One direction of a rise. */
