@@ -7,7 +7,7 @@ module.exports = {
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         // Android draws only its outline, so the launcher's icon would be a blank blob.
-        androidForegroundServiceIcon: "./assets/adaptive-icon.png",
+        androidForegroundServiceIcon: "./assets/notification-icon.png",
       },
     ],
   ],
