@@ -13,9 +13,10 @@ import {
 } from "@maplibre/maplibre-react-native";
 import { memo, type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { Platform } from "react-native";
+import type { CameraMove } from "@/lib/camera/pose";
 import type { LatLon } from "@/lib/geo/coordinates";
 import { slotLayerId } from "@/lib/route-drawing/overlay-slots";
-import { toCameraStop } from "./camera-stop";
+import { isOutOfReach, toCameraStop } from "./camera-stop";
 import {
   type MapLayerProps,
   type MapMarkerProps,
@@ -40,7 +41,7 @@ export function MapView(props: MapViewProps): ReactElement {
   const { size, onGesture, onCameraChange, onPress, onLongPress } = props;
   const camera = useRef<CameraRef>(null);
   const latestSize = useRef(size);
-  const pitchDeg = useRef(props.initialPose.pitchDeg);
+  const shownPose = useRef(props.initialPose);
   const touchedAtMs = useRef(-Infinity);
   const [isLoaded, setIsLoaded] = useState(false);
   // As text, or the library would serialize the style again at each render.
@@ -51,13 +52,20 @@ export function MapView(props: MapViewProps): ReactElement {
     latestSize.current = size;
   }, [size]);
 
+  function sendMove({ pose, durationMs, easing }: CameraMove): void {
+    const stop = toCameraStop(pose, latestSize.current, shownPose.current.pitchDeg);
+    const duration = Math.round(durationMs);
+    shownPose.current = duration === 0 ? pose : { ...shownPose.current, focus: pose.focus };
+    // It is refused when the native view has gone first.
+    camera.current?.setStop({ ...stop, duration, ...(duration > 0 && { easing }) }).catch(() => {});
+  }
+
   const announceReady = useEffectEvent(() =>
-    props.onReady(({ pose, durationMs, easing }) => {
-      const stop = toCameraStop(pose, latestSize.current, pitchDeg.current);
-      const duration = Math.round(durationMs);
-      if (duration === 0) pitchDeg.current = pose.pitchDeg;
-      // It is refused when the native view has gone first.
-      camera.current?.setStop({ ...stop, duration, ...(duration > 0 && { easing }) }).catch(() => {});
+    props.onReady((move) => {
+      if (isOutOfReach(shownPose.current, move.pose, latestSize.current)) {
+        sendMove({ ...move, pose: { ...shownPose.current, pitchDeg: 0 }, durationMs: 0 });
+      }
+      sendMove(move);
     }),
   );
   useEffect(() => {
@@ -65,8 +73,9 @@ export function MapView(props: MapViewProps): ReactElement {
   }, [isLoaded]);
 
   function reportView({ center, zoom, bearing, pitch }: ViewState): void {
-    pitchDeg.current = pitch;
-    onCameraChange({ center: toLatLon(center), zoom, bearingDeg: bearing });
+    const seen = { center: toLatLon(center), zoom, bearingDeg: bearing };
+    shownPose.current = { ...shownPose.current, ...seen, pitchDeg: pitch };
+    onCameraChange(seen);
   }
 
   const reportMove: MapProps["onRegionIsChanging"] = ({ nativeEvent: view }) => {

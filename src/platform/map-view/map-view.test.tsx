@@ -101,6 +101,26 @@ describe("the phone's map", () => {
     expect(setStop.mock.calls.map(([, { zoom }]) => +zoom.toFixed(6))).toEqual([18, 17, 16, 17]);
   });
 
+  it("levels a tilted map on iOS before a move to a point behind the eye, and before no other", () => {
+    const { props, emit } = mount();
+    emit("onDidFinishLoadingStyle");
+    const [moveCamera] = props.onReady.mock.lastCall;
+    function recenterFrom(os, northDeg) {
+      reactNative.Platform.OS = os;
+      setStop.mockClear();
+      emit("onRegionDidChange", { ...stop, center: [ORIGIN.lon, ORIGIN.lat + northDeg], pitch: 60 });
+      moveCamera({ pose: { ...pose, pitchDeg: 60 }, durationMs: 700, easing: "ease" });
+      return setStop.mock.calls.map(([, command]) => command);
+    }
+    expect(recenterFrom("ios", 0.02)).toEqual([
+      { ...stop, center: [ORIGIN.lon, ORIGIN.lat + 0.02], zoom: expect.closeTo(16), duration: 0 },
+      { ...stop, zoom: expect.closeTo(18), pitch: 60, duration: 700, easing: "ease" },
+    ]);
+    expect(recenterFrom("ios", 0.002)).toHaveLength(1);
+    expect(recenterFrom("ios", -0.02)).toHaveLength(1);
+    expect(recenterFrom("android", 0.02)).toHaveLength(1);
+  });
+
   it("counts a double tap as a gesture, and not two slow taps", () => {
     const { props, emit } = mount();
     for (const timestamp of [1000, 2000]) emit("onTouchStart", { timestamp });
