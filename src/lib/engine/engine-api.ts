@@ -9,6 +9,8 @@ import type { SearchQuery, SearchResult } from "../search/search-result";
 
 export interface RouteRequest extends PathRequest {
   wording: Wording;
+  /** Overlays can take seconds to lay. An urgent route does not wait, and uses those in force. */
+  isUrgent?: boolean;
 }
 
 /** A failure is a value, so that its code survives the trip out of a web worker. */

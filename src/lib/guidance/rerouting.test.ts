@@ -119,6 +119,16 @@ describe("the new route", () => {
     expect(drive.trip.progress.trafficDelayS).toBeCloseTo(96, 0);
   });
 
+  it("is checked again when traffic changed just before the missed turn", () => {
+    const drive = underWay().to([0, 950]).send({ type: "roadsChanged" }).to([0, 1100]);
+    expect(drive.requests.at(-1).reason).toBe("departure");
+    drive
+      .forget()
+      .send({ type: "routeFound", route: wayBack(1600) })
+      .to([0, 1150]);
+    expect(drive.requests).toMatchObject([{ reason: "update" }]);
+  });
+
   it("is not asked for in the middle of a maneuver when traffic changes", () => {
     const drive = underWay().to([0, 950]).send({ type: "roadsChanged" }).to([0, 1000]);
     expect(drive.requests).toHaveLength(0);

@@ -24,11 +24,12 @@ function findRoute(
 }
 
 function findRouteFromCar(step: Step, reason: Replanning["reason"]): void {
-  const { progress, motion, road, deviation } = step.trip;
+  const { progress, motion, road, deviation, wantsUpdate, replanning } = step.trip;
   const isPlaced = (deviation.isOnRoute && deviation.hasJoined) || road !== undefined;
   const from = isPlaced || !motion ? progress.position : { lat: motion.fix.lat, lon: motion.fix.lon };
   const isParked = !deviation.hasJoined && motion?.headingDeg === undefined;
-  step.trip.wantsUpdate = false;
+  // A reroute may be found before new overlays are laid, so an update that was due stays due.
+  step.trip.wantsUpdate = reason === "departure" && (wantsUpdate || replanning?.reason === "update");
   findRoute(
     step,
     { from, headingDeg: isParked ? undefined : progress.headingDeg },

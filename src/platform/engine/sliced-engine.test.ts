@@ -27,7 +27,7 @@ function sliced(onPause = () => {}) {
     },
     search: ({ text }) => (log.push(text), [text]),
   };
-  return sliceEngine(engine, async () => onPause());
+  return sliceEngine({ ...engine, setOverlays: engine.route }, async () => onPause());
 }
 
 it("gives the thread back well within 50 ms, with no timer", async () => {
@@ -42,15 +42,35 @@ it("gives the thread back well within 50 ms, with no timer", async () => {
 it("drops an aborted job at its next pause, and lets it clean up", async () => {
   const controller = new AbortController();
   const { engine } = sliced(() => log.length > 0 && controller.abort());
-  await expect(engine.route({ name: "a", steps: 200 }, controller.signal)).rejects.toMatchObject({ name: "AbortError" });
+  await expect(engine.route({ name: "a", steps: 200 }, controller.signal)).rejects.toMatchObject({
+    name: "AbortError",
+  });
   expect(log).toEqual(["a", "a", "a", "end"]);
 });
 
 it("runs jobs one at a time, also after one fails", async () => {
   const { engine } = sliced();
-  const results = await Promise.allSettled([engine.route({ name: "broken", steps: 4 }), engine.route({ name: "b", steps: 1 })]);
+  const results = await Promise.allSettled([
+    engine.route({ name: "broken", steps: 4 }),
+    engine.route({ name: "b", steps: 1 }),
+  ]);
   expect(results.map(({ status }) => status)).toEqual(["rejected", "fulfilled"]);
   expect(log).toEqual(["broken", "broken", "broken", "broken", "end", "b", "end"]);
+});
+
+it("finds an urgent route while new traffic is laid, but never before the first overlays", async () => {
+  const { engine } = sliced();
+  async function firstToFinish(request) {
+    const jobs = [
+      engine.setOverlays({ name: "overlays", steps: 30 }).then(() => "overlays"),
+      engine.route({ name: "route", steps: 1, ...request }),
+    ];
+    const [first] = await Promise.all([Promise.race(jobs), ...jobs]);
+    return first;
+  }
+  expect(await firstToFinish({ isUrgent: true })).toBe("overlays");
+  expect(await firstToFinish({ isUrgent: true })).toBe("route");
+  expect(await firstToFinish({})).toBe("overlays");
 });
 
 it("skips a search that the next keystroke has replaced", async () => {

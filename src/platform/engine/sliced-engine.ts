@@ -1,4 +1,4 @@
-import type { MapEngine } from "@/lib/engine/engine-api";
+import type { MapEngine, RouteRequest } from "@/lib/engine/engine-api";
 import type { Work } from "@/lib/map-package/work";
 import type { EngineClient } from "./engine-client";
 
@@ -18,6 +18,7 @@ export function abortError(): Error {
 export function sliceEngine(engine: MapEngine, pause: () => Promise<void>): SlicedEngine {
   let lastJob: Promise<unknown> = Promise.resolve();
   let isDrained = false;
+  let hasOverlays = false;
 
   async function runInSlices<Result>(work: Work<Result>, signal?: AbortSignal): Promise<Result> {
     for (;;) {
@@ -35,13 +36,21 @@ export function sliceEngine(engine: MapEngine, pause: () => Promise<void>): Slic
     }
   }
 
-  /** Long jobs take turns, as they share the engine's search memory and overlays. */
-  async function enqueue<Result>(start: () => Work<Result>, signal?: AbortSignal): Promise<Result> {
+  /** Long jobs take turns, so that each sees the overlays that were set before it. */
+  async function enqueue<Result>(
+    start: () => Work<Result>,
+    signal?: AbortSignal,
+    turn = lastJob,
+  ): Promise<Result> {
     if (isDrained) throw abortError();
-    const job = lastJob.then(() => runInSlices(start(), signal));
-    lastJob = job.catch(() => {});
+    const job = turn.then(() => runInSlices(start(), signal));
+    lastJob = Promise.allSettled([lastJob, job]).then(() => {});
     return job;
   }
+
+  /** Even an urgent route waits for the first overlays, which hold every known closure. */
+  const turnOf = ({ isUrgent }: RouteRequest): Promise<unknown> =>
+    isUrgent && hasOverlays ? Promise.resolve() : lastJob;
 
   async function lookUp<Result>(read: () => Result, signal?: AbortSignal): Promise<Result> {
     // A keystroke that is already waiting gets its chance to drop this search.
@@ -53,10 +62,13 @@ export function sliceEngine(engine: MapEngine, pause: () => Promise<void>): Slic
   return {
     engine: {
       info: engine.info,
-      route: (request, signal) => enqueue(() => engine.route(request), signal),
+      route: (request, signal) => enqueue(() => engine.route(request), signal, turnOf(request)),
       alternatives: (request, fastest, signal) =>
         enqueue(() => engine.alternatives(request, fastest), signal),
-      setOverlays: (overlays) => enqueue(() => engine.setOverlays(overlays)),
+      async setOverlays(overlays) {
+        await enqueue(() => engine.setOverlays(overlays));
+        hasOverlays = true;
+      },
       roadsNear: (point, radiusM) => lookUp(() => engine.roadsNear(point, radiusM)),
       segmentsAlong: (line) => lookUp(() => engine.segmentsAlong(line)),
       search: (query, signal) => lookUp(() => engine.search(query), signal),

@@ -12,7 +12,7 @@ export function tripMap(engine: EngineClient, currentRoute: () => Route, signal:
 
   return {
     async findRoute(pathRequest, reason) {
-      const request = withSettings(pathRequest);
+      const request = { ...withSettings(pathRequest), isUrgent: reason === "departure" };
       const driven = currentRoute();
       try {
         const { route } = await engine.route(request, signal);
