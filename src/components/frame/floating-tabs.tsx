@@ -6,7 +6,9 @@ import { AppText, Frost, GoldFill, Icon, Tappable, type IconId } from "@/compone
 import { useTabBarBottom } from "@/hooks/use-tab-bar-clearance";
 import { useMessages } from "@/i18n";
 import { frameMessages } from "@/i18n/frame";
-import { RADIUS, SIZE_PT } from "@/theme";
+import { settingsMessages } from "@/i18n/settings";
+import { useMapPackageStore } from "@/store/map-package/map-package-store";
+import { RADIUS, SIZE_PT, usePalette } from "@/theme";
 
 const TAB_ICONS = {
   index: ["map-outline", "map"],
@@ -19,6 +21,9 @@ const INSET = 6;
 
 export function FloatingTabs({ state, navigation }: BottomTabBarProps): ReactElement {
   const { tabs: labels } = useMessages(frameMessages);
+  const { updateAvailable } = useMessages(settingsMessages);
+  const hasMapUpdate = useMapPackageStore((store) => store.state === "updateAvailable");
+  const { danger } = usePalette();
   const [rowWidth, setRowWidth] = useState(0);
   const tabWidth = rowWidth / state.routes.length;
   const pillX = state.index * tabWidth;
@@ -43,11 +48,12 @@ export function FloatingTabs({ state, navigation }: BottomTabBarProps): ReactEle
             const name = route.name as keyof typeof TAB_ICONS;
             const isActive = index === state.index;
             const tone = isActive ? "onAccent" : "text";
+            const hasNews = name === "settings" && hasMapUpdate && !isActive;
             return (
               <Tappable
                 key={route.key}
                 role="tab"
-                aria-label={labels[name]}
+                aria-label={hasNews ? `${labels[name]}, ${updateAvailable}` : labels[name]}
                 aria-selected={isActive}
                 className="flex-1 items-center justify-center"
                 onPress={() => navigation.navigate(route.name)}
@@ -56,6 +62,7 @@ export function FloatingTabs({ state, navigation }: BottomTabBarProps): ReactEle
                 <AppText variant="label" tone={tone} maxFontSizeMultiplier={1.2} numberOfLines={1}>
                   {labels[name]}
                 </AppText>
+                {hasNews && <View style={[styles.dot, { backgroundColor: danger }]} />}
               </Tappable>
             );
           })}
@@ -75,5 +82,6 @@ const styles = StyleSheet.create({
     borderRadius: SIZE_PT.tabBar / 2,
     boxShadow: "0 4px 20px rgba(12,10,9,0.3)",
   },
+  dot: { position: "absolute", top: 3, left: "50%", marginLeft: 7, width: 10, height: 10, borderRadius: 5 },
   pill: { position: "absolute", top: 0, bottom: 0, borderRadius: RADIUS.pill, overflow: "hidden" },
 });

@@ -67,6 +67,12 @@ export async function checkForMap(): Promise<void> {
   await checking;
 }
 
+/** The driver has not asked, so a server out of reach is no fault. */
+export async function noticeUpdate(): Promise<void> {
+  const latest = await fetchManifest().catch(() => undefined);
+  if (latest && !isInstalled(latest)) await checkForMap();
+}
+
 function showProgress(offset: number): void {
   const { offer, downloadedBytes } = getState();
   if (offer && offset - downloadedBytes >= offer.sizeBytes / PROGRESS_STEPS)

@@ -2,7 +2,17 @@ import { existsSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { describe, expect, it, vi } from "vitest";
-import { comeToFront, launch, launchWithUpdate, packageBytes, phone, publish, resetPhone, server, storedFolders } from "./testing/phone-app";
+import {
+  comeToFront,
+  launch,
+  launchWithUpdate,
+  packageBytes,
+  phone,
+  publish,
+  resetPhone,
+  server,
+  storedFolders,
+} from "./testing/phone-app";
 
 const storedFile = () => join(phone.documents, "maps", storedFolders()[0], "map.mbtiles");
 
@@ -40,7 +50,10 @@ describe("the first download", () => {
     await app.downloadMap();
     Object.assign(server, { onChunk: undefined, askedChunks: [] });
     const restarted = await launch();
-    expect(restarted.state()).toMatchObject({ state: "paused", downloadedBytes: 2 * server.manifest.chunkBytes });
+    expect(restarted.state()).toMatchObject({
+      state: "paused",
+      downloadedBytes: 2 * server.manifest.chunkBytes,
+    });
     await restarted.downloadMap();
     expect(server.askedChunks).toEqual([2, 3, 4]);
     expect(restarted.state().state).toBe("installed");
@@ -68,9 +81,17 @@ describe("an update", () => {
     expect(app.state()).toMatchObject({ state: "installed", isUpToDate: true });
   });
 
+  it("is noticed at launch, and not fetched unasked", async () => {
+    await launchWithUpdate();
+    const app = await launch();
+    await vi.waitFor(() => expect(app.state().state).toBe("updateAvailable"));
+    expect(server.askedChunks).toEqual([]);
+  });
+
   it("refuses a chunk with a bad checksum", async () => {
     const app = await launchWithUpdate();
-    server.onChunk = (index, response, chunk) => index === 3 && response.writeHead(206).end(Buffer.alloc(chunk.length, 7));
+    server.onChunk = (index, response, chunk) =>
+      index === 3 && response.writeHead(206).end(Buffer.alloc(chunk.length, 7));
     await app.downloadMap();
     await expectOldMapToWork(app, "checksum");
   });
@@ -106,7 +127,8 @@ describe("an update", () => {
 
   it("rides out one error page without storing it", async () => {
     const app = await launchWithUpdate();
-    server.onChunk = (_, response) => server.askedChunks.length === 2 && response.writeHead(503).end("<html>");
+    server.onChunk = (_, response) =>
+      server.askedChunks.length === 2 && response.writeHead(503).end("<html>");
     await app.downloadMap();
     expect(readFileSync(storedFile()).equals(packageBytes("v2"))).toBe(true);
   });

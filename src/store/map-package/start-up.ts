@@ -1,7 +1,7 @@
 import { AppState } from "react-native";
 import { openPackage } from "@/platform/engine/open-package";
 import { mapFiles } from "@/platform/files/map-files";
-import { downloadMap, showOffer } from "./download-actions";
+import { downloadMap, noticeUpdate, showOffer } from "./download-actions";
 import { downloadWhileAway } from "./download-while-away";
 import { useMapPackageStore } from "./map-package-store";
 import { folderOf, loadMapRecord, mapRecord, removeUnusedFolders, type MapRecord } from "./map-record";
@@ -39,6 +39,7 @@ async function start(): Promise<void> {
     await showOffer(download.manifest);
     setState({ state: "paused" });
   }
+  if (getState().state === "installed") void noticeUpdate();
   resumeIfCutOff();
   AppState.addEventListener("change", (appState) => {
     downloadWhileAway(appState);
