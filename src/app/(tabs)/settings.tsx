@@ -13,8 +13,9 @@ export default function SettingsTab(): ReactElement {
   const { credit } = useMessages(settingsMessages);
   return (
     <Screen title={settings} isTab>
-      <PreferenceCards />
+      {/* First, so that the tab's dot leads to an update that is in sight. */}
       <MapUpdatesCard />
+      <PreferenceCards />
       <AccountSettings />
       <GpsCard />
       <AppText variant="caption" tone="secondary" isCentered>
