@@ -33,31 +33,45 @@ function fastestRoadKmh(graph: RoadGraph, page: RoadPage, place: number): number
   return kmh;
 }
 
+const hasOwnLinks = ({ firstRises }: RoadPage, place: number): boolean =>
+  firstRises[place + 1] > firstRises[place] + 1;
+
+const linkedNode = (graph: RoadGraph, page: RoadPage, place: number): number =>
+  hasOwnLinks(page, place) ? page.firstNode + place : graph.storedId(page.firstNode + place);
+
+/** How far a node's longest link may run. */
+function nodeSpanM(graph: RoadGraph, page: RoadPage, place: number): number {
+  // With one rise, a node is a dead end or has its links in the upper pages.
+  if (!hasOwnLinks(page, place) && page.riseTimes[page.firstRises[place]] > 0) return -Infinity;
+  const node = linkedNode(graph, page, place);
+  const timeS = longestRiseS(graph.page(node >> NODE_BITS), node & NODE_MASK);
+  return linkSpanM(timeS, fastestRoadKmh(graph, page, place));
+}
+
+/** By place, and 0 until worked out. The obstacles of a city all ask about the same few pages. */
+const spansMByPage = new WeakMap<RoadPage, Float32Array>();
+
 function bypassNodesOf(
   graph: RoadGraph,
   page: RoadPage,
   { center, radiusM }: Obstacle,
   withinM: number,
 ): number[] {
-  const { nodeLats, nodeLons, firstRises, riseTimes, firstNode } = page;
+  const { nodeLats, nodeLons } = page;
+  const count = page.firstArcs.length - 1;
+  const spansM = spansMByPage.get(page) ?? new Float32Array(count);
+  spansMByPage.set(page, spansM);
   const south = page.cornerLat - latToUnits(center.lat);
   const west = page.cornerLon - lonToUnits(center.lon);
   const eastMPerUnit = metresPerDegreeLon(center.lat) / UNITS_PER_DEGREE;
   const nodes: number[] = [];
-  for (let place = 0, count = page.firstArcs.length - 1; place < count; place++) {
+  for (let place = 0; place < count; place++) {
     const northM = (south + nodeLats[place]) * NORTH_M_PER_UNIT;
     const eastM = (west + nodeLons[place]) * eastMPerUnit;
     const squaredM = northM * northM + eastM * eastM;
     if (squaredM > withinM * withinM) continue;
-    // With one rise, a node is a dead end or has its links in the upper pages.
-    const hasOwnLinks = firstRises[place + 1] > firstRises[place] + 1;
-    if (!hasOwnLinks && riseTimes[firstRises[place]] > 0) continue;
-    const node = hasOwnLinks ? firstNode + place : graph.storedId(firstNode + place);
-    const timeS = longestRiseS(hasOwnLinks ? page : graph.page(node >> NODE_BITS), node & NODE_MASK);
-    const mostM = radiusM + timeS * LINK_SPEED_MPS.most;
-    if (squaredM > mostM * mostM) continue;
-    if (Math.sqrt(squaredM) <= radiusM + linkSpanM(timeS, fastestRoadKmh(graph, page, place)))
-      nodes.push(node);
+    const mostM = radiusM + (spansM[place] ||= nodeSpanM(graph, page, place));
+    if (mostM >= 0 && squaredM <= mostM * mostM) nodes.push(linkedNode(graph, page, place));
   }
   return nodes;
 }
