@@ -33,17 +33,13 @@ function fastestRoadKmh(graph: RoadGraph, page: RoadPage, place: number): number
   return kmh;
 }
 
-const hasOwnLinks = ({ firstRises }: RoadPage, place: number): boolean =>
-  firstRises[place + 1] > firstRises[place] + 1;
-
-const linkedNode = (graph: RoadGraph, page: RoadPage, place: number): number =>
-  hasOwnLinks(page, place) ? page.firstNode + place : graph.storedId(page.firstNode + place);
-
 /** How far a node's longest link may run. */
 function nodeSpanM(graph: RoadGraph, page: RoadPage, place: number): number {
+  const { firstRises, riseTimes, firstNode } = page;
   // With one rise, a node is a dead end or has its links in the upper pages.
-  if (!hasOwnLinks(page, place) && page.riseTimes[page.firstRises[place]] > 0) return -Infinity;
-  const node = linkedNode(graph, page, place);
+  const hasOwnLinks = firstRises[place + 1] > firstRises[place] + 1;
+  if (!hasOwnLinks && riseTimes[firstRises[place]] > 0) return -Infinity;
+  const node = graph.storedId(firstNode + place);
   const timeS = longestRiseS(graph.page(node >> NODE_BITS), node & NODE_MASK);
   return linkSpanM(timeS, fastestRoadKmh(graph, page, place));
 }
@@ -71,7 +67,7 @@ function bypassNodesOf(
     const squaredM = northM * northM + eastM * eastM;
     if (squaredM > withinM * withinM) continue;
     const mostM = radiusM + (spansM[place] ||= nodeSpanM(graph, page, place));
-    if (mostM >= 0 && squaredM <= mostM * mostM) nodes.push(linkedNode(graph, page, place));
+    if (mostM >= 0 && squaredM <= mostM * mostM) nodes.push(graph.storedId(page.firstNode + place));
   }
   return nodes;
 }
