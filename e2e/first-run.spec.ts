@@ -135,6 +135,19 @@ test("with a connection that never answers, a cold start waits only for the page
   expect(asked.filter((path) => path !== "/offline.worker.js")).toEqual(["/saved"]);
 });
 
+test("a page that loaded without the service worker still gets its files offline", async ({
+  driver,
+  page,
+  context,
+}) => {
+  await driver.install({ path: "/saved" });
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  const devTools = await context.newCDPSession(page);
+  await Promise.all([page.waitForEvent("load"), devTools.send("Page.reload", { ignoreCache: true })]);
+  await driver.goOffline();
+  expect(await page.evaluate(async () => (await fetch("/maplibre-gl-worker.mjs")).ok)).toBe(true);
+});
+
 test("a second tab says why it waits, and starts when the first closes", async ({
   driver,
   page,

@@ -24,4 +24,6 @@ export async function takeOverStorage(onObstacle: (obstacle: Obstacle) => void):
 
 export function keepAppOffline(): void {
   navigator.serviceWorker?.register("/offline.worker.js").catch(console.warn);
+  // A page that loads while the worker activates, or by a hard reload, is left out until it asks.
+  void navigator.serviceWorker?.ready.then(({ active }) => active?.postMessage("claim"));
 }

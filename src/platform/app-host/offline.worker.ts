@@ -13,7 +13,10 @@ declare const self: {
   location: Location;
   clients: { claim(): Promise<void> };
   skipWaiting(): Promise<void>;
-  addEventListener(type: "install" | "activate" | "fetch", listener: (event: WorkerEvent) => void): void;
+  addEventListener(
+    type: "install" | "activate" | "message" | "fetch",
+    listener: (event: WorkerEvent) => void,
+  ): void;
 };
 
 const NETWORK_PATIENCE_MS = 2000;
@@ -35,6 +38,8 @@ self.addEventListener("activate", (event) => {
   };
   event.waitUntil(Promise.all([dropOldBuilds(), self.clients.claim()]));
 });
+
+self.addEventListener("message", (event) => event.waitUntil(self.clients.claim()));
 
 /** Whether the page that loaded last is of the kept build. Unknown, so false, when this worker has just woken. */
 let isPageKept = false;
